@@ -1,0 +1,61 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from "react-native";
+
+import {
+  colors,
+  fontFamilies,
+  typeScale,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from "@/shared/theme";
+
+export type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Overrides the variant's weight. */
+  weight?: FontWeight;
+  /** Fixed-width digits, for times, scores and money. */
+  isTabular?: boolean;
+};
+
+// Large sizes follow the system text size less than small ones, as on iOS.
+const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  score: 1,
+  hero: 1.1,
+  display: 1.2,
+  title: 1.3,
+  heading: 1.5,
+  body: 1.7,
+  small: 1.7,
+  caption: 1.7,
+};
+
+/** Text in Inter. Size, weight and color come from props; `className` is for layout. */
+export function Text({
+  variant = "body",
+  color = "primary",
+  weight,
+  isTabular = false,
+  style,
+  ...textProps
+}: TextProps) {
+  const { weight: variantWeight, ...metrics } = typeScale[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[
+        metrics,
+        {
+          color: colors[color],
+          fontFamily: fontFamilies[weight ?? variantWeight],
+        },
+        isTabular && { fontVariant: ["tabular-nums"] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

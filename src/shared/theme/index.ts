@@ -1,0 +1,3 @@
+export { getTint } from "./color";
+export { fontAssets } from "./fonts";
+export * from "./tokens";
