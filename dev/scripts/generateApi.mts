@@ -1,0 +1,42 @@
+/** Rewrite server/openapi.json and the generated client. With --check, fail if either was stale. */
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+
+import { execa } from 'execa';
+
+import { SERVER_DIRECTORY } from './environment';
+import { exitWithError, getPythonPath } from './processes.mjs';
+
+const SCHEMA_PATH = 'server/openapi.json';
+const CLIENT_PATH = 'src/shared/api/generated.ts';
+
+function readGeneratedFiles(): string[] {
+  return [SCHEMA_PATH, CLIENT_PATH].map((filePath) =>
+    existsSync(filePath) ? readFileSync(filePath, 'utf8') : '',
+  );
+}
+
+const previousContents = readGeneratedFiles();
+const schemaProcess = execa(getPythonPath(), ['-m', 'floodlit.openapi'], {
+  cwd: SERVER_DIRECTORY,
+  stderr: 'inherit',
+  stripFinalNewline: false,
+});
+// Loaded after the subprocess starts, because each takes seconds.
+const { generateEndpoints } = await import('@rtk-query/codegen-openapi');
+writeFileSync(SCHEMA_PATH, (await schemaProcess).stdout);
+
+await generateEndpoints({
+  schemaFile: SCHEMA_PATH,
+  outputFile: CLIENT_PATH,
+  apiFile: './src/shared/api/baseApi.ts',
+  apiImport: 'baseApi',
+  exportName: 'api',
+  hooks: { queries: true, lazyQueries: true, mutations: true },
+  useUnknown: true,
+  prettierConfigFile: '.prettierrc.json',
+});
+
+const isStale = readGeneratedFiles().some((content, index) => content !== previousContents[index]);
+if (isStale && process.argv.includes('--check')) {
+  exitWithError(`${SCHEMA_PATH} or ${CLIENT_PATH} was stale. Commit the regenerated files.`);
+}
