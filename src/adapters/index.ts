@@ -1,0 +1,2 @@
+export { AdaptersContext, useAdapters } from './AdaptersContext';
+export type * from './types';

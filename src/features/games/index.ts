@@ -1,0 +1,3 @@
+import type { Feature } from '@/shared/navigation';
+
+export const gamesFeature: Feature = {};

@@ -1,0 +1,7 @@
+import type { Feature } from '@/shared/navigation';
+
+export type ManagerRoutes = {
+  ManagerDashboard: undefined;
+};
+
+export const managerFeature: Feature = {};

@@ -1,0 +1,8 @@
+import type { Feature } from '@/shared/navigation';
+
+export type NotificationsRoutes = {
+  Inbox: undefined;
+  NotificationSettings: undefined;
+};
+
+export const notificationsFeature: Feature = {};

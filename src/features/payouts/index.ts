@@ -1,0 +1,7 @@
+import type { Feature } from '@/shared/navigation';
+
+export type PayoutsRoutes = {
+  PayoutAccount: undefined;
+};
+
+export const payoutsFeature: Feature = {};

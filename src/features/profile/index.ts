@@ -1,0 +1,7 @@
+import type { Feature } from '@/shared/navigation';
+
+export type ProfileRoutes = {
+  ProfileSetup: undefined;
+};
+
+export const profileFeature: Feature = {};

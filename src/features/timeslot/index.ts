@@ -1,0 +1,7 @@
+import type { Feature } from '@/shared/navigation';
+
+export type TimeslotRoutes = {
+  TimeslotDetail: { timeslotId: string };
+};
+
+export const timeslotFeature: Feature = {};

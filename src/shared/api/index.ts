@@ -1,0 +1,7 @@
+export { hasErrorCode, isApiError, isOutcomeUnknown, type ApiError } from './apiError';
+export { tokenRejected, type ApiRequest } from './axiosBaseQuery';
+export { baseApi, type TagType } from './baseApi';
+export { createPagedQuery, type PagedQueryResult } from './createPagedQuery';
+export { API_URL } from './httpClient';
+export { persistEndpoint, pickPersistedQueries } from './persistedQueries';
+export { useRefetchOnScreenFocus } from './useRefetchOnScreenFocus';

@@ -1,0 +1,23 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { Dispatch } from '@reduxjs/toolkit';
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { AppState } from 'react-native';
+
+/** Feeds the phone's connection and foreground state to the store. Returns the unsubscriber. */
+export function subscribeToConnectivity(dispatch: Dispatch): () => void {
+  return setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
+    let wasOnline = true;
+    const removeConnectionListener = NetInfo.addEventListener(({ isConnected }) => {
+      const isOnline = isConnected !== false;
+      if (isOnline !== wasOnline) dispatch(isOnline ? onOnline() : onOffline());
+      wasOnline = isOnline;
+    });
+    const appStateSubscription = AppState.addEventListener('change', (status) => {
+      dispatch(status === 'active' ? onFocus() : onFocusLost());
+    });
+    return () => {
+      removeConnectionListener();
+      appStateSubscription.remove();
+    };
+  });
+}
