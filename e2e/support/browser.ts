@@ -1,24 +1,27 @@
 import type { Page, Route } from '@playwright/test';
 
 import { E2E_API_URL, E2E_PREVIEW_URL } from '../../dev/scripts/environment';
+import type { Player } from './players';
 
-const SESSION_TOKEN_KEY = 'floodlit.sessionToken';
+const SESSION_KEY = 'floodlit.session';
 const BLANK_PAGE_URL = `${E2E_PREVIEW_URL}/blank`;
 
 export type Coordinates = { lat: number; lng: number };
 
 /** Open the app at `appPath` with the player's session, without the sign-in screen. */
-export async function signIn(page: Page, player: { token: string }, appPath = '/'): Promise<void> {
+export async function signIn(page: Page, player: Player, appPath = '/'): Promise<void> {
   await page.route(BLANK_PAGE_URL, (route) => route.fulfill({ contentType: 'text/html' }), {
     times: 1,
   });
   await page.goto(BLANK_PAGE_URL);
+  const { token, user } = player;
+  const session = { token, userId: user.id, isProfileComplete: user.isProfileComplete };
   await page.evaluate(
-    ({ key, token }) => {
+    ({ key, value }) => {
       localStorage.clear();
-      localStorage.setItem(key, token);
+      localStorage.setItem(key, value);
     },
-    { key: SESSION_TOKEN_KEY, token: player.token },
+    { key: SESSION_KEY, value: JSON.stringify(session) },
   );
   await page.goto(appPath);
 }

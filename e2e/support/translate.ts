@@ -8,10 +8,12 @@ import { SCREENSHOT_LANGUAGE } from './captureScreen';
 
 const localeDirectory = path.join(ROOT_DIRECTORY, 'src/shared/i18n/locales', SCREENSHOT_LANGUAGE);
 const namespaces = Object.fromEntries(
-  readdirSync(localeDirectory).map((fileName) => [
-    path.basename(fileName, '.json'),
-    JSON.parse(readFileSync(path.join(localeDirectory, fileName), 'utf8')),
-  ]),
+  readdirSync(localeDirectory)
+    .filter((fileName) => fileName.endsWith('.json'))
+    .map((fileName) => [
+      path.basename(fileName, '.json'),
+      JSON.parse(readFileSync(path.join(localeDirectory, fileName), 'utf8')),
+    ]),
 );
 
 const i18n = createInstance();
