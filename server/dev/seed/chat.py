@@ -1,0 +1,2 @@
+def seed_chat() -> None:
+    pass

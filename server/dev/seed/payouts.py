@@ -1,0 +1,2 @@
+def seed_payouts() -> None:
+    pass

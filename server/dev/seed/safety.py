@@ -1,0 +1,2 @@
+def seed_safety() -> None:
+    pass

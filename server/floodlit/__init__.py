@@ -1,0 +1,1 @@
+"""The Floodlit server."""

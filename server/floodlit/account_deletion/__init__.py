@@ -1,0 +1,1 @@
+"""The workflow that erases an account."""

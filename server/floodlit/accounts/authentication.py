@@ -1,0 +1,57 @@
+from uuid import UUID
+
+import jwt
+from flask import g, request
+from sqlalchemy import bindparam, select
+
+from floodlit.accounts.models import Role, User, UserSession
+from floodlit.core.database import db
+from floodlit.core.errors import ForbiddenError, UnauthorizedError
+from floodlit.core.routing import is_session_required
+from floodlit.core.settings import get_settings
+
+TOKEN_ALGORITHM = "HS256"
+
+_SESSION_USER_QUERY = (
+    select(User).join(UserSession).where(UserSession.id == bindparam("session_id"))
+)
+
+
+def create_session_token(user: User) -> str:
+    session = UserSession(user=user)
+    db.session.add(session)
+    db.session.flush()
+    secret_key = get_settings().secret_key.get_secret_value()
+    return jwt.encode({"sub": str(user.id), "sid": str(session.id)}, secret_key, TOKEN_ALGORITHM)
+
+
+def authenticate_token(token: str) -> tuple[User, UUID]:
+    """Return the token's user and session id."""
+    try:
+        claims = jwt.decode(token, get_settings().secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError:
+        raise UnauthorizedError("unauthenticated", "bearer token is missing or invalid") from None
+    session_id = UUID(claims["sid"])
+    user = db.session.scalar(_SESSION_USER_QUERY, {"session_id": session_id})
+    if user is None:
+        raise UnauthorizedError("unauthenticated", f"session_id={session_id} is revoked")
+    return user, session_id
+
+
+def authenticate_request() -> None:
+    if is_session_required():
+        token = request.authorization.token if request.authorization else None
+        g.user, g.session_id = authenticate_token(token or "")
+        g.user_id = g.user.id
+
+
+def get_current_user() -> User:
+    user: User = g.user
+    return user
+
+
+def get_current_moderator() -> User:
+    user = get_current_user()
+    if user.role is not Role.MODERATOR:
+        raise ForbiddenError("moderator_required", f"user_id={user.id} is not a moderator")
+    return user

@@ -1,0 +1,1 @@
+"""A player's view of a timeslot, and joining and leaving it."""

@@ -1,0 +1,1 @@
+"""The winner-stays-on session of a timeslot."""

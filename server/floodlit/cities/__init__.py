@@ -1,0 +1,1 @@
+"""The bundled city list, and the time zone and currency of a location."""

@@ -1,0 +1,110 @@
+"""Typed routes.
+
+A view declares its input through annotations: `query`, `body` or `form` as a RequestSchema, and
+any other parameter as a path segment. It returns a Schema, or None for 204. A request is one
+transaction, committed when the view returns and rolled back when it raises.
+"""
+
+from collections.abc import Callable
+from functools import update_wrapper
+from typing import Any, get_origin, get_type_hints
+
+from flask import Blueprint, Response, current_app, request
+from pydantic import ValidationError, create_model
+from pydantic.alias_generators import to_camel
+
+from floodlit.core.database import db
+from floodlit.core.errors import convert_validation_error
+from floodlit.core.idempotency import claim_idempotency_key
+from floodlit.core.schemas import RequestSchema
+
+API_PREFIX = "/api/v1"
+MAX_JSON_BYTES = 64 * 1024
+
+
+class ApiView:
+    def __init__(
+        self, function: Callable[..., Any], *, status: int, is_public: bool, max_body_bytes: int
+    ) -> None:
+        update_wrapper(self, function)
+        hints = get_type_hints(function, include_extras=True)
+        self.function = function
+        self.is_public = is_public
+        self.max_body_bytes = max_body_bytes
+        return_type = hints.pop("return")
+        self.response_schema = None if return_type is type(None) else return_type
+        self.status = status if self.response_schema else 204
+        self.input_schemas: dict[str, type[RequestSchema]] = {
+            source: hints.pop(source) for source in ("query", "body", "form") if source in hints
+        }
+        self.path_schema = create_model("Path", __base__=RequestSchema, **hints)
+
+    def __call__(self, **path_values: str) -> Response:
+        request.max_content_length = self.max_body_bytes
+        try:
+            arguments = self.parse_arguments(path_values)
+        except ValidationError as error:
+            raise convert_validation_error(error) from None
+
+        claim = claim_idempotency_key()
+        if claim and claim.response_body is not None:
+            return self.build_response(claim.response_body)
+
+        result = self.function(**arguments)
+        response_body = "" if result is None else result.model_dump_json()
+        if claim:
+            claim.response_body = response_body
+        db.session.commit()
+        return self.build_response(response_body)
+
+    def parse_arguments(self, path_values: dict[str, str]) -> dict[str, Any]:
+        camel_case_values = {to_camel(name): value for name, value in path_values.items()}
+        arguments = dict(self.path_schema.model_validate(camel_case_values))
+        if schema := self.input_schemas.get("query"):
+            arguments["query"] = schema.model_validate(_read_query(schema))
+        if schema := self.input_schemas.get("body"):
+            arguments["body"] = schema.model_validate_json(request.get_data() or "{}")
+        if schema := self.input_schemas.get("form"):
+            arguments["form"] = schema.model_validate(
+                request.form.to_dict() | request.files.to_dict()
+            )
+        return arguments
+
+    def build_response(self, response_body: str) -> Response:
+        return Response(response_body, self.status, mimetype="application/json")
+
+
+def _read_query(schema: type[RequestSchema]) -> dict[str, Any]:
+    """Return the query string. A `list[...]` field takes repeated keys: `kind=a&kind=b`."""
+    values: dict[str, Any] = request.args.to_dict()
+    for field in schema.model_fields.values():
+        if field.alias and field.alias in values and get_origin(field.annotation) is list:
+            values[field.alias] = request.args.getlist(field.alias)
+    return values
+
+
+class ApiBlueprint(Blueprint):
+    """Routes take the options `status`, `is_public` (no session needed) and `max_body_bytes`."""
+
+    def __init__(self, import_name: str, url_prefix: str = API_PREFIX) -> None:
+        super().__init__(import_name.replace(".", "_"), import_name, url_prefix=url_prefix)
+
+    def add_url_rule(
+        self,
+        rule: str,
+        endpoint: str | None = None,
+        view_func: Any = None,
+        provide_automatic_options: bool | None = None,
+        *,
+        status: int = 200,
+        is_public: bool = False,
+        max_body_bytes: int = MAX_JSON_BYTES,
+        **options: Any,
+    ) -> None:
+        view = ApiView(view_func, status=status, is_public=is_public, max_body_bytes=max_body_bytes)
+        super().add_url_rule(rule, endpoint, view, provide_automatic_options, **options)
+
+
+def is_session_required() -> bool:
+    view = current_app.view_functions.get(request.endpoint or "")
+    return isinstance(view, ApiView) and not view.is_public and request.method != "OPTIONS"

@@ -1,0 +1,1 @@
+"""Map pins, clusters and venue pages."""

@@ -1,0 +1,1 @@
+"""Event feeds and bulk venue imports."""

@@ -1,0 +1,1 @@
+"""Checkout, settlement and refunds."""

@@ -1,0 +1,1 @@
+"""Payout accounts and what organizers are owed."""

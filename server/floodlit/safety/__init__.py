@@ -1,0 +1,1 @@
+"""Reports about players and messages, and suspensions."""

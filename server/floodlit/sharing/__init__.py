@@ -1,0 +1,1 @@
+"""Public pages behind shared links."""

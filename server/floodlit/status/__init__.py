@@ -1,0 +1,1 @@
+"""Health checks and the public description of this deployment."""

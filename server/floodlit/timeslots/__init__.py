@@ -1,0 +1,1 @@
+"""Games, attendances and the lock that guards their spots."""
