@@ -34,7 +34,7 @@ async function prepareServer(): Promise<ConcurrentlyCommandInput[]> {
   const env = {
     DATABASE_URL: deriveDatabaseUrl('e2e'),
     REDIS_URL,
-    REDIS_KEY_PREFIX: 'floodlit-e2e:',
+    REDIS_KEY_PREFIX: 'floodlit-e2e',
     PUBLIC_URL: E2E_API_URL,
     RATELIMIT_ENABLED: 'false',
   };
