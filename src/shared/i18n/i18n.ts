@@ -1,13 +1,13 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
-import "intl-pluralrules";
+import 'intl-pluralrules';
 
-import { getLocales } from "expo-localization";
-import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
 
-import { languages, namespaces, resources, type Language } from "./resources";
+import { languages, namespaces, resources, type Language } from './resources';
 
-const FALLBACK_LANGUAGE: Language = "en";
+const FALLBACK_LANGUAGE: Language = 'en';
 
 function isLanguage(code: string | null): code is Language {
   return languages.some((language) => language === code);
@@ -26,7 +26,7 @@ void i18n.use(initReactI18next).init({
   lng: getDeviceLanguage(),
   fallbackLng: FALLBACK_LANGUAGE,
   ns: namespaces,
-  defaultNS: "common",
+  defaultNS: 'common',
   initAsync: false,
   // React renders strings as text, so HTML escaping would show entities.
   interpolation: { escapeValue: false },

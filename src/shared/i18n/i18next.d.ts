@@ -1,8 +1,8 @@
-import type { en } from "./locales/en";
+import type { en } from './locales/en';
 
-declare module "i18next" {
+declare module 'i18next' {
   interface CustomTypeOptions {
-    defaultNS: "common";
+    defaultNS: 'common';
     resources: typeof en;
   }
 }

@@ -1,6 +1,6 @@
-import { en } from "./locales/en";
-import { es } from "./locales/es";
-import { pt } from "./locales/pt";
+import { en } from './locales/en';
+import { es } from './locales/es';
+import { pt } from './locales/pt';
 
 export const resources = { en, es, pt };
 
@@ -12,7 +12,7 @@ export const namespaces = Object.keys(en) as Namespace[];
 
 /** Each language's name in that language, as a language picker lists it. */
 export const languageNames: Record<Language, string> = {
-  en: "English",
-  es: "Español",
-  pt: "Português",
+  en: 'English',
+  es: 'Español',
+  pt: 'Português',
 };

@@ -1,7 +1,7 @@
-import { z } from "zod";
+import { z } from 'zod';
 
-import { i18n } from "./i18n";
-import { namespaces } from "./resources";
+import { i18n } from './i18n';
+import { namespaces } from './resources';
 
 const codedErrorSchema = z.object({
   code: z.string(),
@@ -20,7 +20,7 @@ function translateCode(error: unknown, defaultValue: string): string {
     ns: namespaces,
     defaultValue,
     replace: data.params ?? {},
-    count: typeof count === "number" ? count : undefined,
+    count: typeof count === 'number' ? count : undefined,
   });
 }
 
@@ -29,17 +29,16 @@ function translateCode(error: unknown, defaultValue: string): string {
  * the first namespace that has it, else a generic text. `message` is never shown.
  */
 export function translateError(error: unknown): string {
-  return translateCode(error, i18n.t("errors.unknown"));
+  return translateCode(error, i18n.t('errors.unknown'));
 }
 
 /** Return the user's text for each entry of `error.fieldErrors`, by field name. */
 export function translateFieldErrors(error: unknown): Record<string, string> {
-  const fieldErrors =
-    fieldErrorsSchema.safeParse(error).data?.fieldErrors ?? {};
+  const fieldErrors = fieldErrorsSchema.safeParse(error).data?.fieldErrors ?? {};
   return Object.fromEntries(
     Object.entries(fieldErrors).map(([fieldName, fieldError]) => [
       fieldName,
-      translateCode(fieldError, i18n.t("errors.invalid_field")),
+      translateCode(fieldError, i18n.t('errors.invalid_field')),
     ]),
   );
 }

@@ -1,11 +1,11 @@
 // Per-weight imports keep the other fourteen Inter files out of the bundle.
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import Ionicons from "@expo/vector-icons/Ionicons";
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 
-import { fontFamilies } from "./tokens";
+import { fontFamilies } from './tokens';
 
 /** The argument for expo-font's `useFonts`. */
 export const fontAssets = {

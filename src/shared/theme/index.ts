@@ -1,3 +1,3 @@
-export { getTint } from "./color";
-export { fontAssets } from "./fonts";
-export * from "./tokens";
+export { getTint } from './color';
+export { fontAssets } from './fonts';
+export * from './tokens';

@@ -1,7 +1,4 @@
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-} from "react-native";
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
   colors,
@@ -10,7 +7,7 @@ import {
   type ColorName,
   type FontWeight,
   type TextVariant,
-} from "@/shared/theme";
+} from '@/shared/theme';
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -35,8 +32,8 @@ const MAX_FONT_SCALES: Record<TextVariant, number> = {
 
 /** Text in Inter. Size, weight and color come from props; `className` is for layout. */
 export function Text({
-  variant = "body",
-  color = "primary",
+  variant = 'body',
+  color = 'primary',
   weight,
   isTabular = false,
   style,
@@ -52,7 +49,7 @@ export function Text({
           color: colors[color],
           fontFamily: fontFamilies[weight ?? variantWeight],
         },
-        isTabular && { fontVariant: ["tabular-nums"] },
+        isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}
       {...textProps}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { TextButton } from '../controls/TextButton';
+import { Notice } from './Notice';
+import { OfflineBanner } from './OfflineBanner';
+import type { QueryState } from './QueryBoundary';
+
+type StaleDataNoticeProps = { query: QueryState<unknown>; isOnline: boolean };
+
+/** Says why the data on screen may be old: the phone is offline, or the last refresh failed. */
+export function StaleDataNotice({ query, isOnline }: StaleDataNoticeProps) {
+  const { t } = useTranslation();
+  if (!isOnline) return <OfflineBanner updatedAt={query.fulfilledTimeStamp} />;
+  if (!query.error || query.isFetching || query.data === undefined) return null;
+  return (
+    <Notice
+      tone="error"
+      message={t('refreshFailed')}
+      trailing={
+        <TextButton label={t('actions.retry')} color="primary" onPress={() => query.refetch()} />
+      }
+    />
+  );
+}

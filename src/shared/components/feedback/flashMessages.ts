@@ -1,0 +1,20 @@
+import { showMessage } from 'react-native-flash-message';
+
+import { translateError } from '@/shared/i18n';
+
+export function showSuccess(message: string): void {
+  showMessage({ message, type: 'success' });
+}
+
+export function showInfo(message: string): void {
+  showMessage({ message, type: 'info' });
+}
+
+export function showErrorMessage(message: string): void {
+  showMessage({ message, type: 'danger', duration: 5000 });
+}
+
+/** Flash the translation of the API error `error`. */
+export function showError(error: unknown): void {
+  showErrorMessage(translateError(error));
+}

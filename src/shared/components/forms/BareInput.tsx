@@ -1,0 +1,38 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, type ComponentType, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { colors, fontFamilies, typeScale } from '@/shared/theme';
+
+import { IsInsideSheetContext } from '../sheets/SheetContext';
+
+export type BareInputProps = Omit<TextInputProps, 'className'> & { ref?: Ref<TextInput> };
+
+const INPUT_STYLE = {
+  flex: 1,
+  minWidth: 0,
+  paddingHorizontal: 0,
+  paddingVertical: 12,
+  color: colors.primary,
+  fontFamily: fontFamilies.regular,
+  fontSize: typeScale.body.fontSize,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+} as const;
+
+/** A themed text input with no box. It fills a row. */
+export function BareInput({ style, ...inputProps }: BareInputProps) {
+  const Input = (
+    use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput
+  ) as ComponentType<BareInputProps>;
+  return (
+    <Input
+      keyboardAppearance="dark"
+      placeholderTextColor={colors.secondary}
+      selectionColor={colors.lime}
+      maxFontSizeMultiplier={1.7}
+      style={[INPUT_STYLE, style]}
+      {...inputProps}
+    />
+  );
+}

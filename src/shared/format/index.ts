@@ -1,0 +1,11 @@
+export {
+  formatCountdown,
+  getDaysFromToday,
+  getForeignZoneLabel,
+  getLocalDate,
+  getLocalTime,
+  type Instant,
+} from './instant';
+export { joinDetails } from './joinDetails';
+export type { CurrencyFields } from './numberFormatters';
+export { getFormatters, useFormatters, type Formatters } from './useFormatters';
