@@ -15,7 +15,7 @@ def emit_after_commit(event: str, payload: Schema, room: str) -> None:
 
 
 def init_realtime(app: Flask, settings: Settings) -> None:
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode="gevent",
         transports=["websocket"],

@@ -7,7 +7,7 @@ transaction, committed when the view returns and rolled back when it raises.
 
 from collections.abc import Callable
 from functools import update_wrapper
-from typing import Any, get_origin, get_type_hints
+from typing import Any, TypeVar, get_origin, get_type_hints
 
 from flask import Blueprint, Response, current_app, request
 from pydantic import ValidationError, create_model
@@ -20,6 +20,8 @@ from floodlit.core.schemas import RequestSchema
 
 API_PREFIX = "/api/v1"
 MAX_JSON_BYTES = 64 * 1024
+
+FunctionT = TypeVar("FunctionT", bound=Callable[..., Any])
 
 
 class ApiView:
@@ -65,6 +67,7 @@ class ApiView:
         if schema := self.input_schemas.get("body"):
             arguments["body"] = schema.model_validate_json(request.get_data() or "{}")
         if schema := self.input_schemas.get("form"):
+            db.session.commit()  # Frees the connection while a slow upload arrives.
             arguments["form"] = schema.model_validate(
                 request.form.to_dict() | request.files.to_dict()
             )
@@ -89,20 +92,38 @@ class ApiBlueprint(Blueprint):
     def __init__(self, import_name: str, url_prefix: str = API_PREFIX) -> None:
         super().__init__(import_name.replace(".", "_"), import_name, url_prefix=url_prefix)
 
-    def add_url_rule(
+    def get(self, rule: str, **options: Any) -> Callable[[FunctionT], FunctionT]:
+        return self.create_decorator("GET", rule, **options)
+
+    def post(self, rule: str, **options: Any) -> Callable[[FunctionT], FunctionT]:
+        return self.create_decorator("POST", rule, **options)
+
+    def put(self, rule: str, **options: Any) -> Callable[[FunctionT], FunctionT]:
+        return self.create_decorator("PUT", rule, **options)
+
+    def patch(self, rule: str, **options: Any) -> Callable[[FunctionT], FunctionT]:
+        return self.create_decorator("PATCH", rule, **options)
+
+    def delete(self, rule: str, **options: Any) -> Callable[[FunctionT], FunctionT]:
+        return self.create_decorator("DELETE", rule, **options)
+
+    def create_decorator(
         self,
+        method: str,
         rule: str,
-        endpoint: str | None = None,
-        view_func: Any = None,
-        provide_automatic_options: bool | None = None,
         *,
         status: int = 200,
         is_public: bool = False,
         max_body_bytes: int = MAX_JSON_BYTES,
-        **options: Any,
-    ) -> None:
-        view = ApiView(view_func, status=status, is_public=is_public, max_body_bytes=max_body_bytes)
-        super().add_url_rule(rule, endpoint, view, provide_automatic_options, **options)
+    ) -> Callable[[FunctionT], FunctionT]:
+        def register_view(function: FunctionT) -> FunctionT:
+            view = ApiView(
+                function, status=status, is_public=is_public, max_body_bytes=max_body_bytes
+            )
+            self.add_url_rule(rule, view_func=view, methods=[method])
+            return function
+
+        return register_view
 
 
 def is_session_required() -> bool:
