@@ -5,13 +5,14 @@ import { Notice } from './Notice';
 import { OfflineBanner } from './OfflineBanner';
 import type { QueryState } from './QueryBoundary';
 
-type StaleDataNoticeProps = { query: QueryState<unknown>; isOnline: boolean };
+type StaleDataNoticeProps = { query: QueryState<unknown> & { items?: unknown }; isOnline: boolean };
 
 /** Says why the data on screen may be old: the phone is offline, or the last refresh failed. */
 export function StaleDataNotice({ query, isOnline }: StaleDataNoticeProps) {
   const { t } = useTranslation();
   if (!isOnline) return <OfflineBanner updatedAt={query.fulfilledTimeStamp} />;
-  if (!query.error || query.isFetching || query.data === undefined) return null;
+  const hasData = (query.data ?? query.items) !== undefined;
+  if (!hasData || !query.error || query.isFetching) return null;
   return (
     <Notice
       tone="error"

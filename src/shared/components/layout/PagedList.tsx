@@ -8,13 +8,6 @@ import { QueryPlaceholder, type QueryState } from '../feedback/QueryBoundary';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
-/** Return the items of all pages of an infinite query's `data`, or undefined while it has none. */
-export function getPageItems<Item>(
-  data: { pages: { items: Item[] }[] } | undefined,
-): Item[] | undefined {
-  return data?.pages.flatMap((page) => page.items);
-}
-
 function ItemSeparator() {
   return <View className="h-3" />;
 }
@@ -25,9 +18,8 @@ type PagedListProps<Item> = Pick<
 > & {
   /** Undefined until the first page has loaded. */
   items: readonly Item[] | undefined;
-  /** The result of an infinite query, or of a plain one for a single page. */
+  /** The result of a `createPagedQuery` hook, or of a plain query for a single page. */
   query: QueryState<unknown> & {
-    hasNextPage?: boolean;
     isFetchingNextPage?: boolean;
     fetchNextPage?: () => unknown;
   };
@@ -51,10 +43,6 @@ export function PagedList<Item>({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
-  }
-
   return (
     <FlashList
       data={items}
@@ -70,7 +58,7 @@ export function PagedList<Item>({
       ListFooterComponent={
         query.isFetchingNextPage ? <ActivityIndicator color={colors.lime} className="py-4" /> : null
       }
-      onEndReached={loadNextPage}
+      onEndReached={query.fetchNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       // Otherwise an item inserted at the top would appear above the viewport.
