@@ -88,7 +88,7 @@ export interface CalendarEvent {
 
 export interface CalendarAdapter {
   /** Opens the system's event editor, prefilled. */
-  addEvent(event: CalendarEvent): Promise<void>;
+  addEvent(event: CalendarEvent): Promise<'opened' | 'denied'>;
 }
 
 export interface HapticsAdapter {

@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+
+type PushData = Record<string, unknown>;
+
+async function dispatchWindowEvent(page: Page, name: string, detail: PushData): Promise<void> {
+  await page.evaluate(
+    (event) => window.dispatchEvent(new CustomEvent(event.name, { detail: event.detail })),
+    { name, detail },
+  );
+}
+
+export function tapNotification(page: Page, data: PushData): Promise<void> {
+  return dispatchWindowEvent(page, 'preview:pushTap', data);
+}
+
+export function receiveNotification(page: Page, data: PushData): Promise<void> {
+  return dispatchWindowEvent(page, 'preview:pushReceive', data);
+}
+
+/** Restart the app as a tap on a notification would. */
+export async function launchFromNotification(page: Page, data: PushData): Promise<void> {
+  await page.evaluate((json) => localStorage.setItem('preview.pushLaunchTap', json), JSON.stringify(data));
+  await page.goto('/');
+}
+
+/** Takes effect the next time the app reads the permission. */
+export async function denyPushPermission(page: Page): Promise<void> {
+  await page.evaluate(() => localStorage.setItem('preview.pushPermission', 'denied'));
+}
