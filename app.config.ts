@@ -91,7 +91,11 @@ export default function createConfig(): ExpoConfig {
               action: 'VIEW',
               autoVerify: true,
               category: ['BROWSABLE', 'DEFAULT'],
-              data: LINK_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+              data: LINK_PATH_PREFIXES.map((pathPrefix) => ({
+                scheme: 'https',
+                host: linkHost,
+                pathPrefix,
+              })),
             },
           ]
         : undefined,
@@ -103,8 +107,14 @@ export default function createConfig(): ExpoConfig {
       '@react-native-community/datetimepicker',
       ['expo-localization', { supportedLocales: ['en', 'es', 'pt'] }],
       ['expo-secure-store', { faceIDPermission: false }],
-      ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 112, backgroundColor: SCREEN_COLOR }],
-      ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'default' }],
+      [
+        'expo-splash-screen',
+        { image: './assets/splash.png', imageWidth: 112, backgroundColor: SCREEN_COLOR },
+      ],
+      [
+        'expo-notifications',
+        { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'default' },
+      ],
       [
         'expo-location',
         {
@@ -122,7 +132,13 @@ export default function createConfig(): ExpoConfig {
         },
       ],
       ['expo-calendar', { calendarPermission: englishTexts.ios.NSCalendarsUsageDescription }],
-      ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey: getVariable('GOOGLE_MAPS_ANDROID_API_KEY') }],
+      [
+        'react-native-maps',
+        {
+          iosGoogleMapsApiKey,
+          androidGoogleMapsApiKey: getVariable('GOOGLE_MAPS_ANDROID_API_KEY'),
+        },
+      ],
       ...getGoogleSignInPlugins(googleIosClientId),
       ...(isCrashlyticsEnabled ? FIREBASE_PLUGINS : []),
     ],
@@ -131,7 +147,7 @@ export default function createConfig(): ExpoConfig {
       googleWebClientId: getVariable('GOOGLE_WEB_CLIENT_ID'),
       googleIosClientId,
       isCrashlyticsEnabled,
-      hasIosMapsKey: Boolean(iosGoogleMapsApiKey),
+      hasIosGoogleMapsKey: Boolean(iosGoogleMapsApiKey),
     },
   };
 }

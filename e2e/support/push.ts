@@ -19,7 +19,10 @@ export function receiveNotification(page: Page, data: PushData): Promise<void> {
 
 /** Restart the app as a tap on a notification would. */
 export async function launchFromNotification(page: Page, data: PushData): Promise<void> {
-  await page.evaluate((json) => localStorage.setItem('preview.pushLaunchTap', json), JSON.stringify(data));
+  await page.evaluate(
+    (json) => localStorage.setItem('preview.pushLaunchTap', json),
+    JSON.stringify(data),
+  );
   await page.goto('/');
 }
 

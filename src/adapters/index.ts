@@ -1,2 +1,3 @@
 export { AdaptersContext, useAdapters } from './AdaptersContext';
 export type * from './types';
+export type * from './map';

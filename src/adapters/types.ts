@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { MapAdapter } from './map';
+
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 export type Unsubscribe = () => void;
 
@@ -133,6 +135,7 @@ export interface Adapters {
   calendar: CalendarAdapter;
   haptics: HapticsAdapter;
   keepAwake: KeepAwakeAdapter;
+  map: MapAdapter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   WebView: ComponentType<WebViewProps>;
 }

@@ -8,8 +8,16 @@ import { Button, Text } from '@/shared/components';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
-export function PreviewDateTimePicker({ mode, label, value, minimumDate, maximumDate, onConfirm, onCancel }: DateTimePickerProps) {
-  const { t } = useTranslation('navigation');
+export function PreviewDateTimePicker({
+  mode,
+  label,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps) {
+  const { t } = useTranslation();
   const pattern = PATTERNS[mode];
   const [text, setText] = useState(format(value, pattern));
   const selectedValue = parse(text, pattern, value);
@@ -27,8 +35,12 @@ export function PreviewDateTimePicker({ mode, label, value, minimumDate, maximum
             style={{ colorScheme: 'dark', padding: 12, fontSize: 16, borderRadius: 12, border: 0 }}
             onChange={(event) => setText(event.target.value)}
           />
-          <Button label={t('picker.confirm')} isDisabled={!isValid(selectedValue)} onPress={() => onConfirm(selectedValue)} />
-          <Button label={t('picker.cancel')} variant="secondary" onPress={onCancel} />
+          <Button
+            label={t('actions.done')}
+            isDisabled={!isValid(selectedValue)}
+            onPress={() => onConfirm(selectedValue)}
+          />
+          <Button label={t('actions.cancel')} variant="secondary" onPress={onCancel} />
         </View>
       </View>
     </Modal>

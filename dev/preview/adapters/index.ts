@@ -1,7 +1,7 @@
-import { showMessage } from 'react-native-flash-message';
-
 import type { Adapters } from '@/adapters';
+import { showInfo } from '@/shared/components';
 
+import { previewMapAdapter } from '../map';
 import { imagePicker } from './imagePicker';
 import { location } from './location';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
@@ -12,7 +12,7 @@ function doNothing(): void {}
 
 /** Shows what the phone would hand to the system, where a person or a test can read it. */
 async function showSystemAction(action: string, description: string): Promise<void> {
-  showMessage({ message: `Preview: ${action}`, description, duration: 5_000 });
+  showInfo(`Preview, ${action}: ${description}`);
 }
 
 export const previewAdapters: Adapters = {
@@ -24,14 +24,15 @@ export const previewAdapters: Adapters = {
   googleSignIn: {
     isAvailable: true,
     // The development server's verifier reads the token as the account's address.
-    requestIdToken: async () => window.prompt('Preview: Google account', 'google.player@example.com'),
+    requestIdToken: async () =>
+      window.prompt('Preview: Google account', 'google.player@example.com'),
   },
   crashReporter: { recordError: (error) => console.error(error) },
-  share: { shareText: ({ message, url }) => showSystemAction('share', [message, url].join('\n')) },
+  share: { shareText: ({ message, url }) => showSystemAction('share', [message, url].join(' ')) },
   linking: {
     openUrl: (url) => showSystemAction('open link', url),
     openBrowser: (url) => showSystemAction('open browser', url),
-    openSettings: () => showSystemAction('open settings', ''),
+    openSettings: () => showSystemAction('open settings', 'Floodlit'),
   },
   calendar: {
     async addEvent({ title, start, location }) {
@@ -44,6 +45,7 @@ export const previewAdapters: Adapters = {
   imagePicker,
   location,
   push,
+  map: previewMapAdapter,
   DateTimePicker: PreviewDateTimePicker,
   WebView: PreviewWebView,
 };

@@ -24,5 +24,6 @@ export const location: LocationAdapter = {
     await readPosition();
     return (await getPermissionStatus()) === 'granted' ? 'granted' : 'denied';
   },
-  getCurrentPosition: async () => ((await getPermissionStatus()) === 'granted' ? readPosition() : null),
+  getCurrentPosition: async () =>
+    (await getPermissionStatus()) === 'granted' ? readPosition() : null,
 };

@@ -10,7 +10,14 @@ import { colors, sizes } from '@/shared/theme';
 
 import type { DateTimePickerProps } from '../types';
 
-function AndroidDateTimePicker({ mode, value, minimumDate, maximumDate, onConfirm, onCancel }: DateTimePickerProps) {
+function AndroidDateTimePicker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps) {
   // The declarative component reopens the dialog whenever its parent renders.
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -30,16 +37,34 @@ function AndroidDateTimePicker({ mode, value, minimumDate, maximumDate, onConfir
   return null;
 }
 
-function IosDateTimePicker({ mode, label, value, minimumDate, maximumDate, onConfirm, onCancel }: DateTimePickerProps) {
-  const { t } = useTranslation('navigation');
+function IosDateTimePicker({
+  mode,
+  label,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps) {
+  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [selectedValue, setSelectedValue] = useState(value);
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
       <View className="flex-1 bg-black/60">
-        <Pressable role="button" aria-label={t('picker.cancel')} className="flex-1" onPress={onCancel} />
-        <View className="gap-3 rounded-t-sheet bg-card px-4 pt-6" style={{ paddingBottom: bottom + sizes.gutter }}>
-          <Text role="heading" variant="title">{label}</Text>
+        <Pressable
+          role="button"
+          aria-label={t('actions.cancel')}
+          className="flex-1"
+          onPress={onCancel}
+        />
+        <View
+          className="gap-3 rounded-t-sheet bg-card px-4 pt-6"
+          style={{ paddingBottom: bottom + sizes.gutter }}
+        >
+          <Text role="heading" variant="title">
+            {label}
+          </Text>
           <View className="items-center">
             <DateTimePicker
               mode={mode}
@@ -52,11 +77,12 @@ function IosDateTimePicker({ mode, label, value, minimumDate, maximumDate, onCon
               onValueChange={(_event, date) => setSelectedValue(date)}
             />
           </View>
-          <Button label={t('picker.confirm')} onPress={() => onConfirm(selectedValue)} />
+          <Button label={t('actions.done')} onPress={() => onConfirm(selectedValue)} />
         </View>
       </View>
     </Modal>
   );
 }
 
-export const NativeDateTimePicker = Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker;
+export const NativeDateTimePicker =
+  Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker;

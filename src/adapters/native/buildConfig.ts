@@ -6,7 +6,6 @@ const buildConfigSchema = z.object({
   googleWebClientId: z.string().optional(),
   googleIosClientId: z.string().optional(),
   isCrashlyticsEnabled: z.boolean().default(false),
-  hasIosMapsKey: z.boolean().default(false),
 });
 
 export type BuildConfig = z.infer<typeof buildConfigSchema>;

@@ -13,7 +13,13 @@ export const calendar: CalendarAdapter = {
     if (isPermissionRequired() && !(await Calendar.requestCalendarPermissionsAsync()).granted) {
       return 'denied';
     }
-    await Calendar.createEventInCalendarAsync({ title, startDate: start, endDate: end, location, notes });
+    await Calendar.createEventInCalendarAsync({
+      title,
+      startDate: start,
+      endDate: end,
+      location,
+      notes,
+    });
     return 'opened';
   },
 };

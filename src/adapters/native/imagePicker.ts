@@ -6,7 +6,11 @@ import type { ImagePickerAdapter, PickedImage } from '../types';
 const MAX_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 0.8;
 
-async function resizeToJpeg({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<PickedImage> {
+async function resizeToJpeg({
+  uri,
+  width,
+  height,
+}: ImagePicker.ImagePickerAsset): Promise<PickedImage> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
     context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
@@ -39,7 +43,8 @@ export const imagePicker: ImagePickerAdapter = {
 
     // One at a time: each decoded photo takes tens of megabytes.
     const images: PickedImage[] = [];
-    for (const asset of result.assets.slice(0, selectionLimit)) images.push(await resizeToJpeg(asset));
+    for (const asset of result.assets.slice(0, selectionLimit))
+      images.push(await resizeToJpeg(asset));
     return { status: 'picked', images };
   },
 };

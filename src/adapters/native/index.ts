@@ -8,6 +8,7 @@ import { imagePicker } from './imagePicker';
 import { keepAwake } from './keepAwake';
 import { linking } from './linking';
 import { location } from './location';
+import { nativeMapAdapter } from './map';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeWebView } from './NativeWebView';
 import { createPush } from './push';
@@ -28,6 +29,7 @@ export function createNativeAdapters(): Adapters {
     location,
     secureStorage,
     share,
+    map: nativeMapAdapter,
     DateTimePicker: NativeDateTimePicker,
     WebView: NativeWebView,
   };

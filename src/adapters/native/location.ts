@@ -23,7 +23,9 @@ export const location: LocationAdapter = {
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
   async getCurrentPosition() {
     if (!(await Location.getForegroundPermissionsAsync()).granted) return null;
-    const recentFix = await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS }).catch(() => null);
+    const recentFix = await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS }).catch(
+      () => null,
+    );
     const fix = recentFix ?? (await requestFix());
     return fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
   },

@@ -1,0 +1,3 @@
+export * from './fakeAdapters';
+export * from './renderWithProviders';
+export * from './stubEndpoint';
