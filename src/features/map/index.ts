@@ -1,3 +1,9 @@
 import type { Feature } from '@/shared/navigation';
 
+export { CityPickerSheet } from './origin/CityPickerSheet';
+export { PositionFailureNotice } from './origin/PositionFailureNotice';
+export { SearchOriginSheet } from './origin/SearchOriginSheet';
+export { useRequestDevicePosition, type PositionFailure } from './origin/useRequestDevicePosition';
+export { useDevicePosition, useSearchOrigin, type SearchOrigin } from './origin/useSearchOrigin';
+
 export const mapFeature: Feature = {};
