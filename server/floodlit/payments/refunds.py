@@ -1,0 +1,61 @@
+"""Which payments are refunded. Each function needs the timeslot's lock; the caller commits."""
+
+from sqlalchemy import ColumnElement, exists, select, update
+
+from floodlit.core.clock import get_current_time
+from floodlit.core.database import db
+from floodlit.payments.models import Payment, PaymentStatus, Refund, RefundReason
+from floodlit.payments.rules import get_refund_deadline
+from floodlit.timeslots.models import Attendance, Timeslot
+
+# Money that the operator has received and does not owe back.
+IS_TAKING: ColumnElement[bool] = (Payment.status == PaymentStatus.SETTLED) & ~exists().where(
+    Refund.payment_id == Payment.id
+).correlate(Payment)
+
+
+def refund_payment(payment: Payment, reason: RefundReason) -> None:
+    """Record that a settled payment is owed back. The processor is asked after the commit."""
+    payment.is_covering_spot = False
+    db.session.add(Refund(payment=payment, reason=reason))
+
+
+def refund_timeslot(timeslot: Timeslot) -> None:
+    """Refund everyone who paid, including those who left too late for a refund."""
+    for payment in _list_payments(Payment.timeslot_id == timeslot.id, IS_TAKING):
+        refund_payment(payment, RefundReason.CANCELLED)
+
+
+def close_payments(timeslot: Timeslot, attendance: Attendance, reason: RefundReason) -> None:
+    """End a booking's payments. A player who leaves after the deadline forfeits theirs."""
+    now = get_current_time()
+    for payment in _list_payments(Payment.attendance_id == attendance.id, ~Payment.is_abandoned):
+        payment.is_abandoned = True
+        if payment.status is PaymentStatus.PENDING:
+            payment.next_check_at = now
+        if not payment.is_covering_spot:
+            continue
+        payment.is_covering_spot = False
+        deadline = get_refund_deadline(
+            timeslot.starts_at, is_timeslot_moved=payment.is_timeslot_moved
+        )
+        if reason is not RefundReason.LEFT or now < deadline:
+            refund_payment(payment, reason)
+
+
+def has_payers(timeslot: Timeslot) -> bool:
+    """Whether any current spot is paid for."""
+    condition = exists().where(Payment.timeslot_id == timeslot.id, Payment.is_covering_spot)
+    return bool(db.session.scalar(select(condition)))
+
+
+def extend_refund_deadline(timeslot: Timeslot) -> None:
+    """After a change of time or venue, let those who paid before it leave with a refund."""
+    db.session.execute(
+        update(Payment).where(Payment.timeslot_id == timeslot.id).values(is_timeslot_moved=True)
+    )
+
+
+def _list_payments(*conditions: ColumnElement[bool]) -> list[Payment]:
+    query = select(Payment).where(*conditions).execution_options(populate_existing=True)
+    return list(db.session.scalars(query))

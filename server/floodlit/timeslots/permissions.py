@@ -1,0 +1,52 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, select
+
+from floodlit.blocks.queries import has_blocked
+from floodlit.core.clock import get_current_time
+from floodlit.core.database import db
+from floodlit.core.errors import ConflictError, ForbiddenError
+from floodlit.timeslots import rules
+from floodlit.timeslots.models import Attendance, Timeslot
+from floodlit.venues.models import VenueManager
+
+
+def build_manager_condition(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Whether the user organizes the enclosing query's Timeslot, or manages it for its venue."""
+    is_venue_manager = (
+        exists()
+        .where(VenueManager.venue_id == Timeslot.venue_id, VenueManager.user_id == user_id)
+        .correlate(Timeslot)
+    )
+    is_organizer = Timeslot.organizer_id.is_not_distinct_from(user_id)
+    return is_organizer | (Timeslot.is_venue_game & is_venue_manager)
+
+
+def require_manager(timeslot: Timeslot, user_id: UUID) -> None:
+    query = select(build_manager_condition(user_id)).where(Timeslot.id == timeslot.id)
+    if not db.session.scalar(query):
+        raise ForbiddenError(
+            "organizer_required", f"user_id={user_id} does not manage timeslot_id={timeslot.id}"
+        )
+
+
+def require_open(timeslot: Timeslot) -> None:
+    """Refuse an imported, cancelled or started timeslot."""
+    if closure := rules.get_closure(timeslot, get_current_time()):
+        raise ConflictError(closure, f"timeslot_id={timeslot.id} is closed: {closure}")
+
+
+def is_excluded(timeslot: Timeslot, attendance: Attendance) -> bool:
+    """Whether the organizer has removed or blocked the player."""
+    if attendance.is_removed:
+        return True
+    return bool(timeslot.organizer_id and has_blocked(timeslot.organizer_id, attendance.user_id))
+
+
+def require_bookable(timeslot: Timeslot, attendance: Attendance) -> None:
+    require_open(timeslot)
+    if not attendance.is_active and is_excluded(timeslot, attendance):
+        raise ForbiddenError(
+            rules.JoinRefusal.NOT_ALLOWED,
+            f"user_id={attendance.user_id} may not join timeslot_id={timeslot.id}",
+        )

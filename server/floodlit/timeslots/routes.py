@@ -1,0 +1,11 @@
+from floodlit.accounts.authentication import get_current_user
+from floodlit.core.routing import ApiBlueprint
+from floodlit.timeslots.schemas import TimeslotPage, TimeslotSearchQuery
+from floodlit.timeslots.search import find_timeslots
+
+blueprint = ApiBlueprint(__name__)
+
+
+@blueprint.get("/timeslots")
+def search_timeslots(query: TimeslotSearchQuery) -> TimeslotPage:
+    return find_timeslots(query, get_current_user().id)

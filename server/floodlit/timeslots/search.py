@@ -1,0 +1,150 @@
+"""Listed timeslots in order of start, around a point or at one venue."""
+
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    Integer,
+    Text,
+    all_,
+    any_,
+    bindparam,
+    cast,
+    func,
+    select,
+    true,
+    tuple_,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from floodlit.core.clock import get_current_time
+from floodlit.core.database import db
+from floodlit.core.errors import InvalidFieldError
+from floodlit.core.geography import make_point
+from floodlit.core.pagination import decode_cursor
+from floodlit.core.text import normalize_search_text
+from floodlit.timeslots.grid import list_covering_cells
+from floodlit.timeslots.models import Timeslot
+from floodlit.timeslots.queries import (
+    CARD_QUERY,
+    NOW,
+    AnySelect,
+    build_card_page,
+    select_spots_left,
+)
+from floodlit.timeslots.schemas import TimeslotPage, TimeslotSearchQuery
+from floodlit.venues.models import Venue
+
+_ROW_LIMIT = bindparam("row_limit", type_=Integer)
+_ORIGIN = make_point(bindparam("lat", type_=Float), bindparam("lng", type_=Float))
+_USE_SPHEROID = False
+
+# A filter applies when the search has a value for its name.
+_FILTERS: dict[str, ColumnElement[bool]] = {
+    "start_to": Timeslot.starts_at <= bindparam("start_to"),
+    "kinds": Timeslot.kind == any_(bindparam("kinds", type_=ARRAY(Text))),
+    "word_patterns": (Timeslot.search_title + " " + Timeslot.search_venue_name).like(
+        all_(bindparam("word_patterns", type_=ARRAY(Text)))
+    ),
+    "skill": bindparam("skill", type_=Integer).between(
+        func.coalesce(Timeslot.skill_min, 1), func.coalesce(Timeslot.skill_max, 5)
+    ),
+    "has_spots": select_spots_left(NOW) > 0,
+}
+
+
+def _select_matches(filter_names: frozenset[str]) -> AnySelect:
+    lower_bound = tuple_(
+        bindparam("after_time", type_=Timeslot.starts_at.type),
+        bindparam("after_id", type_=Timeslot.id.type),
+    )
+    return (
+        select(Timeslot.id, Timeslot.starts_at)
+        .where(Timeslot.is_listed, tuple_(Timeslot.starts_at, Timeslot.id) > lower_bound)
+        .where(*(_FILTERS[name] for name in sorted(filter_names)))
+        .order_by(Timeslot.starts_at, Timeslot.id)
+        .limit(_ROW_LIMIT)
+    )
+
+
+def _select_cards(matches: AnySelect) -> AnySelect:
+    page = matches.subquery("page")
+    return CARD_QUERY.join(page, page.c.id == Timeslot.id).order_by(page.c.starts_at, page.c.id)
+
+
+@cache
+def _build_area_query(filter_names: frozenset[str]) -> AnySelect:
+    """Read at most one page from each cell's index range, then merge those pages."""
+    cells = (
+        func.unnest(bindparam("cells", type_=ARRAY(Integer))).table_valued("cell").render_derived()
+    )
+    cell_matches = (
+        _select_matches(filter_names)
+        .where(
+            Timeslot.grid_cell == cells.c.cell,
+            func.ST_DWithin(Timeslot.location, _ORIGIN, bindparam("radius_meters"), _USE_SPHEROID),
+        )
+        .correlate(cells)
+        .lateral("cell_matches")
+    )
+    matches = (
+        select(cell_matches)
+        .select_from(cells.join(cell_matches, true()))
+        .order_by(cell_matches.c.starts_at, cell_matches.c.id)
+        .limit(_ROW_LIMIT)
+    )
+    distance = cast(func.ST_Distance(Timeslot.location, _ORIGIN, _USE_SPHEROID), Integer)
+    return _select_cards(matches).add_columns(distance.label("distance_meters"))
+
+
+@cache
+def _build_venue_query(filter_names: frozenset[str]) -> AnySelect:
+    surviving_venue_id = (
+        select(func.coalesce(Venue.merged_into_id, Venue.id))
+        .where(Venue.id == bindparam("venue_id"))
+        .correlate(None)
+        .scalar_subquery()
+    )
+    matches = _select_matches(filter_names).where(Timeslot.venue_id == surviving_venue_id)
+    return _select_cards(matches)
+
+
+def _build_word_patterns(text: str) -> list[str]:
+    escapes = str.maketrans({character: f"\\{character}" for character in "\\%_"})
+    return [f"%{word.translate(escapes)}%" for word in normalize_search_text(text).split()]
+
+
+def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
+    now = get_current_time()
+    parameters: dict[str, Any] = {
+        "start_to": query.start_to,
+        "kinds": [kind.value for kind in query.kind],
+        "word_patterns": _build_word_patterns(query.query),
+        "skill": query.skill,
+        "has_spots": query.has_spots,
+    }
+    filter_names = frozenset(name for name, value in parameters.items() if value)
+
+    start_from = query.start_from or now
+    if query.venue_id:
+        statement = _build_venue_query(filter_names)
+        parameters["venue_id"] = query.venue_id
+    elif query.lat is not None and query.lng is not None:
+        statement = _build_area_query(filter_names)
+        radius_meters = query.radius_km * 1000
+        cells = list_covering_cells(query.lat, query.lng, radius_meters)
+        parameters.update(lat=query.lat, lng=query.lng, radius_meters=radius_meters, cells=cells)
+        start_from = max(start_from, now)
+    else:
+        field = "lat" if query.lat is None else "lng"
+        raise InvalidFieldError(field, "missing", "lat and lng are required without venueId")
+
+    lower_bound = (start_from, UUID(int=0))
+    if query.cursor:
+        lower_bound = max(lower_bound, decode_cursor(query.cursor))
+    parameters["after_time"], parameters["after_id"] = lower_bound
+    parameters.update(now=now, viewer_id=viewer_id, row_limit=query.limit + 1)
+    return build_card_page(db.session.execute(statement, parameters).all(), query, now)
