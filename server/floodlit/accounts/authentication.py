@@ -1,3 +1,4 @@
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -17,18 +18,26 @@ _SESSION_USER_QUERY = (
 )
 
 
+@cache
+def _load_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, TOKEN_ALGORITHM)
+
+
+def _get_key() -> jwt.Key:
+    return _load_key(get_settings().secret_key.get_secret_value())
+
+
 def create_session_token(user: User) -> str:
     session = UserSession(user=user)
     db.session.add(session)
     db.session.flush()
-    secret_key = get_settings().secret_key.get_secret_value()
-    return jwt.encode({"sub": str(user.id), "sid": str(session.id)}, secret_key, TOKEN_ALGORITHM)
+    return jwt.encode({"sub": str(user.id), "sid": str(session.id)}, _get_key(), TOKEN_ALGORITHM)
 
 
 def authenticate_token(token: str) -> tuple[User, UUID]:
     """Return the token's user and session id."""
     try:
-        claims = jwt.decode(token, get_settings().secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, _get_key(), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError:
         raise UnauthorizedError("unauthenticated", "bearer token is missing or invalid") from None
     session_id = UUID(claims["sid"])
@@ -48,6 +57,11 @@ def authenticate_request() -> None:
 def get_current_user() -> User:
     user: User = g.user
     return user
+
+
+def get_current_session_id() -> UUID:
+    session_id: UUID = g.session_id
+    return session_id
 
 
 def get_current_moderator() -> User:

@@ -1,6 +1,47 @@
 import { baseApi as api } from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    signInWithGoogle: build.mutation<SignInWithGoogleApiResponse, SignInWithGoogleApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/auth/google`,
+        method: 'POST',
+        body: queryArg.googleCredentials,
+      }),
+    }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/auth/login`,
+        method: 'POST',
+        body: queryArg.credentials,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/api/v1/auth/logout`, method: 'POST' }),
+    }),
+    resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/auth/password-reset`,
+        method: 'POST',
+        body: queryArg.passwordReset,
+      }),
+    }),
+    sendPasswordResetCode: build.mutation<
+      SendPasswordResetCodeApiResponse,
+      SendPasswordResetCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/api/v1/auth/password-reset/code`,
+        method: 'POST',
+        body: queryArg.emailRequest,
+      }),
+    }),
+    registerAccount: build.mutation<RegisterAccountApiResponse, RegisterAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/auth/register`,
+        method: 'POST',
+        body: queryArg.registration,
+      }),
+    }),
     searchCities: build.query<SearchCitiesApiResponse, SearchCitiesApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/cities`,
@@ -11,6 +52,38 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getServerConfig: build.query<GetServerConfigApiResponse, GetServerConfigApiArg>({
       query: () => ({ url: `/api/v1/config` }),
+    }),
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/api/v1/me` }),
+    }),
+    deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+      query: () => ({ url: `/api/v1/me`, method: 'DELETE' }),
+    }),
+    updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/me`, method: 'PATCH', body: queryArg.profileUpdate }),
+    }),
+    changeEmail: build.mutation<ChangeEmailApiResponse, ChangeEmailApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/me/email`, method: 'PUT', body: queryArg.emailChange }),
+    }),
+    verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/me/email-verification`,
+        method: 'POST',
+        body: queryArg.emailVerification,
+      }),
+    }),
+    sendEmailVerificationCode: build.mutation<
+      SendEmailVerificationCodeApiResponse,
+      SendEmailVerificationCodeApiArg
+    >({
+      query: () => ({ url: `/api/v1/me/email-verification/code`, method: 'POST' }),
+    }),
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/me/password`,
+        method: 'PUT',
+        body: queryArg.passwordChange,
+      }),
     }),
     listMyGames: build.query<ListMyGamesApiResponse, ListMyGamesApiArg>({
       query: (queryArg) => ({
@@ -83,12 +156,56 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as api };
+export type SignInWithGoogleApiResponse = /** status 200 OK */ AuthSession;
+export type SignInWithGoogleApiArg = {
+  googleCredentials: GoogleCredentials;
+};
+export type SignInApiResponse = /** status 200 OK */ AuthSession;
+export type SignInApiArg = {
+  credentials: Credentials;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ResetPasswordApiResponse = /** status 200 OK */ AuthSession;
+export type ResetPasswordApiArg = {
+  passwordReset: PasswordReset;
+};
+export type SendPasswordResetCodeApiResponse = unknown;
+export type SendPasswordResetCodeApiArg = {
+  emailRequest: EmailRequest;
+};
+export type RegisterAccountApiResponse = /** status 201 Created */ AuthSession;
+export type RegisterAccountApiArg = {
+  registration: Registration;
+};
 export type SearchCitiesApiResponse = /** status 200 OK */ CityList;
 export type SearchCitiesApiArg = {
   query: string;
 };
 export type GetServerConfigApiResponse = /** status 200 OK */ ServerConfig;
 export type GetServerConfigApiArg = void;
+export type GetMeApiResponse = /** status 200 OK */ Me;
+export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 OK */ Me;
+export type UpdateMeApiArg = {
+  profileUpdate: ProfileUpdate;
+};
+export type ChangeEmailApiResponse = /** status 200 OK */ Me;
+export type ChangeEmailApiArg = {
+  emailChange: EmailChange;
+};
+export type VerifyEmailApiResponse = /** status 200 OK */ Me;
+export type VerifyEmailApiArg = {
+  emailVerification: EmailVerification;
+};
+export type SendEmailVerificationCodeApiResponse = unknown;
+export type SendEmailVerificationCodeApiArg = void;
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
 export type ListMyGamesApiResponse = /** status 200 OK */ TimeslotPage;
 export type ListMyGamesApiArg = {
   cursor?: string | null;
@@ -137,18 +254,37 @@ export type RemoveInterestApiArg = {
 };
 export type GetHealthApiResponse = /** status 200 OK */ Health;
 export type GetHealthApiArg = void;
-export type CityResult = {
+export type Position = 'GK' | 'DEF' | 'MID' | 'FWD' | 'ANY';
+export type Role = 'player' | 'venue_manager' | 'moderator';
+export type AuthProvider = 'password' | 'google';
+export type HomeCity = {
   id: number;
   name: string;
-  regionName: string | null;
-  countryName: string;
   lat: number;
   lng: number;
-  timeZone: string;
 };
-export type CityList = {
-  items: CityResult[];
-  nextCursor: string | null;
+export type Language = 'en' | 'es' | 'pt';
+export type Me = {
+  id: string;
+  displayName: string;
+  photoUrl: string | null;
+  position: Position;
+  skill: number;
+  email: string;
+  role: Role;
+  authProvider: AuthProvider;
+  hasPassword: boolean;
+  isEmailVerified: boolean;
+  isProfileComplete: boolean;
+  homeCity: HomeCity | null;
+  /** Null follows the phone. */
+  language: Language | null;
+  deviceLocale: string;
+  createdAt: string;
+};
+export type AuthSession = {
+  token: string;
+  user: Me;
 };
 export type FieldError = {
   code: string;
@@ -167,6 +303,40 @@ export type ErrorResponse = {
     [key: string]: FieldError;
   };
 };
+export type GoogleCredentials = {
+  idToken: string;
+  /** Links Google to the password account with the same email. */
+  password?: string | null;
+};
+export type Credentials = {
+  email: string;
+  password: string;
+};
+export type PasswordReset = {
+  email: string;
+  code: string;
+  password: string;
+};
+export type EmailRequest = {
+  email: string;
+};
+export type Registration = {
+  email: string;
+  password: string;
+};
+export type CityResult = {
+  id: number;
+  name: string;
+  regionName: string | null;
+  countryName: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+};
+export type CityList = {
+  items: CityResult[];
+  nextCursor: string | null;
+};
 export type ServerConfig = {
   isGoogleSignInEnabled: boolean;
   isMailEnabled: boolean;
@@ -176,6 +346,25 @@ export type ServerConfig = {
   contactEmail: string | null;
   termsUrl: string | null;
   privacyUrl: string | null;
+};
+export type ProfileUpdate = {
+  displayName?: string | null;
+  position?: Position | null;
+  skill?: number | null;
+  homeCityId?: number | null;
+  language?: Language | null;
+  deviceLocale?: string | null;
+};
+export type EmailChange = {
+  email: string;
+  password: string;
+};
+export type EmailVerification = {
+  code: string;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
 };
 export type TimeslotKind = 'pickup' | 'tournament' | 'sub_needed';
 export type TimeslotSource = 'native' | 'imported';
@@ -254,7 +443,6 @@ export type TimeslotDetailVenue = {
 };
 export type CancellationReason =
   'organizer' | 'too_few_players' | 'venue_removed' | 'organizer_unavailable' | 'source';
-export type Position = 'GK' | 'DEF' | 'MID' | 'FWD' | 'ANY';
 export type Guest = {
   id: string;
   name: string;
@@ -380,10 +568,24 @@ export type Health = {
   status: 'ok';
 };
 export const {
+  useSignInWithGoogleMutation,
+  useSignInMutation,
+  useSignOutMutation,
+  useResetPasswordMutation,
+  useSendPasswordResetCodeMutation,
+  useRegisterAccountMutation,
   useSearchCitiesQuery,
   useLazySearchCitiesQuery,
   useGetServerConfigQuery,
   useLazyGetServerConfigQuery,
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useDeleteMeMutation,
+  useUpdateMeMutation,
+  useChangeEmailMutation,
+  useVerifyEmailMutation,
+  useSendEmailVerificationCodeMutation,
+  useChangePasswordMutation,
   useListMyGamesQuery,
   useLazyListMyGamesQuery,
   useSearchTimeslotsQuery,
