@@ -11,7 +11,7 @@ import { EXPO_ENVIRONMENT } from './processes.mjs';
 
 const PLATFORMS = ['ios', 'android'];
 const MAX_BUNDLE_BYTES = 8_000_000;
-const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets'];
+const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'react-native.config.js', 'assets'];
 
 const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'floodlit-native-'));
 const exportDirectory = path.join(temporaryDirectory, 'export');

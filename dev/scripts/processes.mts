@@ -53,8 +53,8 @@ export function buildServerCommand(
 }
 
 export function buildApiCommand(bindAddress: string, env: Environment): ConcurrentlyCommandInput {
-  const options = `-k gevent -b ${bindAddress} --reload --graceful-timeout 1 --timeout 120`;
-  return buildServerCommand('api', `gunicorn ${options} dev.wsgi:app`, env);
+  const options = '-k gevent --reload --no-control-socket --graceful-timeout 1 --timeout 120';
+  return buildServerCommand('api', `gunicorn ${options} -b ${bindAddress} dev.wsgi:app`, env);
 }
 
 export function buildWorkerCommand(env: Environment): ConcurrentlyCommandInput {
@@ -66,8 +66,9 @@ export function buildMetroCommand(
   args: string,
   apiUrl: string,
 ): ConcurrentlyCommandInput {
-  const env = { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl };
-  return { name, command: `npx expo start ${args}`, cwd: ROOT_DIRECTORY, env };
+  // Headless Metro neither downloads the desktop debugger nor advertises itself over mDNS.
+  const env = { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1', EXPO_PUBLIC_API_URL: apiUrl };
+  return { name, command: `node_modules/.bin/expo start ${args}`, cwd: ROOT_DIRECTORY, env };
 }
 
 /** Run the commands until one exits or a signal arrives, then stop all of them. */

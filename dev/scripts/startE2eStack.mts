@@ -62,7 +62,7 @@ async function prepareExport(): Promise<ConcurrentlyCommandInput[]> {
     preferLocal: true,
     stdio: 'inherit',
   })`expo export --platform web --no-minify --output-dir ${outputDirectory} dev/preview`;
-  const command = `npx sirv dev/preview/dist --single --etag --quiet --host localhost --port ${E2E_PREVIEW_PORT}`;
+  const command = `node_modules/.bin/sirv dev/preview/dist --single --etag --quiet --host localhost --port ${E2E_PREVIEW_PORT}`;
   return [{ name: 'preview', command, cwd: ROOT_DIRECTORY }];
 }
 
