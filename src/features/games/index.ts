@@ -1,3 +1,11 @@
 import type { Feature } from '@/shared/navigation';
 
-export const gamesFeature: Feature = {};
+import { GamesScreen } from './screens/GamesScreen';
+import { MyGamesScreen } from './screens/MyGamesScreen';
+
+export { useGameSearchPages } from './api';
+export { GameRow } from './components/GameRow';
+export { KindBadge } from './components/KindBadge';
+export { useGameTitle } from './useGameTitle';
+
+export const gamesFeature: Feature = { tabs: { Games: GamesScreen, MyGames: MyGamesScreen } };

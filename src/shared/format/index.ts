@@ -1,5 +1,9 @@
 export {
+  addDaysToDate,
   formatCountdown,
+  getDateAtOffset,
+  getOffsetMinutes,
+  getStartOfDate,
   getDaysFromToday,
   getForeignZoneLabel,
   getLocalDate,

@@ -34,6 +34,23 @@ export function getWallClock(instant: Instant): Date {
   );
 }
 
+/** Return the date at `offsetMinutes` from UTC at `epochMilliseconds`, as `yyyy-MM-dd`. */
+export function getDateAtOffset(epochMilliseconds: number, offsetMinutes: number): string {
+  return new Date(epochMilliseconds + offsetMinutes * MILLISECONDS_PER_MINUTE)
+    .toISOString()
+    .slice(0, 10);
+}
+
+/** Return the instant, in epoch milliseconds, at which `date` starts at `offsetMinutes` from UTC. */
+export function getStartOfDate(date: string, offsetMinutes: number): number {
+  return Date.parse(date) - offsetMinutes * MILLISECONDS_PER_MINUTE;
+}
+
+/** Return the `yyyy-MM-dd` date that is `dayCount` days after `date`. */
+export function addDaysToDate(date: string, dayCount: number): string {
+  return getDateAtOffset(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY, 0);
+}
+
 /** Return the local date of `instant` as `yyyy-MM-dd`. */
 export function getLocalDate(instant: Instant): string {
   return getWallClock(instant).toISOString().slice(0, 10);

@@ -20,13 +20,20 @@ type NoticeProps = {
   icon?: IconName;
   /** Such as a `TextButton`. */
   trailing?: ReactNode;
+  className?: string;
 };
 
-export function Notice({ message, tone = 'info', icon = TONES[tone].icon, trailing }: NoticeProps) {
+export function Notice({
+  message,
+  tone = 'info',
+  icon = TONES[tone].icon,
+  trailing,
+  className = '',
+}: NoticeProps) {
   const { color } = TONES[tone];
   return (
     <View
-      className="flex-row items-center gap-2 rounded-control px-3 py-2.5"
+      className={`flex-row items-center gap-2 rounded-control px-3 py-2.5 ${className}`}
       style={{ backgroundColor: getTint(color) }}
     >
       <View className="h-5 justify-center self-start">

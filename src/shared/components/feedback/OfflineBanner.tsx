@@ -9,9 +9,10 @@ type OfflineBannerProps = {
   updatedAt?: number;
   /** Replaces the default text. */
   message?: string;
+  className?: string;
 };
 
-export function OfflineBanner({ updatedAt, message }: OfflineBannerProps) {
+export function OfflineBanner({ updatedAt, message, className }: OfflineBannerProps) {
   const { t } = useTranslation();
   const { formatTime, formatShortDate } = useFormatters();
 
@@ -23,6 +24,11 @@ export function OfflineBanner({ updatedAt, message }: OfflineBannerProps) {
   }
 
   return (
-    <Notice tone="warning" icon="cloud-offline-outline" message={message ?? getDefaultMessage()} />
+    <Notice
+      tone="warning"
+      className={className}
+      icon="cloud-offline-outline"
+      message={message ?? getDefaultMessage()}
+    />
   );
 }

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { TimeslotCard } from '@/shared/api/generated';
+import { Badge, BadgeGroup, Card, Text } from '@/shared/components';
+import { getForeignZoneLabel, useFormatters } from '@/shared/format';
+
+import { useGameTitle } from '../useGameTitle';
+import { GameCardFooter } from './GameCardFooter';
+import { KindBadge } from './KindBadge';
+import { ViewerBadge } from './ViewerBadge';
+
+function GameBadges({ game }: { game: TimeslotCard }) {
+  const { t } = useTranslation(['games', 'common']);
+  const { formatSkillRange } = useFormatters();
+  return (
+    <BadgeGroup>
+      <ViewerBadge game={game} />
+      <KindBadge game={game} />
+      {game.playersNeeded ? (
+        <Badge label={t('card.playersNeeded', { count: game.playersNeeded })} color="warning" />
+      ) : null}
+      {game.skillMin !== null && game.skillMax !== null && (
+        <Badge label={formatSkillRange(game.skillMin, game.skillMax)} />
+      )}
+      {game.venue.isVerified && (
+        <Badge label={t('common:verified')} color="cyan" icon="checkmark-circle" />
+      )}
+      {game.isLinkOnly && <Badge label={t('card.linkOnly')} icon="link" />}
+      {/* Only search results mix sources, and only they have a distance. */}
+      {game.source === 'native' && game.distanceMeters !== null && (
+        <Badge label={t('card.native')} />
+      )}
+    </BadgeGroup>
+  );
+}
+
+export const GameCard = memo(function GameCard({ game }: { game: TimeslotCard }) {
+  const navigation = useNavigation();
+  const { formatTime, formatPrice, formatDistance } = useFormatters();
+  const title = useGameTitle(game);
+  const zoneLabel = getForeignZoneLabel(game.start);
+  const isClosed = game.status === 'finished' || game.status === 'cancelled';
+
+  return (
+    <Card
+      className="gap-2.5"
+      onPress={() => navigation.navigate('TimeslotDetail', { timeslotId: game.id })}
+    >
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={2}>
+            {title}
+          </Text>
+          <View className="flex-row">
+            <Text variant="small" color="secondary" numberOfLines={1} className="shrink">
+              {game.venue.name}
+            </Text>
+            {game.distanceMeters !== null && (
+              <Text
+                variant="small"
+                color="secondary"
+                className="shrink-0"
+              >{`\u00A0· ${formatDistance(game.distanceMeters)}`}</Text>
+            )}
+          </View>
+        </View>
+        <View className="items-end border-l border-border pl-3.5">
+          <Text variant="heading" color={isClosed ? 'secondary' : 'lime'} isTabular>
+            {formatTime(game.start)}
+          </Text>
+          {zoneLabel !== null && (
+            <Text variant="caption" color="secondary">
+              {zoneLabel}
+            </Text>
+          )}
+          {game.priceMinor !== null && (
+            <Text variant="small" weight="semibold" isTabular>
+              {formatPrice(game.priceMinor, game)}
+            </Text>
+          )}
+        </View>
+      </View>
+      <GameBadges game={game} />
+      <GameCardFooter game={game} />
+    </Card>
+  );
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { TimeslotCard } from '@/shared/api/generated';
+import { FillBar, Text } from '@/shared/components';
+import { joinDetails, useFormatters } from '@/shared/format';
+
+import { useGameTitle } from '../useGameTitle';
+
+type GameRowProps = {
+  game: Omit<TimeslotCard, 'avatars' | 'viewer' | 'distanceMeters'>;
+  /** Replaces the default line of price and interest. */
+  detail?: string;
+};
+
+function useDefaultDetail(game: GameRowProps['game']): string {
+  const { t } = useTranslation('games');
+  const { formatPrice } = useFormatters();
+  if (game.status === 'cancelled') return t('card.cancelled');
+  return joinDetails(
+    game.source === 'imported' && t('card.imported'),
+    game.priceMinor !== null && formatPrice(game.priceMinor, game),
+    game.status === 'full' && t('card.full'),
+    game.waitlistCount > 0
+      ? t('card.waitlistCount', { count: game.waitlistCount })
+      : t('card.interestedCount', { count: game.interestedCount }),
+  );
+}
+
+/** A game in a venue's list. Stack rows in a `Card` with `padding="rows"`, between `Divider`s. */
+export const GameRow = memo(function GameRow({ game, detail }: GameRowProps) {
+  const navigation = useNavigation();
+  const { formatWeekday, formatDayOfMonth, formatTime } = useFormatters();
+  const title = useGameTitle(game);
+  const defaultDetail = useDefaultDetail(game);
+  const { capacity, spotsLeft, start } = game;
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('TimeslotDetail', { timeslotId: game.id })}
+      className="flex-row items-center gap-3 py-3 active:opacity-70"
+    >
+      <View className="min-w-10 items-center">
+        <Text variant="caption" color="secondary">
+          {formatWeekday(start)}
+        </Text>
+        <Text variant="heading" isTabular>
+          {formatDayOfMonth(start)}
+        </Text>
+      </View>
+      <View className="flex-1 gap-1">
+        <View className="flex-row gap-3">
+          <Text variant="small" weight="semibold" numberOfLines={1} className="flex-1">
+            {joinDetails(formatTime(start), title)}
+          </Text>
+          {capacity !== null && (
+            <Text
+              variant="small"
+              weight="semibold"
+              isTabular
+            >{`${game.goingCount}/${capacity}`}</Text>
+          )}
+        </View>
+        {capacity !== null && spotsLeft !== null && (
+          <FillBar value={capacity - spotsLeft} max={capacity} />
+        )}
+        <Text variant="caption" color="secondary">
+          {detail ?? defaultDetail}
+        </Text>
+      </View>
+    </Pressable>
+  );
+});
