@@ -37,7 +37,9 @@ export function PreviewMapView({
   const [size, setSize] = useState<Size | null>(null);
   const [movedCamera, setMovedCamera] = useState<Camera | null>(null);
   const [targetRegion, setTargetRegion] = useState(initialRegion);
-  const camera = movedCamera ?? (size && fitCamera(targetRegion, size));
+  // As on a phone, a region leaves out `bottomInset` at both the top and the bottom.
+  const regionSize = size && { width: size.width, height: size.height - 2 * bottomInset };
+  const camera = movedCamera ?? (regionSize && fitCamera(targetRegion, regionSize));
 
   useImperativeHandle(ref, () => ({
     animateToRegion: (region) => {
@@ -50,7 +52,7 @@ export function PreviewMapView({
     if (canvasRef.current && camera && size) drawStreets(canvasRef.current, camera, size);
   });
   const reportRegion = useEffectEvent(() => {
-    if (camera && size) onRegionChange?.(getVisibleRegion(camera, size));
+    if (camera && regionSize) onRegionChange?.(getVisibleRegion(camera, regionSize));
   });
   useLayoutEffect(() => drawMap(), [movedCamera, targetRegion, size]);
   useEffect(() => {

@@ -2,7 +2,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from geoalchemy2 import WKBElement
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from floodlit.core.database import Base, CreationTime, UuidPrimaryKey
@@ -91,6 +91,12 @@ class Venue(Base):
     @property
     def is_live(self) -> bool:
         return self.status in LIVE_STATUSES
+
+
+# Inlined rather than bound, so that a prepared statement can use the partial indexes.
+IS_LIVE = Venue.status.in_([literal_column(f"'{status}'") for status in LIVE_STATUSES])
+IS_PENDING = Venue.status == literal_column("'pending'")
+IS_VERIFIED = Venue.status == literal_column("'verified'")
 
 
 class VenueManager(Base):

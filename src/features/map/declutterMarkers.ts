@@ -1,0 +1,72 @@
+import type { MapPoint } from '@/adapters/map';
+import type { VenueCluster, VenuePin } from '@/shared/api/generated';
+import { getDaysFromToday } from '@/shared/format';
+import { getLongitudeScale, wrapLongitude } from '@/shared/geography';
+
+/** `today` and `week` are pills with the next game's time; `dot` stands in where there is no room. */
+export type PinShape = 'today' | 'week' | 'ball' | 'dot';
+
+type Footprint = MapPoint & { width: number; height: number };
+
+const DAYS_PER_WEEK = 7;
+const ZOOM_STEPS_PER_LEVEL = 4;
+const CLUSTER_SIZE = { width: 48, height: 48 };
+const PIN_SIZES = {
+  today: { width: 84, height: 36 },
+  week: { width: 68, height: 34 },
+  ball: { width: 32, height: 32 },
+};
+
+export function getFullShape({ nextGameStart }: VenuePin): Exclude<PinShape, 'dot'> {
+  if (nextGameStart === null) return 'ball';
+  const dayCount = getDaysFromToday(nextGameStart);
+  if (dayCount === 0) return 'today';
+  return dayCount > 0 && dayCount < DAYS_PER_WEEK ? 'week' : 'ball';
+}
+
+/** Order the viewer's pending venues first, then venues by their next game, then by name. */
+export function comparePins(first: VenuePin, second: VenuePin): number {
+  const getRank = ({ status, nextGameStart }: VenuePin) => {
+    if (status === 'pending') return 0;
+    return nextGameStart === null ? Number.MAX_SAFE_INTEGER : Date.parse(nextGameStart);
+  };
+  return getRank(first) - getRank(second) || first.name.localeCompare(second.name);
+}
+
+/** Return the map's scale in points per degree of longitude, rounded so that a pan keeps it. */
+export function getMapScale(mapWidth: number, lngSpan: number): number {
+  const zoomStep = Math.round(Math.log2(mapWidth / lngSpan) * ZOOM_STEPS_PER_LEVEL);
+  return 2 ** (zoomStep / ZOOM_STEPS_PER_LEVEL);
+}
+
+function isOverlapping(first: Footprint, second: Footprint, scale: number): boolean {
+  const distanceX = Math.abs(wrapLongitude(first.lng - second.lng)) * scale;
+  const distanceY = (Math.abs(first.lat - second.lat) * scale) / getLongitudeScale(first.lat);
+  return (
+    distanceX < (first.width + second.width) / 2 && distanceY < (first.height + second.height) / 2
+  );
+}
+
+/** Merge clusters that would overlap on screen, and shrink each pin that a better one crowds out. */
+export function declutterMarkers(pins: VenuePin[], clusters: VenueCluster[], scale: number) {
+  const mergedClusters: (VenueCluster & Footprint)[] = [];
+  for (const cluster of [...clusters].sort((first, second) => second.count - first.count)) {
+    const footprint = { ...cluster, ...CLUSTER_SIZE };
+    const neighbor = mergedClusters.find((other) => isOverlapping(other, footprint, scale));
+    if (neighbor) neighbor.count += cluster.count;
+    else mergedClusters.push(footprint);
+  }
+
+  const footprints: Footprint[] = [...mergedClusters];
+  const shapedPins = [...pins].sort(comparePins).map((pin) => {
+    for (const shape of [getFullShape(pin), 'ball'] as const) {
+      const footprint = { lat: pin.lat, lng: pin.lng, ...PIN_SIZES[shape] };
+      if (footprints.some((other) => isOverlapping(other, footprint, scale))) continue;
+      footprints.push(footprint);
+      return { pin, shape: shape as PinShape };
+    }
+    return { pin, shape: 'dot' as PinShape };
+  });
+
+  return { clusters: mergedClusters, shapedPins };
+}
