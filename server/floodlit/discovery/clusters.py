@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Float, Integer, Row, Select, any_, bindparam, cast, func, select, true
+from sqlalchemy import Float, Integer, any_, bindparam, cast, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from floodlit.core.database import db
@@ -17,11 +17,12 @@ from floodlit.discovery.map_filters import (
     get_box_parameters,
 )
 from floodlit.discovery.models import COORDINATE_SCALE, MAX_STORED_LEVEL, VenueCell
+from floodlit.timeslots.queries import AnyRow, AnySelect
 from floodlit.venues.models import IS_LIVE, Venue
 
 
 @cache
-def _select_stored_cells(filters: ActiveFilters) -> Select[float, float, int]:
+def _select_stored_cells(filters: ActiveFilters) -> AnySelect:
     venue_count = func.sum(VenueCell.venue_count)
     divisor = cast(venue_count, Float) * COORDINATE_SCALE
     statement = (
@@ -43,21 +44,22 @@ def _select_stored_cells(filters: ActiveFilters) -> Select[float, float, int]:
 
 
 @cache
-def _select_computed_cells(filters: ActiveFilters) -> Select[float, float, int]:
+def _select_computed_cells(filters: ActiveFilters) -> AnySelect:
     cell_degrees = bindparam("cell_degrees", type_=Float)
     return (
         select(func.avg(Venue.lat), func.avg(Venue.lng), func.count())
         .select_from(BOXES.join(Venue, true()))
         .where(IS_IN_BOX, IS_LIVE, *build_filter_conditions(filters))
         .group_by(
-            func.floor((Venue.lng + 180) / cell_degrees), func.floor((Venue.lat + 90) / cell_degrees)
+            func.floor((Venue.lng + 180) / cell_degrees),
+            func.floor((Venue.lat + 90) / cell_degrees),
         )
     )
 
 
 def count_venues_per_cell(
     box: BoundingBox, filters: ActiveFilters, filter_values: dict[str, Any]
-) -> Sequence[Row[float, float, int]]:
+) -> Sequence[AnyRow]:
     """Return the centroid `(lat, lng)` and venue count of each occupied cell that meets `box`."""
     level = choose_level(box)
     if level > MAX_STORED_LEVEL or filters.has_slots_today:

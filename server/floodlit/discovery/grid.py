@@ -50,7 +50,9 @@ def list_columns(box: BoundingBox, level: int) -> list[int]:
     return [
         column
         for part in box.split_at_antimeridian()
-        for column in range(_get_index(part.west + 180, level), _get_index(part.east + 180, level) + 1)
+        for column in range(
+            _get_index(part.west + 180, level), _get_index(part.east + 180, level) + 1
+        )
     ]
 
 

@@ -3,14 +3,13 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, DateTime, Float, bindparam, exists, func, text
+from sqlalchemy import ColumnElement, Float, bindparam, exists, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from floodlit.discovery.grid import BoundingBox
 from floodlit.timeslots.models import Timeslot
+from floodlit.timeslots.queries import NOW
 from floodlit.venues.models import IS_VERIFIED, Venue
-
-NOW = bindparam("now", type_=DateTime(timezone=True))
 
 _BOX_EDGES = ("west", "south", "east", "north")
 BOXES = (

@@ -1,10 +1,8 @@
 """What the map shows in a bounding box."""
 
 from functools import cache
-from typing import Any
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, bindparam, or_, select, true, union_all
+from sqlalchemy import ColumnElement, Float, bindparam, or_, select, true, union_all
 
 from floodlit.accounts.models import Role, User
 from floodlit.core.clock import get_current_time
@@ -14,7 +12,6 @@ from floodlit.discovery.grid import BoundingBox
 from floodlit.discovery.map_filters import (
     BOXES,
     IS_IN_BOX,
-    NOW,
     ActiveFilters,
     build_filter_conditions,
     get_box_parameters,
@@ -22,7 +19,8 @@ from floodlit.discovery.map_filters import (
 from floodlit.discovery.models import COORDINATE_SCALE
 from floodlit.discovery.schemas import VenuePins, VenuePinsQuery
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.queries import select_spots_left
+from floodlit.timeslots.queries import NOW, AnySelect, select_spots_left
+from floodlit.timeslots.rules import to_local_time
 from floodlit.venues.models import IS_LIVE, IS_PENDING, Venue
 
 # Up to this many venues in a box of up to this width are all pins. Otherwise cells are clusters.
@@ -47,14 +45,14 @@ _PIN_COLUMNS = (
 
 
 def _is_in_viewport() -> ColumnElement[bool]:
-    west, east = bindparam("west"), bindparam("east")
+    west, east = bindparam("west", type_=Float), bindparam("east", type_=Float)
     return Venue.lat.between(bindparam("south"), bindparam("north")) & or_(
         Venue.lng.between(west, east), (west > east) & or_(Venue.lng >= west, Venue.lng <= east)
     )
 
 
 @cache
-def _select_pins(filters: ActiveFilters, viewer_role: Role) -> Select[*tuple[Any, ...]]:
+def _select_pins(filters: ActiveFilters, viewer_role: Role) -> AnySelect:
     conditions = build_filter_conditions(filters)
     venues_in_box = select(*_PIN_COLUMNS).where(IS_IN_BOX, IS_LIVE, *conditions)
     live_venues = venues_in_box.limit(MAX_PIN_COUNT).correlate(BOXES).lateral()
@@ -90,7 +88,9 @@ def get_venue_pins(query: VenuePinsQuery, viewer: User) -> VenuePins:
     cells = count_venues_per_cell(box, filters, filter_values)
 
     is_sparse = sum(count for _, _, count in cells) <= MAX_UNCLUSTERED_VENUE_COUNT
-    max_unclustered_width = MAX_UNCLUSTERED_WIDTH_DEGREES if is_sparse else STREET_LEVEL_WIDTH_DEGREES
+    max_unclustered_width = (
+        MAX_UNCLUSTERED_WIDTH_DEGREES if is_sparse else STREET_LEVEL_WIDTH_DEGREES
+    )
     if box.width <= max_unclustered_width:
         pin_boxes, clusters = box.split_at_antimeridian(), []
     else:
@@ -100,7 +100,9 @@ def get_venue_pins(query: VenuePinsQuery, viewer: User) -> VenuePins:
             for lat, lng, count in cells
             if count == 1 and box.contains_point(lat, lng)
         ]
-        clusters = [{"lat": lat, "lng": lng, "count": count} for lat, lng, count in cells if count > 1]
+        clusters = [
+            {"lat": lat, "lng": lng, "count": count} for lat, lng, count in cells if count > 1
+        ]
 
     result = db.session.execute(
         _select_pins(filters, viewer.role),
@@ -110,5 +112,5 @@ def get_venue_pins(query: VenuePinsQuery, viewer: User) -> VenuePins:
     pins = [dict(zip(column_names, row, strict=True)) for row in result]
     for pin in pins:
         if pin["next_game_start"]:
-            pin["next_game_start"] = pin["next_game_start"].astimezone(ZoneInfo(pin["time_zone"]))
+            pin["next_game_start"] = to_local_time(pin["next_game_start"], pin["time_zone"])
     return VenuePins.model_validate({"pins": pins, "clusters": clusters})

@@ -43,6 +43,12 @@ class Venue(Base):
             postgresql_using="spgist",
             postgresql_where=text("status = 'verified'"),
         ),
+        Index(
+            "ix_venues_name_trigrams",
+            "normalized_name",
+            postgresql_using="gin",
+            postgresql_ops={"normalized_name": "gin_trgm_ops"},
+        ),
         Index("ix_venues_pending", "created_at", "id", postgresql_where=text("status = 'pending'")),
         Index(
             "ix_venues_pending_creator",

@@ -7,6 +7,18 @@ from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, NotFoundError
 from floodlit.venues.models import Venue, VenueManager
 
+# The fields of VenueSummary.
+SUMMARY_COLUMNS = (
+    Venue.id,
+    Venue.name,
+    Venue.lat,
+    Venue.lng,
+    Venue.status,
+    Venue.surface,
+    Venue.city_name,
+    Venue.cover_thumbnail_url.label("thumbnail_url"),
+)
+
 
 def is_visible_to(venue: Venue, viewer: User | None) -> bool:
     if venue.is_live:

@@ -32,10 +32,7 @@ def create_tables() -> None:
                 name="geography",
                 nullable=False,
             ),
-            sa.Computed(
-                "ST_SetSRID(ST_MakePoint(lng, lat), 4326)::geography",
-                persisted=True,
-            ),
+            sa.Computed("ST_SetSRID(ST_MakePoint(lng, lat), 4326)::geography", persisted=True),
             nullable=False,
         ),
         sa.Column("city_name", sa.Text(), nullable=True),
@@ -102,6 +99,14 @@ def create_tables() -> None:
         ["merged_into_id"],
         unique=False,
         postgresql_where=sa.text("merged_into_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_venues_name_trigrams",
+        "venues",
+        ["normalized_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"normalized_name": "gin_trgm_ops"},
     )
     op.create_index(
         "ix_venues_pending",

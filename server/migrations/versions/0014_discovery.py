@@ -1,5 +1,6 @@
 """Create the venue counts per grid cell, and the trigger that maintains them."""
 
+import sqlalchemy as sa
 from alembic import op
 
 revision = "0014"
@@ -74,4 +75,17 @@ def create_triggers() -> None:
 
 
 def create_tables() -> None:
-    pass
+    op.create_table(
+        "venue_cells",
+        sa.Column("level", sa.SmallInteger(), nullable=False),
+        sa.Column("x", sa.Integer(), nullable=False),
+        sa.Column("y", sa.Integer(), nullable=False),
+        sa.Column("surface", sa.Text(), nullable=False),
+        sa.Column("is_verified", sa.Boolean(), nullable=False),
+        sa.Column("venue_count", sa.Integer(), nullable=False),
+        sa.Column("lat_sum", sa.BigInteger(), nullable=False),
+        sa.Column("lng_sum", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "level", "x", "y", "surface", "is_verified", name=op.f("pk_venue_cells")
+        ),
+    )

@@ -1,0 +1,20 @@
+from uuid import UUID
+
+from floodlit.accounts.authentication import get_current_user
+from floodlit.core.routing import ApiBlueprint
+from floodlit.discovery import pins
+from floodlit.discovery.schemas import VenuePins, VenuePinsQuery
+from floodlit.discovery.venue_detail import get_venue_detail
+from floodlit.venues.schemas import VenueDetail
+
+blueprint = ApiBlueprint(__name__)
+
+
+@blueprint.get("/venues/pins")
+def get_venue_pins(query: VenuePinsQuery) -> VenuePins:
+    return pins.get_venue_pins(query, get_current_user())
+
+
+@blueprint.get("/venues/<venue_id>")
+def get_venue(venue_id: UUID) -> VenueDetail:
+    return get_venue_detail(venue_id, get_current_user())
