@@ -20,7 +20,12 @@ export function createRegion({ lat, lng }: MapPoint, spanMeters = CITY_SPAN_METE
 
 export function zoomToPoint(region: MapRegion, { lat, lng }: MapPoint): MapRegion {
   const [latSpan, lngSpan] = [region.latSpan, region.lngSpan];
-  return { lat, lng, latSpan: latSpan / CLUSTER_ZOOM_FACTOR, lngSpan: lngSpan / CLUSTER_ZOOM_FACTOR };
+  return {
+    lat,
+    lng,
+    latSpan: latSpan / CLUSTER_ZOOM_FACTOR,
+    lngSpan: lngSpan / CLUSTER_ZOOM_FACTOR,
+  };
 }
 
 export function isInRegion(point: MapPoint, region: MapRegion): boolean {

@@ -149,6 +149,33 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    searchVenues: build.query<SearchVenuesApiResponse, SearchVenuesApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/venues`,
+        params: {
+          query: queryArg.query,
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+        },
+      }),
+    }),
+    getVenue: build.query<GetVenueApiResponse, GetVenueApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/venues/${queryArg.venueId}` }),
+    }),
+    getVenuePins: build.query<GetVenuePinsApiResponse, GetVenuePinsApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/venues/pins`,
+        params: {
+          west: queryArg.west,
+          south: queryArg.south,
+          east: queryArg.east,
+          north: queryArg.north,
+          surface: queryArg.surface,
+          verifiedOnly: queryArg.verifiedOnly,
+          hasSlotsToday: queryArg.hasSlotsToday,
+        },
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
@@ -251,6 +278,26 @@ export type AddInterestApiArg = {
 export type RemoveInterestApiResponse = /** status 200 OK */ TimeslotDetail;
 export type RemoveInterestApiArg = {
   timeslotId: string;
+};
+export type SearchVenuesApiResponse = /** status 200 OK */ VenueSearchResults;
+export type SearchVenuesApiArg = {
+  query?: string;
+  lat?: number | null;
+  lng?: number | null;
+};
+export type GetVenueApiResponse = /** status 200 OK */ VenueDetail;
+export type GetVenueApiArg = {
+  venueId: string;
+};
+export type GetVenuePinsApiResponse = /** status 200 OK */ VenuePins;
+export type GetVenuePinsApiArg = {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+  surface?: Surface | null;
+  verifiedOnly?: boolean;
+  hasSlotsToday?: boolean;
 };
 export type GetHealthApiResponse = /** status 200 OK */ Health;
 export type GetHealthApiArg = void;
@@ -564,6 +611,74 @@ export type BookingRequest = {
   /** Omit it to keep the guests of a current booking. */
   guests?: GuestInput[] | null;
 };
+export type VenueStatus = 'pending' | 'approved' | 'verified' | 'rejected';
+export type VenueSearchResult = {
+  id: string;
+  name: string;
+  lat: number;
+  lng: number;
+  status: VenueStatus;
+  surface: Surface | null;
+  cityName: string | null;
+  thumbnailUrl: string | null;
+  distanceMeters: number | null;
+};
+export type VenueSearchResults = {
+  items: VenueSearchResult[];
+  nextCursor: string | null;
+};
+export type VenuePhotoResponse = {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+};
+export type VenueViewer = {
+  isManager: boolean;
+  canCreateTimeslot: boolean;
+};
+export type VenueDetail = {
+  id: string;
+  name: string;
+  lat: number;
+  lng: number;
+  status: VenueStatus;
+  surface: Surface | null;
+  cityName: string | null;
+  thumbnailUrl: string | null;
+  lit: boolean | null;
+  paid: boolean | null;
+  timeZone: string;
+  currency: string;
+  currencyDecimals: number;
+  isImported: boolean;
+  credit: string | null;
+  rejectionReason: string | null;
+  photos: VenuePhotoResponse[];
+  viewer: VenueViewer;
+};
+export type VenuePin = {
+  id: string;
+  name: string;
+  lat: number;
+  lng: number;
+  status: VenueStatus;
+  surface: Surface | null;
+  lit: boolean | null;
+  thumbnailUrl: string | null;
+  /** With the venue's UTC offset. */
+  nextGameStart: string | null;
+  /** Null also for an imported game. */
+  nextGameSpotsLeft: number | null;
+};
+export type VenueCluster = {
+  lat: number;
+  lng: number;
+  count: number;
+};
+export type VenuePins = {
+  pins: VenuePin[];
+  clusters: VenueCluster[];
+};
 export type Health = {
   status: 'ok';
 };
@@ -597,6 +712,12 @@ export const {
   useLeaveTimeslotMutation,
   useAddInterestMutation,
   useRemoveInterestMutation,
+  useSearchVenuesQuery,
+  useLazySearchVenuesQuery,
+  useGetVenueQuery,
+  useLazyGetVenueQuery,
+  useGetVenuePinsQuery,
+  useLazyGetVenuePinsQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
 } = injectedRtkApi;

@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Surface } from '@/shared/api/generated';
-import { Chip, ChipScroller, Icon, IconTile, ListRow, Sheet, VenueImage } from '@/shared/components';
+import {
+  Chip,
+  ChipScroller,
+  Icon,
+  IconTile,
+  ListRow,
+  Sheet,
+  VenueImage,
+} from '@/shared/components';
 import { SURFACES } from '@/shared/surfaces';
 
 import type { MapFilters } from '../hooks/useVenuePins';
@@ -63,7 +71,11 @@ export function MapFilterChips({ filters, onChange }: MapFilterChipsProps) {
                   <IconTile icon="layers-outline" />
                 )
               }
-              trailing={surface === filters.surface && <Icon name="checkmark-circle" color="lime" size={24} />}
+              trailing={
+                surface === filters.surface && (
+                  <Icon name="checkmark-circle" color="lime" size={24} />
+                )
+              }
               hasChevron={false}
               onPress={() => selectSurface(surface)}
             />

@@ -59,7 +59,11 @@ export function MapFooter({ status, error, children, ...handlers }: MapFooterPro
         icon="options-outline"
         title={t('noMatches.title')}
         message={t('noMatches.message')}
-        action={{ label: t('filters.clear'), variant: 'secondary', onPress: handlers.onClearFilters }}
+        action={{
+          label: t('filters.clear'),
+          variant: 'secondary',
+          onPress: handlers.onClearFilters,
+        }}
       />
     ),
   };

@@ -5,7 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getTint } from '@/shared/theme';
 
-const SCRIM_COLORS = [getTint('screen', 0.9), getTint('screen', 0.55), getTint('screen', 0)] as const;
+const SCRIM_COLORS = [
+  getTint('screen', 0.9),
+  getTint('screen', 0.55),
+  getTint('screen', 0),
+] as const;
 
 type MapHeaderProps = { children: ReactNode; notice: ReactNode };
 
@@ -18,7 +22,10 @@ export function MapHeader({ children, notice }: MapHeaderProps) {
       className="absolute left-0 right-0 top-0 gap-3 px-gutter"
       style={{ paddingTop: top + 8 }}
     >
-      <LinearGradient colors={SCRIM_COLORS} style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]} />
+      <LinearGradient
+        colors={SCRIM_COLORS}
+        style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
+      />
       {children}
       <View className="rounded-control bg-screen">{notice}</View>
     </View>

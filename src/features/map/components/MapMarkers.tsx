@@ -30,7 +30,13 @@ export function MapMarkers({
   return (
     <>
       {layout.clusters.map(({ lat, lng, count }) => (
-        <ClusterMarker key={`${lat},${lng}`} lat={lat} lng={lng} count={count} onPress={onClusterPress} />
+        <ClusterMarker
+          key={`${lat},${lng}`}
+          lat={lat}
+          lng={lng}
+          count={count}
+          onPress={onClusterPress}
+        />
       ))}
       {layout.shapedPins.map(({ pin, shape }) => (
         <VenueMarker
@@ -54,5 +60,9 @@ export const DevicePositionMarker = memo(function DevicePositionMarker() {
   const { t } = useTranslation('map');
   const { Marker } = useAdapters().map;
   const position = useDevicePosition();
-  return position && <Marker {...position} {...markerImages.user} accessibilityLabel={t('location.you')} />;
+  return (
+    position && (
+      <Marker {...position} {...markerImages.user} accessibilityLabel={t('location.you')} />
+    )
+  );
 });

@@ -19,7 +19,13 @@ type VenueCarouselProps = {
 };
 
 /** The venues in view, one card at a time, with the edge of the next one showing. */
-export function VenueCarousel({ pins, width, selectedIndex, onSelect, onPress }: VenueCarouselProps) {
+export function VenueCarousel({
+  pins,
+  width,
+  selectedIndex,
+  onSelect,
+  onPress,
+}: VenueCarouselProps) {
   const { t } = useTranslation('map');
   const listRef = useRef<FlashListRef<VenuePin>>(null);
   const pageWidth = width - 2 * sizes.gutter + CARD_GAP;

@@ -11,9 +11,24 @@ import type { PinShape } from '../declutterMarkers';
 import { markerImages } from './markerImages';
 
 const APPEARANCES = {
-  selected: { className: 'h-9 border-white bg-white', icon: 'onAccent', text: 'onAccent', zIndex: 6 },
-  today: { className: 'h-[30px] border-lime bg-lime', icon: 'onAccent', text: 'onAccent', zIndex: 5 },
-  pending: { className: 'h-[30px] border-warning bg-card', icon: 'warning', text: 'warning', zIndex: 5 },
+  selected: {
+    className: 'h-9 border-white bg-white',
+    icon: 'onAccent',
+    text: 'onAccent',
+    zIndex: 6,
+  },
+  today: {
+    className: 'h-[30px] border-lime bg-lime',
+    icon: 'onAccent',
+    text: 'onAccent',
+    zIndex: 5,
+  },
+  pending: {
+    className: 'h-[30px] border-warning bg-card',
+    icon: 'warning',
+    text: 'warning',
+    zIndex: 5,
+  },
   week: { className: 'h-7 border-track bg-card', icon: 'lime', text: 'primary', zIndex: 3 },
 } as const;
 

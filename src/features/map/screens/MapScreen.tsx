@@ -46,10 +46,14 @@ export function MapScreen() {
   const { data } = pinsQuery;
 
   const visiblePins = useMemo(
-    () => (data && region ? data.pins.filter((pin) => isInRegion(pin, region)).sort(comparePins) : []),
+    () =>
+      data && region ? data.pins.filter((pin) => isInRegion(pin, region)).sort(comparePins) : [],
     [data, region],
   );
-  const selectedIndex = Math.max(0, visiblePins.findIndex((pin) => pin.id === swipedVenueId));
+  const selectedIndex = Math.max(
+    0,
+    visiblePins.findIndex((pin) => pin.id === swipedVenueId),
+  );
 
   const openVenue = useCallback(
     (venueId: string) => navigation.navigate('VenueDetail', { venueId }),
@@ -104,7 +108,9 @@ export function MapScreen() {
           positionFailure ? (
             <PositionFailureNotice failure={positionFailure} />
           ) : (
-            (status !== 'failed' || !isOnline) && <StaleDataNotice query={pinsQuery} isOnline={isOnline} />
+            (status !== 'failed' || !isOnline) && (
+              <StaleDataNotice query={pinsQuery} isOnline={isOnline} />
+            )
           )
         }
       >

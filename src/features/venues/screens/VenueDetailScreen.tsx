@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAdapters } from '@/adapters';
+import { useGameSearchPages } from '@/features/games';
+import { hasErrorCode, useRefetchOnScreenFocus } from '@/shared/api';
+import { Button, Footer, Header, Screen, StaleDataNotice, Text } from '@/shared/components';
+import { getDirectionsUrl } from '@/shared/directions';
+import type { ScreenProps } from '@/shared/navigation';
+import { useIsOnline } from '@/state';
+
+import { venuesApi } from '../api';
+import { VenueFacts } from '../components/VenueFacts';
+import { VenueGames } from '../components/VenueGames';
+import { VenueHero } from '../components/VenueHero';
+import { VenuePlaceholderScreen } from '../components/VenuePlaceholderScreen';
+
+export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetail'>) {
+  const { t } = useTranslation(['venues', 'common']);
+  const { linking } = useAdapters();
+  const isOnline = useIsOnline();
+  const venueQuery = venuesApi.useGetVenueQuery({ venueId: route.params.venueId });
+  const venue = venueQuery.currentData;
+  // After a merge the response carries the surviving venue's id.
+  const gamesQuery = useGameSearchPages({ venueId: venue?.id ?? route.params.venueId });
+
+  const refetchAll = () => Promise.all([venueQuery.refetch(), gamesQuery.refetch()]);
+  useRefetchOnScreenFocus(refetchAll);
+
+  if (!venue || hasErrorCode(venueQuery.error, 'venue_not_found')) {
+    return <VenuePlaceholderScreen query={{ ...venueQuery, refetch: refetchAll }} />;
+  }
+
+  const { canCreateTimeslot } = venue.viewer;
+  function getFooterNote() {
+    if (!canCreateTimeslot) return t('createGame.unavailable');
+    return !isOnline && t('common:offline.actionDisabled');
+  }
+
+  return (
+    <Screen
+      header={<Header isOverlay />}
+      hero={<VenueHero venue={venue} />}
+      onRefresh={refetchAll}
+      footer={
+        <Footer note={getFooterNote()}>
+          <Button
+            label={t('createGame.action')}
+            icon="add"
+            className="flex-1"
+            isDisabled={!canCreateTimeslot || !isOnline}
+            onPress={() => navigation.navigate('CreateTimeslot', { venueId: venue.id })}
+          />
+        </Footer>
+      }
+    >
+      <StaleDataNotice query={{ ...venueQuery, refetch: refetchAll }} isOnline={isOnline} />
+      <VenueFacts venue={venue} />
+      <View className="flex-row gap-2">
+        <Button
+          label={t('directions')}
+          icon="navigate-outline"
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          onPress={() => linking.openUrl(getDirectionsUrl(venue))}
+        />
+      </View>
+      {canCreateTimeslot && <VenueGames query={gamesQuery} />}
+      {venue.credit && (
+        <Text variant="caption" color="secondary" className="text-center">
+          {t('credit', { credit: venue.credit })}
+        </Text>
+      )}
+    </Screen>
+  );
+}
