@@ -1,0 +1,34 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+
+import { persistEndpoint } from '@/shared/api';
+import { api, type Me } from '@/shared/api/generated';
+
+type MutationLifecycle = {
+  dispatch: Dispatch;
+  queryFulfilled: Promise<{ data: Me }>;
+};
+
+async function cacheReturnedMe(_args: unknown, { dispatch, queryFulfilled }: MutationLifecycle) {
+  // The caller of the mutation shows its error.
+  const result = await queryFulfilled.catch(() => null);
+  if (result === null) return;
+  dispatch(
+    api.util.upsertQueryEntries([{ endpointName: 'getMe', arg: undefined, value: result.data }]),
+  );
+}
+
+api.enhanceEndpoints({
+  endpoints: {
+    getMe: { providesTags: ['Me'] },
+    updateMe: {
+      onQueryStarted: cacheReturnedMe,
+      invalidatesTags: (result, _error, { profileUpdate }) =>
+        result && profileUpdate.displayName ? ['Timeslot', 'TimeslotList', 'Player'] : [],
+    },
+    changeEmail: { onQueryStarted: cacheReturnedMe },
+    verifyEmail: { onQueryStarted: cacheReturnedMe, invalidatesTags: ['PayoutAccount'] },
+  },
+});
+
+persistEndpoint(api.endpoints.getMe, 1);
+persistEndpoint(api.endpoints.getServerConfig, 1);

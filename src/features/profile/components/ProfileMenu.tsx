@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow } from '@/shared/components';
+import { languageNames, type Language } from '@/shared/i18n';
+
+export function ProfileMenu() {
+  const { t, i18n } = useTranslation('profile');
+  const navigation = useNavigation();
+  return (
+    <Card padding="rows">
+      <ListRow
+        icon="language-outline"
+        title={t('language.title')}
+        value={languageNames[i18n.language as Language]}
+        onPress={() => navigation.navigate('Language')}
+      />
+      <ListRow
+        icon="settings-outline"
+        title={t('account.title')}
+        onPress={() => navigation.navigate('Account')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSignOut } from '@/features/auth';
+import { useGetMeQuery } from '@/shared/api/generated';
+import {
+  Card,
+  ConfirmSheet,
+  Header,
+  ListRow,
+  QueryBoundary,
+  Screen,
+  SkeletonCards,
+} from '@/shared/components';
+
+import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
+import { OperatorLinks } from '../components/OperatorLinks';
+import { SignInDetails } from '../components/SignInDetails';
+
+export function AccountScreen() {
+  const { t } = useTranslation('profile');
+  const meQuery = useGetMeQuery();
+  const signOut = useSignOut();
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <Screen header={<Header title={t('account.title')} />}>
+      <QueryBoundary query={meQuery} skeleton={<SkeletonCards count={1} />}>
+        {(me) => <SignInDetails me={me} />}
+      </QueryBoundary>
+      <OperatorLinks />
+      <Card padding="rows">
+        <ListRow
+          icon="log-out-outline"
+          title={t('signOut.action')}
+          hasChevron={false}
+          onPress={() => setOpenSheet('signOut')}
+        />
+        <ListRow
+          icon="trash-outline"
+          title={t('delete.action')}
+          hasChevron={false}
+          isDestructive
+          onPress={() => setOpenSheet('delete')}
+        />
+      </Card>
+      <ConfirmSheet
+        isOpen={openSheet === 'signOut'}
+        onClose={closeSheet}
+        title={t('signOut.title')}
+        message={t('signOut.message')}
+        confirmLabel={t('signOut.action')}
+        onConfirm={signOut}
+      />
+      <DeleteAccountSheet isOpen={openSheet === 'delete'} onClose={closeSheet} />
+    </Screen>
+  );
+}
