@@ -1,7 +1,14 @@
 import type { Feature } from '@/shared/navigation';
 
+import { TimeslotDetailScreen } from './screens/TimeslotDetailScreen';
+
+export { useGetTimeslotQuery, useLeaveTimeslotMutation } from './api';
+export { HoldCountdown } from './components/HoldCountdown';
+
 export type TimeslotRoutes = {
   TimeslotDetail: { timeslotId: string };
 };
 
-export const timeslotFeature: Feature = {};
+export const timeslotFeature: Feature = {
+  screens: { TimeslotDetail: { component: TimeslotDetailScreen, path: 'games/:timeslotId' } },
+};

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { TimeslotDetail } from '@/shared/api/generated';
+import { Card, FillBar, Icon, Text, type IconName } from '@/shared/components';
+import { useFormatters } from '@/shared/format';
+import type { ColorName } from '@/shared/theme';
+
+function Count({ label, value }: { label: string; value: string | number }) {
+  return (
+    <View accessible aria-label={`${label}: ${value}`} className="flex-1 items-center">
+      <Text variant="title" weight="bold" isTabular>
+        {value}
+      </Text>
+      <Text variant="caption" color="secondary" className="text-center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function Remark({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {
+  return (
+    <View className="flex-row gap-2">
+      <View className="h-5 justify-center">
+        <Icon name={icon} size={16} color={color} />
+      </View>
+      <Text variant="small" color={color} className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function CountsCard({ timeslot }: { timeslot: TimeslotDetail }) {
+  const { t } = useTranslation('timeslot');
+  const { formatShortDate, formatTime } = useFormatters();
+  const { capacity, goingCount, heldCount, playersNeeded, minPlayersDeadline, status } = timeslot;
+  const isUpcoming = status === 'open' || status === 'full';
+
+  if (capacity === null) {
+    return (
+      <Card className="gap-3">
+        <Remark icon="star-outline" color="primary" text={t('interestedCount', { count: timeslot.interestedCount })} />
+        <Remark icon="globe-outline" color="secondary" text={t('importedFrom', { source: timeslot.sourceName })} />
+      </Card>
+    );
+  }
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row">
+        <Count label={t('counts.going')} value={`${goingCount}/${capacity}`} />
+        <Count label={t('counts.interested')} value={timeslot.interestedCount} />
+        <Count label={t('counts.waitlist')} value={timeslot.waitlistCount} />
+      </View>
+      <FillBar value={goingCount + heldCount} max={capacity} />
+      {isUpcoming && heldCount > 0 && timeslot.viewer.state !== 'held' && (
+        <Remark icon="timer-outline" color="secondary" text={t('heldSpots', { count: heldCount })} />
+      )}
+      {isUpcoming && playersNeeded && minPlayersDeadline ? (
+        <Remark
+          icon="people-outline"
+          color="warning"
+          text={t('playersNeeded', {
+            count: playersNeeded,
+            date: formatShortDate(minPlayersDeadline),
+            time: formatTime(minPlayersDeadline),
+          })}
+        />
+      ) : null}
+      {isUpcoming && timeslot.isConfirmed && <Remark icon="checkmark-circle" color="success" text={t('confirmed')} />}
+    </Card>
+  );
+}
