@@ -29,7 +29,7 @@ export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'Timeslo
   const timeslot = query.currentData;
 
   // A mistyped link has a malformed id.
-  if (hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'validation_failed')) {
+  if (hasErrorCode(query.error, 'timeslot_not_found') || hasErrorCode(query.error, 'validation_failed')) {
     return (
       <Screen header={<Header />}>
         <EmptyState
