@@ -1,6 +1,7 @@
-import { createSlice, isFulfilled, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { tokenRejected } from '@/shared/api';
+import { api, type Me } from '@/shared/api/generated';
 
 export interface Session {
   token: string;
@@ -8,10 +9,7 @@ export interface Session {
   isProfileComplete: boolean;
 }
 
-interface SessionUser {
-  id: string;
-  isProfileComplete: boolean;
-}
+type SessionUser = Pick<Me, 'id' | 'isProfileComplete'>;
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -26,11 +24,8 @@ export const sessionSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(tokenRejected, () => null);
-    builder.addMatcher(isFulfilled, (session, action) => {
-      const endpointName = (action.meta.arg as { endpointName?: string }).endpointName;
-      if (session !== null && (endpointName === 'getMe' || endpointName === 'updateMe')) {
-        session.isProfileComplete = (action.payload as SessionUser).isProfileComplete;
-      }
+    builder.addMatcher(isAnyOf(api.endpoints.getMe.matchFulfilled, api.endpoints.updateMe.matchFulfilled), (session, { payload }) => {
+      if (session?.userId === payload.id) session.isProfileComplete = payload.isProfileComplete;
     });
   },
 });
