@@ -1,7 +1,10 @@
 import { createPlayer, expect, failRequests, goOffline, goOnline, signIn, test } from './support';
 import { addPlayers, createTimeslot } from './support/timeslots';
 
-test('acceptance check 4: a waitlisted player is going once another leaves', async ({ page, openSecondPage }) => {
+test('acceptance check 4: a waitlisted player is going once another leaves', async ({
+  page,
+  openSecondPage,
+}) => {
   const { id } = await createTimeslot(await createPlayer(), { capacity: 10 });
   const [leavingPlayer] = await addPlayers(id, 10);
   await signIn(page, await createPlayer(), `/games/${id}`);
@@ -20,7 +23,9 @@ test('acceptance check 4: a waitlisted player is going once another leaves', asy
   await expect(page.getByLabel('Waitlist: 0')).toBeVisible();
 });
 
-test('acceptance check 7: the detail lists three attendees with position and skill', async ({ page }) => {
+test('acceptance check 7: the detail lists three attendees with position and skill', async ({
+  page,
+}) => {
   const { id } = await createTimeslot(await createPlayer());
   await addPlayers(id, 3);
 
@@ -47,7 +52,9 @@ test('a player can be interested and going at once', async ({ page }) => {
   await expect(page.getByLabel('Interested: 1')).toBeVisible();
 });
 
-test('an opened game shows after an offline restart, and Join returns with the connection', async ({ page }) => {
+test('an opened game shows after an offline restart, and Join returns with the connection', async ({
+  page,
+}) => {
   const { id } = await createTimeslot(await createPlayer());
   await signIn(page, await createPlayer(), `/games/${id}`);
   const joinButton = page.getByRole('button', { name: 'Join', exact: true });
@@ -91,5 +98,7 @@ test('a game can be added to the calendar', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Add to calendar' }).click();
 
-  await expect(page.getByRole('alert')).toContainText(`Evening 5-a-side, ${new Date(start).toISOString()}`);
+  await expect(page.getByRole('alert')).toContainText(
+    `Evening 5-a-side, ${new Date(start).toISOString()}`,
+  );
 });

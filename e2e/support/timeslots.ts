@@ -53,7 +53,9 @@ export async function createTimeslot(
 /** Register `count` players, who join the game or its waitlist in order. */
 export async function addPlayers(timeslotId: string, count: number): Promise<Player[]> {
   const players = await Promise.all(
-    Array.from({ length: count }, (_, index) => createPlayer(SAMPLE_PROFILES[index % SAMPLE_PROFILES.length])),
+    Array.from({ length: count }, (_, index) =>
+      createPlayer(SAMPLE_PROFILES[index % SAMPLE_PROFILES.length]),
+    ),
   );
   for (const player of players) await player.api.joinTimeslot({ timeslotId, bookingRequest: {} });
   return players;

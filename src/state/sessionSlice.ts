@@ -24,9 +24,12 @@ export const sessionSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(tokenRejected, () => null);
-    builder.addMatcher(isAnyOf(api.endpoints.getMe.matchFulfilled, api.endpoints.updateMe.matchFulfilled), (session, { payload }) => {
-      if (session?.userId === payload.id) session.isProfileComplete = payload.isProfileComplete;
-    });
+    builder.addMatcher(
+      isAnyOf(api.endpoints.getMe.matchFulfilled, api.endpoints.updateMe.matchFulfilled),
+      (session, { payload }) => {
+        if (session?.userId === payload.id) session.isProfileComplete = payload.isProfileComplete;
+      },
+    );
   },
 });
 

@@ -26,11 +26,23 @@ async function startApp(adapters) {
   const counters = Object.fromEntries(
     ['session', 'device'].map((scope) => {
       const slice = createCounterSlice(`${scope}Counter`);
-      return [scope, { ...slice.actions, select: state.registerSlice(slice, { scope, persistence: { version: 1 } }) }];
+      return [
+        scope,
+        {
+          ...slice.actions,
+          select: state.registerSlice(slice, { scope, persistence: { version: 1 } }),
+        },
+      ];
     }),
   );
   const store = await state.restoreStore(adapters);
-  return { ...state, api, counters, store, getCachedUser: () => api.endpoints.getMe.select()(store.getState()).data };
+  return {
+    ...state,
+    api,
+    counters,
+    store,
+    getCachedUser: () => api.endpoints.getMe.select()(store.getState()).data,
+  };
 }
 
 async function startSignedInApp(adapters) {
@@ -63,7 +75,11 @@ it('restores the session and cached results after a restart', async () => {
 
   const app = await startApp(adapters);
 
-  expect(app.store.getState().session).toEqual({ token: 'secret-token', userId: 'user-id', isProfileComplete: true });
+  expect(app.store.getState().session).toEqual({
+    token: 'secret-token',
+    userId: 'user-id',
+    isProfileComplete: true,
+  });
   expect(app.getCachedUser()).toEqual(USER);
 });
 
@@ -96,7 +112,10 @@ it('discards a cache of another version', async () => {
   const adapters = createFakeAdapters();
   await startSignedInApp(adapters);
   const cache = JSON.parse(await AsyncStorage.getItem('floodlit.queryCache'));
-  await AsyncStorage.setItem('floodlit.queryCache', JSON.stringify({ ...cache, _persist: '{"version":0}' }));
+  await AsyncStorage.setItem(
+    'floodlit.queryCache',
+    JSON.stringify({ ...cache, _persist: '{"version":0}' }),
+  );
 
   const app = await startApp(adapters);
 
@@ -106,17 +125,20 @@ it('discards a cache of another version', async () => {
 it.each([
   ['device', 1],
   ['session', 0],
-])('restores a %s slice with count %i after sign-out and a restart', async (scope, expectedCount) => {
-  const adapters = createFakeAdapters();
-  const firstApp = await startSignedInApp(adapters);
-  firstApp.store.dispatch(firstApp.counters[scope].incremented());
-  firstApp.store.dispatch(firstApp.signedOut());
-  await flushStorage();
+])(
+  'restores a %s slice with count %i after sign-out and a restart',
+  async (scope, expectedCount) => {
+    const adapters = createFakeAdapters();
+    const firstApp = await startSignedInApp(adapters);
+    firstApp.store.dispatch(firstApp.counters[scope].incremented());
+    firstApp.store.dispatch(firstApp.signedOut());
+    await flushStorage();
 
-  const app = await startApp(adapters);
+    const app = await startApp(adapters);
 
-  expect(app.counters[scope].select(app.store.getState()).count).toBe(expectedCount);
-});
+    expect(app.counters[scope].select(app.store.getState()).count).toBe(expectedCount);
+  },
+);
 
 it('starts signed out when secure storage is unreadable', async () => {
   const adapters = createFakeAdapters();

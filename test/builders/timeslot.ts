@@ -18,7 +18,10 @@ export function buildAttendee(overrides: Partial<Attendee> = {}): Attendee {
 }
 
 /** A free, open game that the viewer may join. */
-export function buildTimeslotDetail({ viewer, ...overrides }: TimeslotOverrides = {}): TimeslotDetail {
+export function buildTimeslotDetail({
+  viewer,
+  ...overrides
+}: TimeslotOverrides = {}): TimeslotDetail {
   return {
     id: 'timeslot-id',
     title: 'Tuesday night 7s',

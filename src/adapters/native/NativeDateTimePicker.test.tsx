@@ -14,7 +14,9 @@ const SELECTED_DATE = new Date(2030, 0, 15);
 
 function renderPicker() {
   const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
-  render(<NativeDateTimePicker mode="date" label="Date" value={new Date(2030, 0, 1)} {...handlers} />);
+  render(
+    <NativeDateTimePicker mode="date" label="Date" value={new Date(2030, 0, 1)} {...handlers} />,
+  );
   return handlers;
 }
 

@@ -8,7 +8,13 @@ jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(),
 }));
 
-const EVENT = { title: 'Sunday 5s', start: new Date(0), end: new Date(1), location: 'The Cage', notes: '' };
+const EVENT = {
+  title: 'Sunday 5s',
+  start: new Date(0),
+  end: new Date(1),
+  location: 'The Cage',
+  notes: '',
+};
 
 function setSystemVersion(version) {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);

@@ -4,7 +4,12 @@ import { Platform } from 'react-native';
 import { createGoogleSignIn } from './googleSignIn';
 
 jest.mock('@react-native-google-signin/google-signin', () => ({
-  GoogleSignin: { configure: jest.fn(), hasPlayServices: jest.fn(), signOut: jest.fn(), signIn: jest.fn() },
+  GoogleSignin: {
+    configure: jest.fn(),
+    hasPlayServices: jest.fn(),
+    signOut: jest.fn(),
+    signIn: jest.fn(),
+  },
 }));
 
 const googleSignIn = createGoogleSignIn({ googleWebClientId: 'web-client-id' });

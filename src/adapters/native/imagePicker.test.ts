@@ -55,11 +55,15 @@ it.each([
 it('reports a refused camera permission', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
-  expect(await imagePicker.pickImages({ source: 'camera', selectionLimit: 1 })).toEqual({ status: 'denied' });
+  expect(await imagePicker.pickImages({ source: 'camera', selectionLimit: 1 })).toEqual({
+    status: 'denied',
+  });
 });
 
 it('reports a cancelled pick', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true });
 
-  expect(await imagePicker.pickImages({ source: 'library', selectionLimit: 1 })).toEqual({ status: 'cancelled' });
+  expect(await imagePicker.pickImages({ source: 'library', selectionLimit: 1 })).toEqual({
+    status: 'cancelled',
+  });
 });

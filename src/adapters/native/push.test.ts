@@ -63,13 +63,18 @@ it('exchanges a changed device token for an Expo token', async () => {
   Notifications.addPushTokenListener.mock.calls[0][0](devicePushToken);
 
   await waitFor(() => expect(listener).toHaveBeenCalledWith('ExponentPushToken[1]'));
-  expect(Notifications.getExpoPushTokenAsync).toHaveBeenCalledWith({ projectId: 'project-id', devicePushToken });
+  expect(Notifications.getExpoPushTokenAsync).toHaveBeenCalledWith({
+    projectId: 'project-id',
+    devicePushToken,
+  });
 });
 
 it('delivers and clears the tap that launched the app', () => {
   const listener = jest.fn();
   const data = { timeslotId: 'timeslot-id' };
-  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: { request: { content: { data } } } });
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: { content: { data } } },
+  });
 
   push.addTapListener(listener);
 

@@ -7,17 +7,26 @@ const PERSISTED_TIMESLOT_COUNT = 40;
 /** Shows the detail that a mutation returns without waiting for the refetch. */
 async function cacheReturnedTimeslot(
   { timeslotId }: { timeslotId: string },
-  { dispatch, queryFulfilled }: { dispatch: AppDispatch; queryFulfilled: Promise<{ data: TimeslotDetail }> },
+  {
+    dispatch,
+    queryFulfilled,
+  }: { dispatch: AppDispatch; queryFulfilled: Promise<{ data: TimeslotDetail }> },
 ): Promise<void> {
   // The caller of the mutation reports its error.
   const result = await queryFulfilled.catch(() => null);
   if (result === null) return;
   dispatch(
-    api.util.upsertQueryEntries([{ endpointName: 'getTimeslot', arg: { timeslotId }, value: result.data }]),
+    api.util.upsertQueryEntries([
+      { endpointName: 'getTimeslot', arg: { timeslotId }, value: result.data },
+    ]),
   );
 }
 
-function getTimeslotTags(_result: unknown, _error: unknown, { timeslotId }: { timeslotId: string }) {
+function getTimeslotTags(
+  _result: unknown,
+  _error: unknown,
+  { timeslotId }: { timeslotId: string },
+) {
   return [{ type: 'Timeslot', id: timeslotId } as const];
 }
 

@@ -3,7 +3,9 @@ import { createTestStore, stubEndpoint, stubEndpointError } from '@test';
 import { api } from './generated';
 
 function signInWith(store, email = 'ana@example.com') {
-  return store.dispatch(api.endpoints.login.initiate({ loginRequest: { email, password: 'password' } }));
+  return store.dispatch(
+    api.endpoints.signIn.initiate({ credentials: { email, password: 'password' } }),
+  );
 }
 
 function getIdempotencyKeys(request) {
@@ -15,11 +17,18 @@ it('sends the bearer token and the language', async () => {
 
   await createTestStore().dispatch(api.endpoints.getMe.initiate());
 
-  expect(request.mock.calls[0][0].headers).toMatchObject({ Authorization: 'Bearer test-token', 'Accept-Language': 'en' });
+  expect(request.mock.calls[0][0].headers).toMatchObject({
+    Authorization: 'Bearer test-token',
+    'Accept-Language': 'en',
+  });
 });
 
 it('keeps the code, params and field errors, and drops the server’s message', async () => {
-  const body = { code: 'validation_failed', params: { count: 2 }, fieldErrors: { email: { code: 'missing' } } };
+  const body = {
+    code: 'validation_failed',
+    params: { count: 2 },
+    fieldErrors: { email: { code: 'missing' } },
+  };
   stubEndpointError('getMe', 422, { ...body, message: 'For programmers' });
 
   const { error } = await createTestStore().dispatch(api.endpoints.getMe.initiate());
@@ -48,7 +57,7 @@ it('signs out on 401', async () => {
 });
 
 it.each([0, 503])('repeats the idempotency key after status %i', async (status) => {
-  const request = stubEndpointError('login', status);
+  const request = stubEndpointError('signIn', status);
   const store = createTestStore(null);
 
   await signInWith(store);
@@ -58,7 +67,7 @@ it.each([0, 503])('repeats the idempotency key after status %i', async (status) 
 });
 
 it('uses a new idempotency key after a definite answer', async () => {
-  const request = stubEndpointError('login', 422);
+  const request = stubEndpointError('signIn', 422);
   const store = createTestStore(null);
 
   await signInWith(store);
@@ -68,7 +77,7 @@ it('uses a new idempotency key after a definite answer', async () => {
 });
 
 it('uses a new idempotency key for another body', async () => {
-  const request = stubEndpointError('login', 0);
+  const request = stubEndpointError('signIn', 0);
   const store = createTestStore(null);
 
   await signInWith(store, 'first@example.com');

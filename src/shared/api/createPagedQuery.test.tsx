@@ -9,7 +9,9 @@ const useGamePages = createPagedQuery(api.endpoints.listMyGames);
 
 it('appends the page at the cursor', async () => {
   stubEndpoint('listMyGames', ({ params }) =>
-    params.cursor === 'next' ? { items: ['second'], nextCursor: null } : { items: ['first'], nextCursor: 'next' },
+    params.cursor === 'next'
+      ? { items: ['second'], nextCursor: null }
+      : { items: ['first'], nextCursor: 'next' },
   );
   const store = createTestStore();
   const { result } = renderHook(() => useGamePages({ scope: 'past' }), {

@@ -1,10 +1,20 @@
 import { api } from './generated';
-import { MAX_PERSISTED_CHARACTERS, persistEndpoint, pickPersistedQueries } from './persistedQueries';
+import {
+  MAX_PERSISTED_CHARACTERS,
+  persistEndpoint,
+  pickPersistedQueries,
+} from './persistedQueries';
 
 persistEndpoint(api.endpoints.getTimeslot, 2);
 
 function buildQuery(overrides) {
-  return { endpointName: 'getTimeslot', status: 'fulfilled', data: {}, fulfilledTimeStamp: 1, ...overrides };
+  return {
+    endpointName: 'getTimeslot',
+    status: 'fulfilled',
+    data: {},
+    fulfilledTimeStamp: 1,
+    ...overrides,
+  };
 }
 
 it('keeps the newest results of an endpoint', () => {
@@ -22,11 +32,19 @@ it('drops an endpoint that is not persisted', () => {
 });
 
 it('drops a result over the size limit', () => {
-  const queries = { large: buildQuery({ data: 'x'.repeat(MAX_PERSISTED_CHARACTERS) }), small: buildQuery({}) };
+  const queries = {
+    large: buildQuery({ data: 'x'.repeat(MAX_PERSISTED_CHARACTERS) }),
+    small: buildQuery({}),
+  };
 
   expect(Object.keys(pickPersistedQueries(queries))).toEqual(['small']);
 });
 
-it.each(['pending', 'rejected'])('stores the earlier result of a %s query as fulfilled', (status) => {
-  expect(pickPersistedQueries({ key: buildQuery({ status, error: { status: 0 } }) })).toEqual({ key: buildQuery({}) });
-});
+it.each(['pending', 'rejected'])(
+  'stores the earlier result of a %s query as fulfilled',
+  (status) => {
+    expect(pickPersistedQueries({ key: buildQuery({ status, error: { status: 0 } }) })).toEqual({
+      key: buildQuery({}),
+    });
+  },
+);

@@ -26,6 +26,12 @@ export function AddToCalendarButton({ timeslot }: { timeslot: TimeslotDetail }) 
   }
 
   return (
-    <IconButton icon="calendar-outline" variant="plain" color="secondary" label={t('calendar.add')} onPress={addEvent} />
+    <IconButton
+      icon="calendar-outline"
+      variant="plain"
+      color="secondary"
+      label={t('calendar.add')}
+      onPress={addEvent}
+    />
   );
 }

@@ -29,7 +29,8 @@ function MainAction({ timeslot }: { timeslot: TimeslotDetail }) {
       />
     ) : null;
   }
-  if (viewer.canLeave && viewer.joinAction === null) return <LeaveButton timeslot={timeslot} className="flex-1" />;
+  if (viewer.canLeave && viewer.joinAction === null)
+    return <LeaveButton timeslot={timeslot} className="flex-1" />;
 
   function getJoinLabel(): string {
     if (viewer.joinAction === 'waitlist') return t('actions.joinWaitlist');
@@ -55,13 +56,18 @@ export function BookingFooter({ timeslot }: { timeslot: TimeslotDetail }) {
   const { joinRefusal, state } = timeslot.viewer;
   const isImported = timeslot.source === 'imported';
 
-  if (timeslot.status === 'cancelled' || (timeslot.status === 'finished' && !isImported)) return null;
+  if (timeslot.status === 'cancelled' || (timeslot.status === 'finished' && !isImported))
+    return null;
   if (joinRefusal === 'timeslot_started') return <Footer note={t('errors.timeslot_started')} />;
 
   const refusalNote = joinRefusal && !isImported && t(`errors.${joinRefusal}`);
   return (
     <Footer note={isOnline ? refusalNote : t('common:offline.actionDisabled')}>
-      {state === 'held' ? <LeaveButton timeslot={timeslot} /> : <InterestButton timeslot={timeslot} />}
+      {state === 'held' ? (
+        <LeaveButton timeslot={timeslot} />
+      ) : (
+        <InterestButton timeslot={timeslot} />
+      )}
       <MainAction timeslot={timeslot} />
     </Footer>
   );

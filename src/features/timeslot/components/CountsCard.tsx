@@ -41,8 +41,16 @@ export function CountsCard({ timeslot }: { timeslot: TimeslotDetail }) {
   if (capacity === null) {
     return (
       <Card className="gap-3">
-        <Remark icon="star-outline" color="primary" text={t('interestedCount', { count: timeslot.interestedCount })} />
-        <Remark icon="globe-outline" color="secondary" text={t('importedFrom', { source: timeslot.sourceName })} />
+        <Remark
+          icon="star-outline"
+          color="primary"
+          text={t('interestedCount', { count: timeslot.interestedCount })}
+        />
+        <Remark
+          icon="globe-outline"
+          color="secondary"
+          text={t('importedFrom', { source: timeslot.sourceName })}
+        />
       </Card>
     );
   }
@@ -56,7 +64,11 @@ export function CountsCard({ timeslot }: { timeslot: TimeslotDetail }) {
       </View>
       <FillBar value={goingCount + heldCount} max={capacity} />
       {isUpcoming && heldCount > 0 && timeslot.viewer.state !== 'held' && (
-        <Remark icon="timer-outline" color="secondary" text={t('heldSpots', { count: heldCount })} />
+        <Remark
+          icon="timer-outline"
+          color="secondary"
+          text={t('heldSpots', { count: heldCount })}
+        />
       )}
       {isUpcoming && playersNeeded && minPlayersDeadline ? (
         <Remark
@@ -69,7 +81,9 @@ export function CountsCard({ timeslot }: { timeslot: TimeslotDetail }) {
           })}
         />
       ) : null}
-      {isUpcoming && timeslot.isConfirmed && <Remark icon="checkmark-circle" color="success" text={t('confirmed')} />}
+      {isUpcoming && timeslot.isConfirmed && (
+        <Remark icon="checkmark-circle" color="success" text={t('confirmed')} />
+      )}
     </Card>
   );
 }

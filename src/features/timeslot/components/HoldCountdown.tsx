@@ -19,10 +19,19 @@ interface HoldCountdownProps {
 }
 
 /** Counts down on the server's clock, whatever the phone's clock is set to. */
-export function HoldCountdown({ label, expiresAt, serverTime, fetchedAt, onExpire }: HoldCountdownProps) {
+export function HoldCountdown({
+  label,
+  expiresAt,
+  serverTime,
+  fetchedAt,
+  onExpire,
+}: HoldCountdownProps) {
   const now = useNow();
   const elapsedMs = Math.max(0, now - (fetchedAt ?? now));
-  const secondsLeft = Math.max(0, Math.ceil((Date.parse(expiresAt) - Date.parse(serverTime) - elapsedMs) / 1000));
+  const secondsLeft = Math.max(
+    0,
+    Math.ceil((Date.parse(expiresAt) - Date.parse(serverTime) - elapsedMs) / 1000),
+  );
   const isExpired = secondsLeft === 0;
   const color = secondsLeft <= WARNING_SECONDS ? 'warning' : 'lime';
 

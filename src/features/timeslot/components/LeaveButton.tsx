@@ -13,7 +13,13 @@ function getBookingKind({ state, isOffer }: TimeslotDetail['viewer']) {
   return state === 'waitlisted' ? 'waitlist' : 'spot';
 }
 
-export function LeaveButton({ timeslot, className }: { timeslot: TimeslotDetail; className?: string }) {
+export function LeaveButton({
+  timeslot,
+  className,
+}: {
+  timeslot: TimeslotDetail;
+  className?: string;
+}) {
   const { t } = useTranslation('timeslot');
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
@@ -25,8 +31,10 @@ export function LeaveButton({ timeslot, className }: { timeslot: TimeslotDetail;
 
   const consequences = [t(`leave.${bookingKind}.message`)];
   if (guests.length > 0) consequences.push(t('leave.guests', { count: guests.length }));
-  if (refundMinor > 0) consequences.push(t('leave.refund', { amount: formatMoney(refundMinor, timeslot) }));
-  else if (paidMinor > 0) consequences.push(t('leave.noRefund', { amount: formatMoney(paidMinor, timeslot) }));
+  if (refundMinor > 0)
+    consequences.push(t('leave.refund', { amount: formatMoney(refundMinor, timeslot) }));
+  else if (paidMinor > 0)
+    consequences.push(t('leave.noRefund', { amount: formatMoney(paidMinor, timeslot) }));
 
   async function openSheet(): Promise<void> {
     // The refund depends on the time, so the sheet must not quote a cached one.

@@ -17,7 +17,9 @@ export function NotesPanel({ timeslot: { notes, organizer } }: { timeslot: Times
       {organizer?.displayName ? (
         <Card padding="rows">
           <ListRow
-            leading={<Avatar name={organizer.displayName} photoUrl={organizer.photoUrl} size={40} />}
+            leading={
+              <Avatar name={organizer.displayName} photoUrl={organizer.photoUrl} size={40} />
+            }
             title={organizer.displayName}
             subtitle={t('organizer')}
             onPress={() => navigation.navigate('PlayerProfile', { userId: organizer.userId })}

@@ -6,7 +6,13 @@ import type { Attendee, TimeslotDetail } from '@/shared/api/generated';
 import { Badge, EmptyState, PlayerRow, SectionHeader, Text } from '@/shared/components';
 import { useSession } from '@/state';
 
-function PartyRows({ attendee, waitlistPosition }: { attendee: Attendee; waitlistPosition?: number }) {
+function PartyRows({
+  attendee,
+  waitlistPosition,
+}: {
+  attendee: Attendee;
+  waitlistPosition?: number;
+}) {
   const { t } = useTranslation(['timeslot', 'common']);
   const navigation = useNavigation();
   const isViewer = useSession()?.userId === attendee.userId;
@@ -34,7 +40,9 @@ function PartyRows({ attendee, waitlistPosition }: { attendee: Attendee; waitlis
             </>
           }
           onPress={
-            attendee.displayName ? () => navigation.navigate('PlayerProfile', { userId: attendee.userId }) : undefined
+            attendee.displayName
+              ? () => navigation.navigate('PlayerProfile', { userId: attendee.userId })
+              : undefined
           }
         />
       </View>

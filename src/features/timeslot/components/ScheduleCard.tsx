@@ -13,7 +13,8 @@ import { AddToCalendarButton } from './AddToCalendarButton';
 export function ScheduleCard({ timeslot }: { timeslot: TimeslotDetail }) {
   const { t } = useTranslation(['timeslot', 'common']);
   const navigation = useNavigation();
-  const { formatShortDay, formatShortDate, formatTime, formatTimeRange, formatDistance } = useFormatters();
+  const { formatShortDay, formatShortDate, formatTime, formatTimeRange, formatDistance } =
+    useFormatters();
   const devicePosition = useDevicePosition();
   const { start, end, venue, refundDeadline, serverTime, status } = timeslot;
   const isUpcoming = status === 'open' || status === 'full';
@@ -46,7 +47,8 @@ export function ScheduleCard({ timeslot }: { timeslot: TimeslotDetail }) {
         title={venue.name}
         subtitle={joinDetails(
           venue.surface && t(`common:surface.${venue.surface}`),
-          devicePosition && t('distance', { distance: formatDistance(getDistanceMeters(devicePosition, venue)) }),
+          devicePosition &&
+            t('distance', { distance: formatDistance(getDistanceMeters(devicePosition, venue)) }),
         )}
         onPress={() => navigation.navigate('VenueDetail', { venueId: venue.id })}
       />

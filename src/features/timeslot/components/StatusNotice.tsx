@@ -21,7 +21,8 @@ export function StatusNotice({ timeslot, fetchedAt, onHoldExpire }: StatusNotice
     if (timeslot.priceMinor) sentences.push(t('cancelled.refunds'));
     return <Notice tone="error" icon="close-circle" message={sentences.join(' ')} />;
   }
-  if (status === 'finished') return <Notice tone="neutral" icon="flag-outline" message={t('finished')} />;
+  if (status === 'finished')
+    return <Notice tone="neutral" icon="flag-outline" message={t('finished')} />;
   if (viewer.holdExpiresAt !== null) {
     return (
       <HoldCountdown
@@ -35,13 +36,18 @@ export function StatusNotice({ timeslot, fetchedAt, onHoldExpire }: StatusNotice
   }
   if (viewer.state === 'going') {
     const count = viewer.guests.length;
-    return <Notice tone="success" message={count > 0 ? t('goingWithGuests', { count }) : t('going')} />;
+    return (
+      <Notice tone="success" message={count > 0 ? t('goingWithGuests', { count }) : t('going')} />
+    );
   }
   if (viewer.state === 'waitlisted') {
     const position = t('waitlistPosition', { position: viewer.waitlistPosition });
-    const outcome = t(timeslot.priceMinor && !viewer.isOrganizer ? 'waitlistOutcome.paid' : 'waitlistOutcome.free');
+    const outcome = t(
+      timeslot.priceMinor && !viewer.isOrganizer ? 'waitlistOutcome.paid' : 'waitlistOutcome.free',
+    );
     return <Notice tone="warning" icon="hourglass-outline" message={`${position} ${outcome}`} />;
   }
-  if (viewer.state === 'refunded') return <Notice icon="return-down-back" message={t('refunded')} />;
+  if (viewer.state === 'refunded')
+    return <Notice icon="return-down-back" message={t('refunded')} />;
   return null;
 }

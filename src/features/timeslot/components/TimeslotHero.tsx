@@ -13,7 +13,7 @@ export function TimeslotHero({ timeslot }: { timeslot: TimeslotDetail }) {
   return (
     <Hero surface={venue.surface} photoUrl={venue.photoUrl} height={190}>
       <BadgeGroup>
-        <KindBadge timeslot={timeslot} />
+        <KindBadge game={timeslot} />
         {skillMin !== null && skillMax !== null && (
           <Badge color="primary" label={formatSkillRange(skillMin, skillMax)} />
         )}

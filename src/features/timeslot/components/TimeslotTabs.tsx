@@ -13,7 +13,8 @@ export function TimeslotTabs({ timeslot }: { timeslot: TimeslotDetail }) {
   const { t } = useTranslation('timeslot');
   const [selectedTab, setSelectedTab] = useState<TabName>('players');
 
-  if (timeslot.source === 'imported') return timeslot.notes ? <NotesPanel timeslot={timeslot} /> : null;
+  if (timeslot.source === 'imported')
+    return timeslot.notes ? <NotesPanel timeslot={timeslot} /> : null;
 
   return (
     <>

@@ -14,7 +14,8 @@ export function useJoin(timeslot: TimeslotDetail): () => Promise<void> {
 
   return async () => {
     const timeslotId = timeslot.id;
-    if (timeslot.viewer.joinAction === 'pay') return navigation.navigate('Checkout', { timeslotId });
+    if (timeslot.viewer.joinAction === 'pay')
+      return navigation.navigate('Checkout', { timeslotId });
     const { error } = await joinTimeslot({ timeslotId, bookingRequest: {} });
     if (error) showError(error);
     else haptics.playNotification('success');

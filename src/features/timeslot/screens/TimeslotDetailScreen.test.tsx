@@ -1,13 +1,20 @@
 import { renderWithProviders, stubEndpoint, stubEndpointError, type RenderOptions } from '@test';
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildAttendee, buildTimeslotDetail, type TimeslotOverrides } from '../../../../test/builders/timeslot';
+import {
+  buildAttendee,
+  buildTimeslotDetail,
+  type TimeslotOverrides,
+} from '../../../../test/builders/timeslot';
 import { TimeslotDetailScreen } from './TimeslotDetailScreen';
 
 const GOING_VIEWER = { state: 'going', joinAction: null, canLeave: true } as const;
 
 function renderScreen(options: RenderOptions = {}) {
-  return renderWithProviders(TimeslotDetailScreen, { params: { timeslotId: 'timeslot-id' }, ...options });
+  return renderWithProviders(TimeslotDetailScreen, {
+    params: { timeslotId: 'timeslot-id' },
+    ...options,
+  });
 }
 
 function renderTimeslot(overrides: TimeslotOverrides = {}, options: RenderOptions = {}) {
@@ -16,7 +23,10 @@ function renderTimeslot(overrides: TimeslotOverrides = {}, options: RenderOption
 }
 
 /** Stubs a mutation after which the server returns the changed timeslot. */
-function stubChange(name: 'joinTimeslot' | 'leaveTimeslot' | 'addInterest', overrides: TimeslotOverrides) {
+function stubChange(
+  name: 'joinTimeslot' | 'leaveTimeslot' | 'addInterest',
+  overrides: TimeslotOverrides,
+) {
   const timeslot = buildTimeslotDetail(overrides);
   return stubEndpoint(name, () => {
     stubEndpoint('getTimeslot', timeslot);
@@ -29,7 +39,9 @@ async function pressButton(name: string | RegExp) {
 }
 
 it('lists an attendee with position and skill', async () => {
-  renderTimeslot({ attendees: [buildAttendee({ displayName: 'Sofia Lind', position: 'GK', skill: 4 })] });
+  renderTimeslot({
+    attendees: [buildAttendee({ displayName: 'Sofia Lind', position: 'GK', skill: 4 })],
+  });
 
   expect(await screen.findByText('Sofia Lind')).toBeOnTheScreen();
   expect(screen.getByText('GK')).toBeOnTheScreen();
@@ -54,7 +66,9 @@ it('shows the viewer as going after Join', async () => {
 });
 
 it('shows the position after joining the waitlist', async () => {
-  stubChange('joinTimeslot', { viewer: { ...GOING_VIEWER, state: 'waitlisted', waitlistPosition: 2 } });
+  stubChange('joinTimeslot', {
+    viewer: { ...GOING_VIEWER, state: 'waitlisted', waitlistPosition: 2 },
+  });
   renderTimeslot({ status: 'full', viewer: { joinAction: 'waitlist' } });
 
   await pressButton('Join waitlist');
@@ -106,7 +120,10 @@ it('leaves only after confirmation', async () => {
 });
 
 it('states the refund before leaving', async () => {
-  renderTimeslot({ priceMinor: 650, viewer: { ...GOING_VIEWER, paidMinor: 650, refundMinor: 650 } });
+  renderTimeslot({
+    priceMinor: 650,
+    viewer: { ...GOING_VIEWER, paidMinor: 650, refundMinor: 650 },
+  });
 
   await pressButton('Leave');
 
@@ -136,7 +153,12 @@ it('counts a hold down on the server’s clock', async () => {
   renderTimeslot({
     priceMinor: 650,
     serverTime: '2030-01-10T12:00:00Z',
-    viewer: { state: 'held', joinAction: 'pay', canLeave: true, holdExpiresAt: '2030-01-10T12:08:59Z' },
+    viewer: {
+      state: 'held',
+      joinAction: 'pay',
+      canLeave: true,
+      holdExpiresAt: '2030-01-10T12:08:59Z',
+    },
   });
 
   expect(await screen.findByRole('timer')).toHaveTextContent(/Your spot is held8:\d\d/);
@@ -160,7 +182,10 @@ it('adds the game to the calendar', async () => {
   await pressButton('Add to calendar');
 
   expect(adapters.calendar.addEvent).toHaveBeenCalledWith(
-    expect.objectContaining({ start: new Date('2030-01-15T22:00:00Z'), location: 'Haggerston Park' }),
+    expect.objectContaining({
+      start: new Date('2030-01-15T22:00:00Z'),
+      location: 'Haggerston Park',
+    }),
   );
 });
 

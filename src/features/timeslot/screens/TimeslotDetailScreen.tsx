@@ -23,20 +23,29 @@ export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'Timeslo
   const isFocused = useIsFocused();
   const query = useGetTimeslotQuery(
     { timeslotId: route.params.timeslotId },
-    { pollingInterval: isFocused && isOnline ? POLLING_INTERVAL_MS : 0, skipPollingIfUnfocused: true },
+    {
+      pollingInterval: isFocused && isOnline ? POLLING_INTERVAL_MS : 0,
+      skipPollingIfUnfocused: true,
+    },
   );
   useRefetchOnScreenFocus(query.refetch);
   const timeslot = query.currentData;
 
   // A mistyped link has a malformed id.
-  if (hasErrorCode(query.error, 'timeslot_not_found') || hasErrorCode(query.error, 'validation_failed')) {
+  if (
+    hasErrorCode(query.error, 'timeslot_not_found') ||
+    hasErrorCode(query.error, 'validation_failed')
+  ) {
     return (
       <Screen header={<Header />}>
         <EmptyState
           icon="football-outline"
           title={t('notFound.title')}
           message={t('notFound.message')}
-          action={{ label: t('notFound.action'), onPress: () => navigation.popTo('Tabs', { screen: 'Games' }) }}
+          action={{
+            label: t('notFound.action'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Games' }),
+          }}
         />
       </Screen>
     );
@@ -59,7 +68,11 @@ export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'Timeslo
       onRefresh={query.refetch}
     >
       <StaleDataNotice query={query} isOnline={isOnline} />
-      <StatusNotice timeslot={timeslot} fetchedAt={query.fulfilledTimeStamp} onHoldExpire={query.refetch} />
+      <StatusNotice
+        timeslot={timeslot}
+        fetchedAt={query.fulfilledTimeStamp}
+        onHoldExpire={query.refetch}
+      />
       <ScheduleCard timeslot={timeslot} />
       <CountsCard timeslot={timeslot} />
       <TimeslotTabs timeslot={timeslot} />
