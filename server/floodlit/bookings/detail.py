@@ -12,7 +12,6 @@ from floodlit.blocks.queries import build_block_condition
 from floodlit.bookings.schemas import TimeslotDetail
 from floodlit.bookings.viewer import build_viewer_fields, get_viewer_refund_deadline
 from floodlit.core.clock import get_current_time
-from floodlit.core.database import db
 from floodlit.core.errors import NotFoundError
 from floodlit.core.settings import get_settings
 from floodlit.payments.models import Payment, PaymentStatus
@@ -26,6 +25,7 @@ from floodlit.timeslots.queries import (
     ViewerAttendance,
     aggregate_as_json,
     build_summary_fields,
+    fetch_rows,
     select_players,
 )
 from floodlit.timeslots.rules import to_local_time
@@ -104,7 +104,6 @@ def get_timeslot_detail(timeslot_id: UUID, viewer_id: UUID) -> TimeslotDetail:
     if row.waitlist_count and row.held_count < row.stored_held_count:
         # A hold has expired, and the waitlist may be owed its spot: offer it before showing it.
         lock_timeslot(timeslot_id)
-        db.session.flush()
         row = _read_row(timeslot_id, viewer_id, now)
 
     fields = build_summary_fields(row, now)
@@ -126,10 +125,10 @@ def get_timeslot_detail(timeslot_id: UUID, viewer_id: UUID) -> TimeslotDetail:
 
 def _read_row(timeslot_id: UUID, viewer_id: UUID, now: datetime) -> AnyRow:
     parameters = {"timeslot_id": timeslot_id, "viewer_id": viewer_id, "now": now}
-    row = db.session.execute(_DETAIL_QUERY, parameters).one_or_none()
-    if row is None:
+    rows = fetch_rows(_DETAIL_QUERY, parameters)
+    if not rows:
         raise NotFoundError("timeslot_not_found", f"timeslot_id={timeslot_id} does not exist")
-    return row
+    return rows[0]
 
 
 def _build_organizer_fields(row: AnyRow) -> dict[str, Any] | None:

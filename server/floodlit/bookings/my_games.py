@@ -6,10 +6,16 @@ from sqlalchemy import ColumnElement, Integer, bindparam, or_, select, tuple_, u
 
 from floodlit.bookings.schemas import MyGamesQuery, MyGamesScope
 from floodlit.core.clock import get_current_time
-from floodlit.core.database import db
 from floodlit.core.pagination import decode_cursor
 from floodlit.timeslots.models import Attendance, AttendanceState, Interest, Timeslot
-from floodlit.timeslots.queries import CARD_QUERY, NOW, VIEWER_ID, AnySelect, build_card_page
+from floodlit.timeslots.queries import (
+    CARD_QUERY,
+    NOW,
+    VIEWER_ID,
+    AnySelect,
+    build_card_page,
+    fetch_rows,
+)
 from floodlit.timeslots.schemas import TimeslotPage
 
 _ATTENDED_IDS = select(Attendance.timeslot_id).where(Attendance.user_id == VIEWER_ID)
@@ -58,4 +64,4 @@ def find_my_games(query: MyGamesQuery, viewer_id: UUID) -> TimeslotPage:
     if query.cursor:
         parameters["cursor_time"], parameters["cursor_id"] = decode_cursor(query.cursor)
     statement = _build_query(query.scope, has_cursor=bool(query.cursor))
-    return build_card_page(db.session.execute(statement, parameters).all(), query, now)
+    return build_card_page(fetch_rows(statement, parameters), query, now)

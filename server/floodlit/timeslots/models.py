@@ -73,7 +73,13 @@ class Timeslot(Base):
             "source = 'imported' OR num_nulls(organizer_id, capacity, skill_min, skill_max) = 0",
             name="native_fields",
         ),
-        Index("ix_timeslots_area", "grid_cell", "starts_at", "id", postgresql_where=_IS_LISTED),
+        # A search filters inside this index. It has no count, so that a join rewrites no index.
+        Index(
+            "ix_timeslots_area",
+            *("grid_cell", "starts_at", "id", "lat", "lng"),
+            postgresql_include=["location", "kind", "skill_min", "skill_max", "search_text"],
+            postgresql_where=_IS_LISTED,
+        ),
         Index("ix_timeslots_venue", "venue_id", "starts_at", "id"),
         Index("ix_timeslots_organizer", "organizer_id", "starts_at", "id"),
         Index(
@@ -132,7 +138,10 @@ class Timeslot(Base):
     # Triggers copy these from the venue, so that a search filters without a join.
     location: Mapped[Any] = mapped_column(POINT_TYPE, server_default=FetchedValue(), deferred=True)
     grid_cell: Mapped[int] = mapped_column(server_default=FetchedValue(), deferred=True)
-    search_venue_name: Mapped[str] = mapped_column(server_default=FetchedValue(), deferred=True)
+    lat: Mapped[float] = mapped_column(server_default=FetchedValue(), deferred=True)
+    lng: Mapped[float] = mapped_column(server_default=FetchedValue(), deferred=True)
+    # search_title and the venue's name.
+    search_text: Mapped[str] = mapped_column(server_default=FetchedValue(), deferred=True)
 
     venue: Mapped[Venue] = relationship()
     organizer: Mapped[User | None] = relationship()

@@ -25,6 +25,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from floodlit.accounts.models import User
+from floodlit.core.database import db
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, split_page
 from floodlit.timeslots import rules
@@ -149,9 +150,15 @@ CARD_QUERY = SUMMARY_QUERY.add_columns(
 )
 
 
+def fetch_rows(statement: AnySelect, parameters: dict[str, Any]) -> Sequence[AnyRow]:
+    """Run on the session's connection, which skips the ORM's set-up of each column."""
+    db.session.flush()
+    return db.session.connection().execute(statement, parameters).all()
+
+
 def build_summary_fields(row: AnyRow, now: datetime) -> dict[str, Any]:
     """Return the fields of TimeslotSummary and of its viewer, from a row of SUMMARY_QUERY."""
-    fields = row._asdict()
+    fields = dict(zip(row._fields, row, strict=True))
     is_imported = fields["source"] is TimeslotSource.IMPORTED
     going_count, minimum = fields["going_count"], fields["undecided_minimum"]
     spots_left = None if is_imported else fields["capacity"] - going_count - fields["held_count"]

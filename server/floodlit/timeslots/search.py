@@ -21,18 +21,18 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from floodlit.core.clock import get_current_time
-from floodlit.core.database import db
 from floodlit.core.errors import InvalidFieldError
 from floodlit.core.geography import make_point
 from floodlit.core.pagination import decode_cursor
 from floodlit.core.text import normalize_search_text
-from floodlit.timeslots.grid import list_covering_cells
+from floodlit.timeslots.grid import get_bounds, list_covering_cells
 from floodlit.timeslots.models import Timeslot
 from floodlit.timeslots.queries import (
     CARD_QUERY,
     NOW,
     AnySelect,
     build_card_page,
+    fetch_rows,
     select_spots_left,
 )
 from floodlit.timeslots.schemas import TimeslotPage, TimeslotSearchQuery
@@ -46,9 +46,7 @@ _USE_SPHEROID = False
 _FILTERS: dict[str, ColumnElement[bool]] = {
     "start_to": Timeslot.starts_at <= bindparam("start_to"),
     "kinds": Timeslot.kind == any_(bindparam("kinds", type_=ARRAY(Text))),
-    "word_patterns": (Timeslot.search_title + " " + Timeslot.search_venue_name).like(
-        all_(bindparam("word_patterns", type_=ARRAY(Text)))
-    ),
+    "word_patterns": Timeslot.search_text.like(all_(bindparam("word_patterns", type_=ARRAY(Text)))),
     "skill": bindparam("skill", type_=Integer).between(
         func.coalesce(Timeslot.skill_min, 1), func.coalesce(Timeslot.skill_max, 5)
     ),
@@ -85,6 +83,8 @@ def _build_area_query(filter_names: frozenset[str]) -> AnySelect:
         _select_matches(filter_names)
         .where(
             Timeslot.grid_cell == cells.c.cell,
+            Timeslot.lat.between(bindparam("south"), bindparam("north")),
+            Timeslot.lng.between(bindparam("west"), bindparam("east")),
             func.ST_DWithin(Timeslot.location, _ORIGIN, bindparam("radius_meters"), _USE_SPHEROID),
         )
         .correlate(cells)
@@ -117,6 +117,14 @@ def _build_word_patterns(text: str) -> list[str]:
     return [f"%{word.translate(escapes)}%" for word in normalize_search_text(text).split()]
 
 
+def _build_area_parameters(lat: float, lng: float, radius_meters: float) -> dict[str, Any]:
+    bounds = get_bounds(lat, lng, radius_meters)
+    crosses_antimeridian = bounds.west <= -180 or bounds.east >= 180
+    box = bounds._replace(west=-180.0, east=180.0) if crosses_antimeridian else bounds
+    cells = list_covering_cells(bounds)
+    return {"lat": lat, "lng": lng, "radius_meters": radius_meters, "cells": cells, **box._asdict()}
+
+
 def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
     now = get_current_time()
     parameters: dict[str, Any] = {
@@ -134,9 +142,7 @@ def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
         parameters["venue_id"] = query.venue_id
     elif query.lat is not None and query.lng is not None:
         statement = _build_area_query(filter_names)
-        radius_meters = query.radius_km * 1000
-        cells = list_covering_cells(query.lat, query.lng, radius_meters)
-        parameters.update(lat=query.lat, lng=query.lng, radius_meters=radius_meters, cells=cells)
+        parameters |= _build_area_parameters(query.lat, query.lng, query.radius_km * 1000)
         start_from = max(start_from, now)
     else:
         field = "lat" if query.lat is None else "lng"
@@ -147,4 +153,4 @@ def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
         lower_bound = max(lower_bound, decode_cursor(query.cursor))
     parameters["after_time"], parameters["after_id"] = lower_bound
     parameters.update(now=now, viewer_id=viewer_id, row_limit=query.limit + 1)
-    return build_card_page(db.session.execute(statement, parameters).all(), query, now)
+    return build_card_page(fetch_rows(statement, parameters), query, now)

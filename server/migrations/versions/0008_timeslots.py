@@ -25,14 +25,17 @@ def create_venue_copy_triggers() -> None:
     op.execute("""
         CREATE FUNCTION copy_venue_columns() RETURNS trigger LANGUAGE plpgsql AS $$
         BEGIN
-            SELECT location, get_grid_cell(lat, lng), normalized_name
-            INTO NEW.location, NEW.grid_cell, NEW.search_venue_name
+            -- Transliteration can expand a name beyond the size limit of an index entry.
+            SELECT location, lat, lng, get_grid_cell(lat, lng),
+                left(NEW.search_title, 1000) || ' ' || left(normalized_name, 1000)
+            INTO NEW.location, NEW.lat, NEW.lng, NEW.grid_cell, NEW.search_text
             FROM venues WHERE id = NEW.venue_id;
             RETURN NEW;
         END $$
     """)
     op.execute("""
-        CREATE TRIGGER copy_venue_columns BEFORE INSERT OR UPDATE OF venue_id ON timeslots
+        CREATE TRIGGER copy_venue_columns
+        BEFORE INSERT OR UPDATE OF venue_id, search_title ON timeslots
         FOR EACH ROW EXECUTE FUNCTION copy_venue_columns()
     """)
     op.execute("""
@@ -126,7 +129,9 @@ def create_tables() -> None:
             nullable=False,
         ),
         sa.Column("grid_cell", sa.Integer(), server_default=sa.FetchedValue(), nullable=False),
-        sa.Column("search_venue_name", sa.Text(), server_default=sa.FetchedValue(), nullable=False),
+        sa.Column("lat", sa.Double(), server_default=sa.FetchedValue(), nullable=False),
+        sa.Column("lng", sa.Double(), server_default=sa.FetchedValue(), nullable=False),
+        sa.Column("search_text", sa.Text(), server_default=sa.FetchedValue(), nullable=False),
         sa.CheckConstraint(
             "source = 'imported' OR num_nulls(organizer_id, capacity, skill_min, skill_max) = 0",
             name=op.f("ck_timeslots_native_fields"),
@@ -150,8 +155,9 @@ def create_tables() -> None:
     op.create_index(
         "ix_timeslots_area",
         "timeslots",
-        ["grid_cell", "starts_at", "id"],
+        ["grid_cell", "starts_at", "id", "lat", "lng"],
         unique=False,
+        postgresql_include=["location", "kind", "skill_min", "skill_max", "search_text"],
         postgresql_where=sa.text("cancelled_at IS NULL AND NOT is_link_only"),
     )
     op.create_index(

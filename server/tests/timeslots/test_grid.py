@@ -3,7 +3,7 @@ from hypothesis import strategies as st
 from sqlalchemy import text
 
 from floodlit.core.database import db
-from floodlit.timeslots.grid import list_covering_cells
+from floodlit.timeslots.grid import get_bounds, list_covering_cells
 
 DESTINATION_CELL_QUERY = text("""
     SELECT get_grid_cell(ST_Y(point::geometry), ST_X(point::geometry))
@@ -18,4 +18,4 @@ def test_cells_cover_every_point_within_radius(lat, lng, meters, bearing):
 
     cell = db.session.scalar(DESTINATION_CELL_QUERY, parameters)
 
-    assert cell in list_covering_cells(lat, lng, meters)
+    assert cell in list_covering_cells(get_bounds(lat, lng, meters))
