@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { baseApi } from '@/shared/api';
+import { renderWithProviders, stubEndpoint } from '@test';
+
+import { buildTimeslotCard, buildTimeslotPage } from '../../../../test/builders/games';
+import * as gameTitle from '../useGameTitle';
+import { MyGamesScreen } from './MyGamesScreen';
+
+it('loads the games of the selected tab', async () => {
+  stubEndpoint('listMyGames', ({ params }) =>
+    buildTimeslotPage(buildTimeslotCard({ title: `A ${params.scope} game` })),
+  );
+  renderWithProviders(MyGamesScreen);
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Past' }));
+
+  expect(await screen.findByText('A past game')).toBeOnTheScreen();
+});
+
+it('leads from an empty list to the search', async () => {
+  stubEndpoint('listMyGames', buildTimeslotPage());
+  const { navigate } = renderWithProviders(MyGamesScreen);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Find a game' }));
+
+  expect(navigate).toHaveBeenCalledWith('Tabs', { screen: 'Games' });
+});
+
+it('re-renders only the card whose game changed', async () => {
+  const buildPage = (goingCount) =>
+    buildTimeslotPage(
+      buildTimeslotCard({ id: 'unchanged' }),
+      buildTimeslotCard({ id: 'joined', goingCount }),
+    );
+  stubEndpoint('listMyGames', buildPage(5));
+  const { store } = renderWithProviders(MyGamesScreen);
+  await screen.findByText('5/14');
+  const cardRender = jest.spyOn(gameTitle, 'useGameTitle');
+  stubEndpoint('listMyGames', buildPage(6));
+
+  act(() => void store.dispatch(baseApi.util.invalidateTags(['TimeslotList'])));
+
+  await screen.findByText('6/14');
+  expect(cardRender.mock.calls.map(([game]) => game.id)).toEqual(['joined']);
+});
