@@ -1,11 +1,17 @@
 import type { MapPoint } from '@/adapters/map';
-import type { VenueCluster, VenuePin } from '@/shared/api/generated';
+import type { VenueCluster, VenuePin, VenuePins } from '@/shared/api/generated';
 import { getDaysFromToday } from '@/shared/format';
 import { getLongitudeScale, wrapLongitude } from '@/shared/geography';
 
 /** `today` and `week` are pills with the next game's time; `dot` stands in where there is no room. */
 export type PinShape = 'today' | 'week' | 'ball' | 'dot';
 
+export type MarkerLayout = {
+  clusters: VenueCluster[];
+  shapedPins: { pin: VenuePin; shape: PinShape }[];
+};
+
+type FullShape = Exclude<PinShape, 'dot'>;
 type Footprint = MapPoint & { width: number; height: number };
 
 const DAYS_PER_WEEK = 7;
@@ -17,7 +23,7 @@ const PIN_SIZES = {
   ball: { width: 32, height: 32 },
 };
 
-export function getFullShape({ nextGameStart }: VenuePin): Exclude<PinShape, 'dot'> {
+export function getFullShape({ nextGameStart }: VenuePin): FullShape {
   if (nextGameStart === null) return 'ball';
   const dayCount = getDaysFromToday(nextGameStart);
   if (dayCount === 0) return 'today';
@@ -25,7 +31,7 @@ export function getFullShape({ nextGameStart }: VenuePin): Exclude<PinShape, 'do
 }
 
 /** Order the viewer's pending venues first, then venues by their next game, then by name. */
-export function comparePins(first: VenuePin, second: VenuePin): number {
+function comparePins(first: VenuePin, second: VenuePin): number {
   const getRank = ({ status, nextGameStart }: VenuePin) => {
     if (status === 'pending') return 0;
     return nextGameStart === null ? Number.MAX_SAFE_INTEGER : Date.parse(nextGameStart);
@@ -47,26 +53,41 @@ function isOverlapping(first: Footprint, second: Footprint, scale: number): bool
   );
 }
 
-/** Merge clusters that would overlap on screen, and shrink each pin that a better one crowds out. */
-export function declutterMarkers(pins: VenuePin[], clusters: VenueCluster[], scale: number) {
+/**
+ * Fit the markers to the screen: a cluster absorbs the clusters and pins that it would overlap,
+ * and a pin shrinks when one earlier in `comparePins` order takes its room.
+ */
+export function declutterMarkers({ pins, clusters }: VenuePins, scale: number): MarkerLayout {
   const mergedClusters: (VenueCluster & Footprint)[] = [];
+  const findCluster = (footprint: Footprint) =>
+    mergedClusters.find((cluster) => isOverlapping(cluster, footprint, scale));
   for (const cluster of [...clusters].sort((first, second) => second.count - first.count)) {
     const footprint = { ...cluster, ...CLUSTER_SIZE };
-    const neighbor = mergedClusters.find((other) => isOverlapping(other, footprint, scale));
+    const neighbor = findCluster(footprint);
     if (neighbor) neighbor.count += cluster.count;
     else mergedClusters.push(footprint);
   }
 
   const footprints: Footprint[] = [...mergedClusters];
-  const shapedPins = [...pins].sort(comparePins).map((pin) => {
-    for (const shape of [getFullShape(pin), 'ball'] as const) {
-      const footprint = { lat: pin.lat, lng: pin.lng, ...PIN_SIZES[shape] };
-      if (footprints.some((other) => isOverlapping(other, footprint, scale))) continue;
-      footprints.push(footprint);
-      return { pin, shape: shape as PinShape };
+  const shapedPins: MarkerLayout['shapedPins'] = [];
+  for (const pin of [...pins].sort(comparePins)) {
+    const getFootprint = (shape: FullShape) => ({
+      lat: pin.lat,
+      lng: pin.lng,
+      ...PIN_SIZES[shape],
+    });
+    const cluster = findCluster(getFootprint('ball'));
+    if (cluster && pin.status !== 'pending') {
+      cluster.count += 1;
+      continue;
     }
-    return { pin, shape: 'dot' as PinShape };
-  });
+    const shape = [getFullShape(pin), 'ball' as const].find(
+      (candidate) =>
+        !footprints.some((other) => isOverlapping(other, getFootprint(candidate), scale)),
+    );
+    if (shape) footprints.push(getFootprint(shape));
+    shapedPins.push({ pin, shape: shape ?? 'dot' });
+  }
 
   return { clusters: mergedClusters, shapedPins };
 }

@@ -9,6 +9,7 @@ const CLUSTER_ZOOM_FACTOR = 3;
 const SNAP_STEPS_PER_SPAN = 5;
 // The region leaves out the parts of the map that lie under the controls.
 const COVERED_HEIGHT_FACTOR = 1.6;
+const USABLE_WIDTH_FACTOR = 0.8;
 
 export const WORLD_REGION: MapRegion = { lat: 30, lng: -20, latSpan: 60, lngSpan: 120 };
 
@@ -28,10 +29,11 @@ export function zoomToPoint(region: MapRegion, { lat, lng }: MapPoint): MapRegio
   };
 }
 
+/** A point so near the side that its pin would be cut off counts as outside. */
 export function isInRegion(point: MapPoint, region: MapRegion): boolean {
   return (
     Math.abs(point.lat - region.lat) <= region.latSpan / 2 &&
-    Math.abs(wrapLongitude(point.lng - region.lng)) <= region.lngSpan / 2
+    Math.abs(wrapLongitude(point.lng - region.lng)) <= (region.lngSpan * USABLE_WIDTH_FACTOR) / 2
   );
 }
 

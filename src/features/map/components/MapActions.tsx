@@ -9,7 +9,9 @@ export function MapActions({ onAddVenue, onLocate }: MapActionsProps) {
   const { t } = useTranslation('map');
   return (
     <View pointerEvents="box-none" className="mx-gutter flex-row-reverse justify-between">
-      <IconButton icon="navigate" color="lime" label={t('location.use')} onPress={onLocate} />
+      <View className="rounded-full border border-border">
+        <IconButton icon="navigate" color="lime" label={t('location.use')} onPress={onLocate} />
+      </View>
       {onAddVenue && (
         <Pressable
           role="button"

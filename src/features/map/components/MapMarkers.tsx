@@ -1,32 +1,28 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
 import type { MapPoint } from '@/adapters/map';
-import type { VenuePins } from '@/shared/api/generated';
 
-import { declutterMarkers, getFullShape } from '../declutterMarkers';
+import { getFullShape, type MarkerLayout } from '../declutterMarkers';
 import { useDevicePosition } from '../origin/useSearchOrigin';
 import { ClusterMarker } from './ClusterMarker';
 import { markerImages } from './markerImages';
 import { VenueMarker } from './VenueMarker';
 
-type MapMarkersProps = VenuePins & {
-  scale: number;
+type MapMarkersProps = {
+  layout: MarkerLayout;
   selectedVenueId: string | undefined;
   onVenuePress: (venueId: string) => void;
   onClusterPress: (point: MapPoint) => void;
 };
 
 export function MapMarkers({
-  pins,
-  clusters,
-  scale,
+  layout,
   selectedVenueId,
   onVenuePress,
   onClusterPress,
 }: MapMarkersProps) {
-  const layout = useMemo(() => declutterMarkers(pins, clusters, scale), [pins, clusters, scale]);
   return (
     <>
       {layout.clusters.map(({ lat, lng, count }) => (

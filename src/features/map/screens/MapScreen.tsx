@@ -13,7 +13,7 @@ import { MapHeader } from '../components/MapHeader';
 import { DevicePositionMarker, MapMarkers } from '../components/MapMarkers';
 import { MapSearchBar } from '../components/MapSearchBar';
 import { VenueCarousel } from '../components/VenueCarousel';
-import { comparePins, getMapScale } from '../declutterMarkers';
+import { declutterMarkers, getMapScale } from '../declutterMarkers';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { useVenuePins, type MapFilters } from '../hooks/useVenuePins';
 import { devicePositionSelected } from '../origin/originSlices';
@@ -45,11 +45,11 @@ export function MapScreen() {
   const pinsQuery = useVenuePins(region, filters);
   const { data } = pinsQuery;
 
-  const visiblePins = useMemo(
-    () =>
-      data && region ? data.pins.filter((pin) => isInRegion(pin, region)).sort(comparePins) : [],
-    [data, region],
-  );
+  const scale = getMapScale(width, (region ?? initialRegion).lngSpan);
+  const layout = useMemo(() => data && declutterMarkers(data, scale), [data, scale]);
+  const visiblePins = (layout?.shapedPins ?? [])
+    .map(({ pin }) => pin)
+    .filter((pin) => region && isInRegion(pin, region));
   const selectedIndex = Math.max(
     0,
     visiblePins.findIndex((pin) => pin.id === swipedVenueId),
@@ -82,7 +82,7 @@ export function MapScreen() {
   return (
     <View
       className="flex-1 bg-screen"
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
       <MapView
         ref={mapRef}
@@ -92,10 +92,9 @@ export function MapScreen() {
         onRegionChange={handleRegionChange}
       >
         <DevicePositionMarker />
-        {data && (
+        {layout && (
           <MapMarkers
-            {...data}
-            scale={getMapScale(width, (region ?? initialRegion).lngSpan)}
+            layout={layout}
             selectedVenueId={status === 'ready' ? visiblePins[selectedIndex]?.id : undefined}
             onVenuePress={openVenue}
             onClusterPress={zoomInOnPoint}
