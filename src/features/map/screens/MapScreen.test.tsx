@@ -22,8 +22,8 @@ function stubPins(response: Partial<VenuePins> = {}) {
   return stubEndpoint('getVenuePins', { pins: [], clusters: [], ...response });
 }
 
-function findMarker(name: string | RegExp) {
-  return within(screen.getByLabelText('Map of venues')).findByRole('button', { name });
+async function findMarker(name: string | RegExp) {
+  return within(await screen.findByLabelText('Map of venues')).findByRole('button', { name });
 }
 
 function createAdaptersWithoutLocation() {

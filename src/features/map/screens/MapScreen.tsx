@@ -84,23 +84,25 @@ export function MapScreen() {
       className="flex-1 bg-screen"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
-      <MapView
-        ref={mapRef}
-        accessibilityLabel={t('label')}
-        initialRegion={initialRegion}
-        bottomInset={FOOTER_HEIGHT}
-        onRegionChange={handleRegionChange}
-      >
-        <DevicePositionMarker />
-        {layout && (
-          <MapMarkers
-            layout={layout}
-            selectedVenueId={status === 'ready' ? visiblePins[selectedIndex]?.id : undefined}
-            onVenuePress={openVenue}
-            onClusterPress={zoomInOnPoint}
-          />
-        )}
-      </MapView>
+      {!isOriginLoading && (
+        <MapView
+          ref={mapRef}
+          accessibilityLabel={t('label')}
+          initialRegion={initialRegion}
+          bottomInset={FOOTER_HEIGHT}
+          onRegionChange={handleRegionChange}
+        >
+          <DevicePositionMarker />
+          {layout && (
+            <MapMarkers
+              layout={layout}
+              selectedVenueId={status === 'ready' ? visiblePins[selectedIndex]?.id : undefined}
+              onVenuePress={openVenue}
+              onClusterPress={zoomInOnPoint}
+            />
+          )}
+        </MapView>
+      )}
 
       <MapHeader
         notice={

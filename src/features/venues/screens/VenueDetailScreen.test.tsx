@@ -1,0 +1,63 @@
+import { renderWithProviders, stubEndpoint, stubEndpointError } from '@test';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildVenueDetail } from '../../../../test/builders/venue';
+import { VenueDetailScreen } from './VenueDetailScreen';
+
+function renderVenueDetail(venue = buildVenueDetail(), options = {}) {
+  stubEndpoint('getVenue', venue);
+  const gamesRequest = stubEndpoint('searchTimeslots', { items: [], nextCursor: null });
+  const params = { venueId: 'venue-1' };
+  return { gamesRequest, ...renderWithProviders(VenueDetailScreen, { params, ...options }) };
+}
+
+it('creates a game at the venue', async () => {
+  const { navigate } = renderVenueDetail();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Create a game here' }));
+
+  expect(navigate).toHaveBeenCalledWith('CreateTimeslot', { venueId: 'venue-1' });
+});
+
+it('disables creating a game while offline', async () => {
+  renderVenueDetail(buildVenueDetail(), { isOnline: false });
+
+  expect(await screen.findByRole('button', { name: 'Create a game here' })).toBeDisabled();
+});
+
+it('says why a pending venue takes no games', async () => {
+  renderVenueDetail(buildVenueDetail({ status: 'pending', viewer: { canCreateTimeslot: false } }));
+
+  expect(await screen.findByText(/once a venue is approved/)).toBeOnTheScreen();
+});
+
+it('opens directions to the venue', async () => {
+  const { adapters } = renderVenueDetail();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Directions' }));
+
+  expect(adapters.linking.openUrl).toHaveBeenCalledWith(expect.stringContaining('51.533,-0.067'));
+});
+
+it('leaves out the unknown facts of an imported venue', async () => {
+  renderVenueDetail(buildVenueDetail({ isImported: true, lit: null, paid: null }));
+
+  await screen.findByText('Artificial');
+
+  expect(screen.queryByText(/lights|Paid|Free to use/)).not.toBeOnTheScreen();
+});
+
+it('lists the games of the surviving venue after a merge', async () => {
+  const { gamesRequest } = renderVenueDetail(buildVenueDetail({ id: 'survivor' }));
+
+  await screen.findByText('No games here yet');
+
+  expect(gamesRequest.mock.lastCall?.[0].params.venueId).toBe('survivor');
+});
+
+it('explains a venue that does not exist', async () => {
+  stubEndpointError('getVenue', 404, { code: 'venue_not_found' });
+  renderWithProviders(VenueDetailScreen, { params: { venueId: 'venue-1' } });
+
+  expect(await screen.findByText('This venue isn’t on the map')).toBeOnTheScreen();
+});
