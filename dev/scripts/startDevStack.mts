@@ -37,7 +37,7 @@ Floodlit is starting. Press Ctrl-C to stop it.
   Browser preview    http://localhost:${previewPort}
   Development build  http://${publicHost}:${metroPort}
   API                ${publicUrl}
-  Caught mail        ${loopbackUrl}/dev/mail
+  Caught mail        ${loopbackUrl}/dev/mail?to=${logins.player.email}
 `);
 console.table(logins);
 
