@@ -35,7 +35,8 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     colorScheme: 'dark',
     geolocation: { latitude: 51.5332, longitude: -0.0686 },
-    permissions: ['geolocation'],
+    // Chromium does not count a page that goOffline serves as loopback, and would block its calls.
+    permissions: ['geolocation', 'local-network-access'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

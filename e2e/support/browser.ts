@@ -45,8 +45,9 @@ export function setLocation(page: Page, { lat, lng }: Coordinates): Promise<void
   return page.context().setGeolocation({ latitude: lat, longitude: lng });
 }
 
-export function denyLocation(page: Page): Promise<void> {
-  return page.context().clearPermissions();
+export async function denyLocation(page: Page): Promise<void> {
+  await page.context().clearPermissions();
+  await page.context().grantPermissions(['local-network-access']);
 }
 
 function matchApiPath(pathPattern: RegExp): (url: URL) => boolean {
