@@ -17,7 +17,7 @@ it('shows the time, venue, spots, interest, price and source', () => {
   expect(screen.getByText('12/14 · 2 spots left')).toBeOnTheScreen();
   expect(screen.getByLabelText('9 interested')).toBeOnTheScreen();
   expect(screen.getByText('£6.50')).toBeOnTheScreen();
-  expect(screen.getByText('Floodlit')).toBeOnTheScreen();
+  expect(screen.getByText('In app')).toBeOnTheScreen();
 });
 
 it('shows how many subs are needed', () => {

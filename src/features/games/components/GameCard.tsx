@@ -29,10 +29,6 @@ function GameBadges({ game }: { game: TimeslotCard }) {
         <Badge label={t('common:verified')} color="cyan" icon="checkmark-circle" />
       )}
       {game.isLinkOnly && <Badge label={t('card.linkOnly')} icon="link" />}
-      {/* Only search results mix sources, and only they have a distance. */}
-      {game.source === 'native' && game.distanceMeters !== null && (
-        <Badge label={t('card.native')} />
-      )}
     </BadgeGroup>
   );
 }

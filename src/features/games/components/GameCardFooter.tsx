@@ -53,6 +53,12 @@ export function GameCardFooter({ game }: GameProps) {
         <View className="flex-1">
           <SpotsText game={game} />
         </View>
+        {/* Only search results mix sources, and only they have a distance. */}
+        {game.source === 'native' && game.distanceMeters !== null && (
+          <Text variant="caption" color="secondary" className="mr-1">
+            {t('card.native')}
+          </Text>
+        )}
         <View
           accessible
           role="img"

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
+import { IsInsideSheetContext } from '../sheets/SheetContext';
 
 type ChipProps = {
   label: string;
@@ -21,9 +22,10 @@ export function Chip({
   onPress,
   role = isSelected === undefined ? 'button' : 'checkbox',
 }: ChipProps) {
+  const restingClass = use(IsInsideSheetContext) ? 'bg-control' : 'bg-card';
   const pill = (
     <View
-      className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-lime bg-lime' : 'border-border bg-card'}`}
+      className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-lime bg-lime' : `border-border ${restingClass}`}`}
     >
       {icon && <Icon name={icon} size={15} color={isSelected ? 'onAccent' : 'primary'} />}
       <Text

@@ -14,7 +14,7 @@ export function Pulse({ children }: { children: ReactNode }) {
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    if (!isMotionReduced) opacity.set(withRepeat(withTiming(0.4, { duration: 850 }), -1, true));
+    if (!isMotionReduced) opacity.set(withRepeat(withTiming(0.5, { duration: 850 }), -1, true));
   }, [isMotionReduced, opacity]);
 
   return <Animated.View style={opacityStyle}>{children}</Animated.View>;

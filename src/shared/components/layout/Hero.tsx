@@ -8,13 +8,9 @@ import { colors, getTint } from '@/shared/theme';
 import { VenueImage, type VenueImageProps } from '../display/VenueImage';
 
 const HEADER_HEIGHT = 68;
-const SCRIM_COLORS = [
-  getTint('screen', 0.2),
-  getTint('screen', 0),
-  getTint('screen', 0.75),
-  colors.screen,
-] as const;
-const SCRIM_LOCATIONS = [0, 0.3, 0.72, 1] as const;
+const FADE_COLORS = [getTint('screen', 0), getTint('screen', 0.72)] as const;
+const SCRIM_COLORS = [getTint('screen', 0.72), colors.screen] as const;
+const FADE_STYLE = { position: 'absolute', left: 0, right: 0, top: -96, height: 96 } as const;
 
 type HeroProps = Omit<VenueImageProps, 'className'> & {
   /** The least height below the status bar. */
@@ -28,16 +24,16 @@ export function Hero({ surface, photoUrl, height = 190, children }: HeroProps) {
   const { top } = useSafeAreaInsets();
   return (
     <View
-      className="justify-end gap-2 px-gutter pb-2"
+      className="justify-end overflow-hidden"
       style={{ minHeight: top + height, paddingTop: top + HEADER_HEIGHT }}
     >
       <VenueImage surface={surface} photoUrl={photoUrl} className="absolute inset-0" />
-      <LinearGradient
-        colors={SCRIM_COLORS}
-        locations={SCRIM_LOCATIONS}
-        style={StyleSheet.absoluteFill}
-      />
-      {children}
+      {/* The scrim grows with `children`, so that their contrast does not depend on the picture. */}
+      <View className="gap-2 px-gutter pb-2">
+        <LinearGradient colors={FADE_COLORS} style={FADE_STYLE} />
+        <LinearGradient colors={SCRIM_COLORS} style={StyleSheet.absoluteFill} />
+        {children}
+      </View>
     </View>
   );
 }
