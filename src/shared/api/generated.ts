@@ -78,11 +78,33 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/api/v1/me/email-verification/code`, method: 'POST' }),
     }),
+    listLedgerEntries: build.query<ListLedgerEntriesApiResponse, ListLedgerEntriesApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/me/ledger`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/me/password`,
         method: 'PUT',
         body: queryArg.passwordChange,
+      }),
+    }),
+    getPayoutOverview: build.query<GetPayoutOverviewApiResponse, GetPayoutOverviewApiArg>({
+      query: () => ({ url: `/api/v1/me/payout-account` }),
+    }),
+    requestPayoutAccount: build.mutation<
+      RequestPayoutAccountApiResponse,
+      RequestPayoutAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/api/v1/me/payout-account`,
+        method: 'PUT',
+        body: queryArg.payoutAccountRequest,
       }),
     }),
     listMyGames: build.query<ListMyGamesApiResponse, ListMyGamesApiArg>({
@@ -93,6 +115,55 @@ const injectedRtkApi = api.injectEndpoints({
           limit: queryArg.limit,
           scope: queryArg.scope,
         },
+      }),
+    }),
+    listPayoutQueue: build.query<ListPayoutQueueApiResponse, ListPayoutQueueApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/payout-accounts`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          queue: queryArg.queue,
+        },
+      }),
+    }),
+    activatePayoutAccount: build.mutation<
+      ActivatePayoutAccountApiResponse,
+      ActivatePayoutAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/payout-accounts/${queryArg.userId}/activate`,
+        method: 'POST',
+        body: queryArg.payoutAccountActivation,
+      }),
+    }),
+    recordPayout: build.mutation<RecordPayoutApiResponse, RecordPayoutApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/payout-accounts/${queryArg.userId}/payouts`,
+        method: 'POST',
+        body: queryArg.payoutCreation,
+      }),
+    }),
+    rejectPayoutAccount: build.mutation<RejectPayoutAccountApiResponse, RejectPayoutAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/payout-accounts/${queryArg.userId}/reject`,
+        method: 'POST',
+        body: queryArg.payoutAccountRejection,
+      }),
+    }),
+    listFailingRefunds: build.query<ListFailingRefundsApiResponse, ListFailingRefundsApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/refunds`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    retryRefund: build.mutation<RetryRefundApiResponse, RetryRefundApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/refunds/${queryArg.refundId}/retry`,
+        method: 'POST',
       }),
     }),
     searchTimeslots: build.query<SearchTimeslotsApiResponse, SearchTimeslotsApiArg>({
@@ -229,15 +300,56 @@ export type VerifyEmailApiArg = {
 };
 export type SendEmailVerificationCodeApiResponse = unknown;
 export type SendEmailVerificationCodeApiArg = void;
+export type ListLedgerEntriesApiResponse = /** status 200 OK */ LedgerPageRead;
+export type ListLedgerEntriesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type ChangePasswordApiResponse = unknown;
 export type ChangePasswordApiArg = {
   passwordChange: PasswordChange;
+};
+export type GetPayoutOverviewApiResponse = /** status 200 OK */ PayoutOverviewRead;
+export type GetPayoutOverviewApiArg = void;
+export type RequestPayoutAccountApiResponse = /** status 200 OK */ PayoutOverviewRead;
+export type RequestPayoutAccountApiArg = {
+  payoutAccountRequest: PayoutAccountRequest;
 };
 export type ListMyGamesApiResponse = /** status 200 OK */ TimeslotPage;
 export type ListMyGamesApiArg = {
   cursor?: string | null;
   limit?: number;
   scope?: MyGamesScope;
+};
+export type ListPayoutQueueApiResponse = /** status 200 OK */ PayoutQueuePageRead;
+export type ListPayoutQueueApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  queue?: PayoutQueue;
+};
+export type ActivatePayoutAccountApiResponse = unknown;
+export type ActivatePayoutAccountApiArg = {
+  userId: string;
+  payoutAccountActivation: PayoutAccountActivation;
+};
+export type RecordPayoutApiResponse = /** status 201 Created */ PayoutOverviewRead;
+export type RecordPayoutApiArg = {
+  userId: string;
+  payoutCreation: PayoutCreation;
+};
+export type RejectPayoutAccountApiResponse = unknown;
+export type RejectPayoutAccountApiArg = {
+  userId: string;
+  payoutAccountRejection: PayoutAccountRejection;
+};
+export type ListFailingRefundsApiResponse = /** status 200 OK */ FailingRefundPageRead;
+export type ListFailingRefundsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RetryRefundApiResponse = unknown;
+export type RetryRefundApiArg = {
+  refundId: string;
 };
 export type SearchTimeslotsApiResponse = /** status 200 OK */ TimeslotPage;
 export type SearchTimeslotsApiArg = {
@@ -409,9 +521,76 @@ export type EmailChange = {
 export type EmailVerification = {
   code: string;
 };
+export type LedgerEntryKind = 'pending_takings' | 'takings' | 'payout';
+export type LedgerEntry = {
+  currency: string;
+  /** The id of the timeslot, or of the payout. */
+  id: string;
+  kind: LedgerEntryKind;
+  amountMinor: number;
+  /** The game's start, or when the payout was recorded. */
+  occurredAt: string;
+  /** The game's title or venue, or the reference. */
+  description: string | null;
+  owedFrom: string | null;
+};
+export type LedgerEntryRead = {
+  currency: string;
+  /** The id of the timeslot, or of the payout. */
+  id: string;
+  kind: LedgerEntryKind;
+  amountMinor: number;
+  /** The game's start, or when the payout was recorded. */
+  occurredAt: string;
+  /** The game's title or venue, or the reference. */
+  description: string | null;
+  owedFrom: string | null;
+  currencyDecimals: number;
+};
+export type LedgerPage = {
+  items: LedgerEntry[];
+  nextCursor: string | null;
+};
+export type LedgerPageRead = {
+  items: LedgerEntryRead[];
+  nextCursor: string | null;
+};
 export type PasswordChange = {
   currentPassword: string;
   newPassword: string;
+};
+export type PayoutAccountStatus = 'pending' | 'active' | 'rejected';
+export type PayoutAccountSummary = {
+  status: PayoutAccountStatus;
+  holderName: string;
+  rejectionReason: string | null;
+  requestedAt: string;
+};
+export type Balance = {
+  currency: string;
+  /** Takings of games that can still be cancelled. */
+  pendingMinor: number;
+  owedMinor: number;
+  paidMinor: number;
+};
+export type BalanceRead = {
+  currency: string;
+  /** Takings of games that can still be cancelled. */
+  pendingMinor: number;
+  owedMinor: number;
+  paidMinor: number;
+  currencyDecimals: number;
+};
+export type PayoutOverview = {
+  account: PayoutAccountSummary | null;
+  balances: Balance[];
+};
+export type PayoutOverviewRead = {
+  account: PayoutAccountSummary | null;
+  balances: BalanceRead[];
+};
+export type PayoutAccountRequest = {
+  holderName: string;
 };
 export type TimeslotKind = 'pickup' | 'tournament' | 'sub_needed';
 export type TimeslotSource = 'native' | 'imported';
@@ -477,6 +656,79 @@ export type TimeslotPage = {
   nextCursor: string | null;
 };
 export type MyGamesScope = 'upcoming' | 'organizing' | 'past';
+export type PayoutQueueItem = {
+  userId: string;
+  displayName: string;
+  photoUrl: string | null;
+  email: string | null;
+  holderName: string;
+  processorReference: string | null;
+  requestedAt: string;
+  balances: Balance[];
+};
+export type PayoutQueueItemRead = {
+  userId: string;
+  displayName: string;
+  photoUrl: string | null;
+  email: string | null;
+  holderName: string;
+  processorReference: string | null;
+  requestedAt: string;
+  balances: BalanceRead[];
+};
+export type PayoutQueuePage = {
+  items: PayoutQueueItem[];
+  nextCursor: string | null;
+};
+export type PayoutQueuePageRead = {
+  items: PayoutQueueItemRead[];
+  nextCursor: string | null;
+};
+export type PayoutQueue = 'requested' | 'owed';
+export type PayoutAccountActivation = {
+  processorReference: string;
+};
+export type PayoutCreation = {
+  amountMinor: number;
+  currency: string;
+  reference?: string;
+};
+export type PayoutAccountRejection = {
+  reason: string;
+};
+export type FailingRefund = {
+  currency: string;
+  id: string;
+  amountMinor: number;
+  payerName: string;
+  timeslotId: string;
+  processorTxnId: string | null;
+  failureCount: number;
+  lastError: string | null;
+  createdAt: string;
+  nextAttemptAt: string;
+};
+export type FailingRefundRead = {
+  currency: string;
+  id: string;
+  amountMinor: number;
+  payerName: string;
+  timeslotId: string;
+  processorTxnId: string | null;
+  failureCount: number;
+  lastError: string | null;
+  createdAt: string;
+  nextAttemptAt: string;
+  currencyDecimals: number;
+};
+export type FailingRefundPage = {
+  items: FailingRefund[];
+  nextCursor: string | null;
+};
+export type FailingRefundPageRead = {
+  items: FailingRefundRead[];
+  nextCursor: string | null;
+};
 export type TimeslotDetailVenue = {
   id: string;
   name: string;
@@ -700,9 +952,22 @@ export const {
   useChangeEmailMutation,
   useVerifyEmailMutation,
   useSendEmailVerificationCodeMutation,
+  useListLedgerEntriesQuery,
+  useLazyListLedgerEntriesQuery,
   useChangePasswordMutation,
+  useGetPayoutOverviewQuery,
+  useLazyGetPayoutOverviewQuery,
+  useRequestPayoutAccountMutation,
   useListMyGamesQuery,
   useLazyListMyGamesQuery,
+  useListPayoutQueueQuery,
+  useLazyListPayoutQueueQuery,
+  useActivatePayoutAccountMutation,
+  useRecordPayoutMutation,
+  useRejectPayoutAccountMutation,
+  useListFailingRefundsQuery,
+  useLazyListFailingRefundsQuery,
+  useRetryRefundMutation,
   useSearchTimeslotsQuery,
   useLazySearchTimeslotsQuery,
   useCreateTimeslotMutation,
