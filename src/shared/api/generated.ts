@@ -117,6 +117,53 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listFeeds: build.query<ListFeedsApiResponse, ListFeedsApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/feeds`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createFeed: build.mutation<CreateFeedApiResponse, CreateFeedApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/feeds`,
+        method: 'POST',
+        body: queryArg.feedSettings,
+      }),
+    }),
+    updateFeed: build.mutation<UpdateFeedApiResponse, UpdateFeedApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/feeds/${queryArg.feedId}`,
+        method: 'PUT',
+        body: queryArg.feedSettings,
+      }),
+    }),
+    deleteFeed: build.mutation<DeleteFeedApiResponse, DeleteFeedApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/feeds/${queryArg.feedId}`,
+        method: 'DELETE',
+      }),
+    }),
+    pauseFeed: build.mutation<PauseFeedApiResponse, PauseFeedApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/feeds/${queryArg.feedId}/pause`,
+        method: 'POST',
+      }),
+    }),
+    resumeFeed: build.mutation<ResumeFeedApiResponse, ResumeFeedApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/feeds/${queryArg.feedId}/resume`,
+        method: 'POST',
+      }),
+    }),
+    runFeed: build.mutation<RunFeedApiResponse, RunFeedApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/feeds/${queryArg.feedId}/run`,
+        method: 'POST',
+      }),
+    }),
     listPayoutQueue: build.query<ListPayoutQueueApiResponse, ListPayoutQueueApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/moderation/payout-accounts`,
@@ -320,6 +367,36 @@ export type ListMyGamesApiArg = {
   cursor?: string | null;
   limit?: number;
   scope?: MyGamesScope;
+};
+export type ListFeedsApiResponse = /** status 200 OK */ FeedList;
+export type ListFeedsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateFeedApiResponse = /** status 201 Created */ FeedDetail;
+export type CreateFeedApiArg = {
+  feedSettings: FeedSettings;
+};
+export type UpdateFeedApiResponse = /** status 200 OK */ FeedDetail;
+export type UpdateFeedApiArg = {
+  feedId: string;
+  feedSettings: FeedSettings;
+};
+export type DeleteFeedApiResponse = unknown;
+export type DeleteFeedApiArg = {
+  feedId: string;
+};
+export type PauseFeedApiResponse = /** status 200 OK */ FeedDetail;
+export type PauseFeedApiArg = {
+  feedId: string;
+};
+export type ResumeFeedApiResponse = /** status 200 OK */ FeedDetail;
+export type ResumeFeedApiArg = {
+  feedId: string;
+};
+export type RunFeedApiResponse = /** status 202 Accepted */ FeedDetail;
+export type RunFeedApiArg = {
+  feedId: string;
 };
 export type ListPayoutQueueApiResponse = /** status 200 OK */ PayoutQueuePageRead;
 export type ListPayoutQueueApiArg = {
@@ -656,6 +733,66 @@ export type TimeslotPage = {
   nextCursor: string | null;
 };
 export type MyGamesScope = 'upcoming' | 'organizing' | 'past';
+export type FeedVenue = {
+  id: string;
+  name: string;
+  cityName: string | null;
+};
+export type FeedErrorCode =
+  | 'unreachable'
+  | 'timeout'
+  | 'private_address'
+  | 'bad_redirect'
+  | 'not_found'
+  | 'refused'
+  | 'source_error'
+  | 'too_large'
+  | 'not_a_calendar'
+  | 'internal';
+export type EventSkipReason =
+  | 'no_location'
+  | 'venue_rejected'
+  | 'all_day'
+  | 'too_long'
+  | 'unknown_time_zone'
+  | 'too_frequent'
+  | 'over_limit'
+  | 'unreadable';
+export type SkippedEvents = {
+  reason: EventSkipReason;
+  count: number;
+  sampleTitles: string[];
+};
+export type FeedRun = {
+  finishedAt: string;
+  errorCode: FeedErrorCode | null;
+  addedCount: number;
+  updatedCount: number;
+  cancelledCount: number;
+  skipped: SkippedEvents[];
+};
+export type FeedDetail = {
+  id: string;
+  name: string;
+  url: string;
+  pageUrl: string;
+  timeZone: string;
+  defaultVenue: FeedVenue | null;
+  isPaused: boolean;
+  isRunning: boolean;
+  lastRun: FeedRun | null;
+};
+export type FeedList = {
+  items: FeedDetail[];
+  nextCursor: string | null;
+};
+export type FeedSettings = {
+  name: string;
+  url: string;
+  pageUrl: string;
+  timeZone: string;
+  defaultVenueId?: string | null;
+};
 export type PayoutQueueItem = {
   userId: string;
   displayName: string;
@@ -960,6 +1097,14 @@ export const {
   useRequestPayoutAccountMutation,
   useListMyGamesQuery,
   useLazyListMyGamesQuery,
+  useListFeedsQuery,
+  useLazyListFeedsQuery,
+  useCreateFeedMutation,
+  useUpdateFeedMutation,
+  useDeleteFeedMutation,
+  usePauseFeedMutation,
+  useResumeFeedMutation,
+  useRunFeedMutation,
   useListPayoutQueueQuery,
   useLazyListPayoutQueueQuery,
   useActivatePayoutAccountMutation,
