@@ -26,6 +26,10 @@ class MailError(Exception):
     """The mail server was unreachable or refused the message."""
 
 
+class RecipientRefusedError(MailError):
+    """The mail server refused this address; it may accept others."""
+
+
 class Mailer(Protocol):
     def send(self, message: MailMessage) -> None: ...
 
@@ -71,8 +75,10 @@ class SmtpMailer:
         try:
             with _SmtpConnection(self.mail) as connection:
                 connection.send(mime_message)
+        # The exceptions' text can contain the recipient's address.
+        except smtplib.SMTPRecipientsRefused:
+            raise RecipientRefusedError("SMTP server refused the recipient") from None
         except OSError as error:
-            # The exception's text can contain the recipient's address.
             raise MailError(f"SMTP delivery failed with {type(error).__name__}") from None
 
 

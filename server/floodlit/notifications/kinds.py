@@ -1,7 +1,7 @@
 """What can be notified, and through which channels."""
 
 from dataclasses import dataclass
-from enum import Flag, StrEnum, auto
+from enum import StrEnum
 
 
 class NotificationKind(StrEnum):
@@ -55,10 +55,9 @@ class NotificationDestination(StrEnum):
     INBOX = "inbox"
 
 
-class Channel(Flag):
-    INBOX = auto()
-    PUSH = auto()
-    MAIL = auto()
+class Channel(StrEnum):
+    PUSH = "push"
+    MAIL = "mail"
 
 
 @dataclass(frozen=True)
@@ -66,10 +65,11 @@ class KindDefinition:
     # None: the user cannot turn the kind off.
     category: NotificationCategory | None
     destination: NotificationDestination
-    channels: Channel = Channel.INBOX | Channel.PUSH
+    channels: tuple[Channel, ...] = (Channel.PUSH,)
+    is_in_inbox: bool = True
 
 
-_ALL_CHANNELS = Channel.INBOX | Channel.PUSH | Channel.MAIL
+_ALL_CHANNELS = (Channel.PUSH, Channel.MAIL)
 
 _Kind = NotificationKind
 _Category = NotificationCategory
@@ -92,10 +92,8 @@ KIND_DEFINITIONS = {
     _Kind.GAME_CHANGED: _GAME_CHANGE,
     _Kind.GAME_CONFIRMED: KindDefinition(_Category.GAME_CHANGES, _Destination.TIMESLOT),
     _Kind.GAME_REMINDER: KindDefinition(_Category.REMINDERS, _Destination.TIMESLOT),
-    _Kind.CHAT_MESSAGE: KindDefinition(_Category.CHAT, _Destination.TIMESLOT, Channel.PUSH),
-    _Kind.PAYMENT_RECEIPT: KindDefinition(
-        None, _Destination.TIMESLOT, Channel.INBOX | Channel.MAIL
-    ),
+    _Kind.CHAT_MESSAGE: KindDefinition(_Category.CHAT, _Destination.TIMESLOT, is_in_inbox=False),
+    _Kind.PAYMENT_RECEIPT: KindDefinition(None, _Destination.TIMESLOT, (Channel.MAIL,)),
     _Kind.REFUND_ISSUED: KindDefinition(_Category.PAYMENTS, _Destination.PAYMENTS, _ALL_CHANNELS),
     _Kind.PAYOUT_ACCOUNT_ACTIVATED: _PAYOUT,
     _Kind.PAYOUT_ACCOUNT_REJECTED: _PAYOUT,

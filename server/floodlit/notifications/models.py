@@ -4,10 +4,11 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from floodlit.accounts.models import User
 from floodlit.core.database import Base, CreationTime, UuidPrimaryKey
-from floodlit.notifications.kinds import NotificationKind
+from floodlit.notifications.kinds import Channel, NotificationKind
 
 
 class NotificationParams(TypedDict, total=False):
@@ -26,17 +27,10 @@ class NotificationParams(TypedDict, total=False):
 
 
 class Notification(Base):
-    """An inbox entry, and the outbox row of its push and mail."""
-
     __tablename__ = "notifications"
     __table_args__ = (
         Index("ix_notifications_inbox", "user_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
-        Index(
-            "ix_notifications_outbox",
-            "next_attempt_at",
-            postgresql_where=text("next_attempt_at IS NOT NULL"),
-        ),
         Index(
             "uq_notifications_deduplication",
             "user_id",
@@ -55,13 +49,26 @@ class Notification(Base):
     params: Mapped[dict[str, Any]]
     deduplication_key: Mapped[str | None]
     created_at: Mapped[CreationTime] = mapped_column(index=True)
-    is_in_inbox: Mapped[bool]
+    is_in_inbox: Mapped[bool] = mapped_column(default=True)
     read_at: Mapped[datetime | None]
-    is_push_pending: Mapped[bool]
-    is_mail_pending: Mapped[bool]
-    attempt_count: Mapped[int] = mapped_column(default=0)
-    # None once nothing is left to deliver.
-    next_attempt_at: Mapped[datetime | None]
+
+    user: Mapped[User] = relationship()
+
+
+class NotificationDelivery(Base):
+    """The outbox: a push or mail that is still to be sent."""
+
+    __tablename__ = "notification_deliveries"
+    __table_args__ = (Index("ix_notification_deliveries_due", "channel", "next_attempt_at"),)
+
+    notification_id: Mapped[UUID] = mapped_column(
+        ForeignKey("notifications.id", ondelete="CASCADE"), primary_key=True
+    )
+    channel: Mapped[Channel] = mapped_column(primary_key=True)
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[CreationTime]
+
+    notification: Mapped[Notification] = relationship()
 
 
 class NotificationPreferences(Base):

@@ -80,10 +80,6 @@ def create_tables() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_in_inbox", sa.Boolean(), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("is_push_pending", sa.Boolean(), nullable=False),
-        sa.Column("is_mail_pending", sa.Boolean(), nullable=False),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
@@ -92,13 +88,6 @@ def create_tables() -> None:
     )
     op.create_index(
         "ix_notifications_inbox", "notifications", ["user_id", "created_at", "id"], unique=False
-    )
-    op.create_index(
-        "ix_notifications_outbox",
-        "notifications",
-        ["next_attempt_at"],
-        unique=False,
-        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.create_index(
         "ix_notifications_unread",
@@ -113,6 +102,32 @@ def create_tables() -> None:
         ["user_id", "deduplication_key"],
         unique=True,
         postgresql_where=sa.text("deduplication_key IS NOT NULL"),
+    )
+    op.create_table(
+        "notification_deliveries",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("push", "mail", name="channel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_notification_deliveries_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "notification_id", "channel", name=op.f("pk_notification_deliveries")
+        ),
+    )
+    op.create_index(
+        "ix_notification_deliveries_due",
+        "notification_deliveries",
+        ["channel", "next_attempt_at"],
+        unique=False,
     )
     op.create_table(
         "push_tokens",

@@ -87,6 +87,22 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getNotificationSettings: build.query<
+      GetNotificationSettingsApiResponse,
+      GetNotificationSettingsApiArg
+    >({
+      query: () => ({ url: `/api/v1/me/notification-settings` }),
+    }),
+    updateNotificationSettings: build.mutation<
+      UpdateNotificationSettingsApiResponse,
+      UpdateNotificationSettingsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/api/v1/me/notification-settings`,
+        method: 'PUT',
+        body: queryArg.notificationSettings,
+      }),
+    }),
     changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/me/password`,
@@ -105,6 +121,13 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/api/v1/me/payout-account`,
         method: 'PUT',
         body: queryArg.payoutAccountRequest,
+      }),
+    }),
+    registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/me/push-token`,
+        method: 'PUT',
+        body: queryArg.pushTokenRegistration,
       }),
     }),
     listMyGames: build.query<ListMyGamesApiResponse, ListMyGamesApiArg>({
@@ -212,6 +235,37 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/api/v1/moderation/refunds/${queryArg.refundId}/retry`,
         method: 'POST',
       }),
+    }),
+    listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    markNotificationRead: build.mutation<
+      MarkNotificationReadApiResponse,
+      MarkNotificationReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/api/v1/notifications/${queryArg.notificationId}/read`,
+        method: 'PUT',
+      }),
+    }),
+    markInboxRead: build.mutation<MarkInboxReadApiResponse, MarkInboxReadApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/notifications/read`,
+        method: 'PUT',
+        body: queryArg.inboxReadMarker,
+      }),
+    }),
+    getUnreadNotificationCount: build.query<
+      GetUnreadNotificationCountApiResponse,
+      GetUnreadNotificationCountApiArg
+    >({
+      query: () => ({ url: `/api/v1/notifications/unread-count` }),
     }),
     searchTimeslots: build.query<SearchTimeslotsApiResponse, SearchTimeslotsApiArg>({
       query: (queryArg) => ({
@@ -352,6 +406,12 @@ export type ListLedgerEntriesApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type GetNotificationSettingsApiResponse = /** status 200 OK */ NotificationSettings;
+export type GetNotificationSettingsApiArg = void;
+export type UpdateNotificationSettingsApiResponse = /** status 200 OK */ NotificationSettings;
+export type UpdateNotificationSettingsApiArg = {
+  notificationSettings: NotificationSettings;
+};
 export type ChangePasswordApiResponse = unknown;
 export type ChangePasswordApiArg = {
   passwordChange: PasswordChange;
@@ -361,6 +421,10 @@ export type GetPayoutOverviewApiArg = void;
 export type RequestPayoutAccountApiResponse = /** status 200 OK */ PayoutOverviewRead;
 export type RequestPayoutAccountApiArg = {
   payoutAccountRequest: PayoutAccountRequest;
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushTokenRegistration: PushTokenRegistration;
 };
 export type ListMyGamesApiResponse = /** status 200 OK */ TimeslotPage;
 export type ListMyGamesApiArg = {
@@ -428,6 +492,21 @@ export type RetryRefundApiResponse = unknown;
 export type RetryRefundApiArg = {
   refundId: string;
 };
+export type ListNotificationsApiResponse = /** status 200 OK */ InboxPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
+};
+export type MarkInboxReadApiResponse = unknown;
+export type MarkInboxReadApiArg = {
+  inboxReadMarker: InboxReadMarker;
+};
+export type GetUnreadNotificationCountApiResponse = /** status 200 OK */ UnreadNotificationCount;
+export type GetUnreadNotificationCountApiArg = void;
 export type SearchTimeslotsApiResponse = /** status 200 OK */ TimeslotPage;
 export type SearchTimeslotsApiArg = {
   cursor?: string | null;
@@ -632,6 +711,18 @@ export type LedgerPageRead = {
   items: LedgerEntryRead[];
   nextCursor: string | null;
 };
+export type NotificationCategory =
+  | 'spots'
+  | 'game_changes'
+  | 'reminders'
+  | 'chat'
+  | 'followed_venues'
+  | 'venue_decisions'
+  | 'payments';
+export type NotificationSettings = {
+  mutedCategories: NotificationCategory[];
+  isMailEnabled: boolean;
+};
 export type PasswordChange = {
   currentPassword: string;
   newPassword: string;
@@ -668,6 +759,9 @@ export type PayoutOverviewRead = {
 };
 export type PayoutAccountRequest = {
   holderName: string;
+};
+export type PushTokenRegistration = {
+  token: string;
 };
 export type TimeslotKind = 'pickup' | 'tournament' | 'sub_needed';
 export type TimeslotSource = 'native' | 'imported';
@@ -865,6 +959,56 @@ export type FailingRefundPage = {
 export type FailingRefundPageRead = {
   items: FailingRefundRead[];
   nextCursor: string | null;
+};
+export type NotificationKind =
+  | 'waitlist_promoted'
+  | 'spot_offered'
+  | 'offer_expired'
+  | 'removed_from_game'
+  | 'game_cancelled'
+  | 'game_below_minimum'
+  | 'game_confirmed'
+  | 'game_changed'
+  | 'game_reminder'
+  | 'chat_message'
+  | 'payment_receipt'
+  | 'refund_issued'
+  | 'payout_account_activated'
+  | 'payout_account_rejected'
+  | 'payout_recorded'
+  | 'venue_approved'
+  | 'venue_rejected'
+  | 'venue_merged'
+  | 'venue_manager_added'
+  | 'venue_manager_removed'
+  | 'venue_claim_rejected'
+  | 'venue_games_transferred'
+  | 'followed_venue_game'
+  | 'followed_venue_series'
+  | 'content_removed';
+export type NotificationDestination =
+  'timeslot' | 'venue' | 'payments' | 'payout_account' | 'manager_dashboard' | 'inbox';
+export type InboxItem = {
+  id: string;
+  kind: NotificationKind;
+  destination: NotificationDestination;
+  timeslotId: string | null;
+  venueId: string | null;
+  title: string;
+  body: string;
+  createdAt: string;
+  isRead: boolean;
+};
+export type InboxPage = {
+  items: InboxItem[];
+  nextCursor: string | null;
+};
+export type InboxReadMarker = {
+  /** The `createdAt` of the newest item that the user saw. */
+  until: string;
+};
+export type UnreadNotificationCount = {
+  count: number;
 };
 export type TimeslotDetailVenue = {
   id: string;
@@ -1091,10 +1235,14 @@ export const {
   useSendEmailVerificationCodeMutation,
   useListLedgerEntriesQuery,
   useLazyListLedgerEntriesQuery,
+  useGetNotificationSettingsQuery,
+  useLazyGetNotificationSettingsQuery,
+  useUpdateNotificationSettingsMutation,
   useChangePasswordMutation,
   useGetPayoutOverviewQuery,
   useLazyGetPayoutOverviewQuery,
   useRequestPayoutAccountMutation,
+  useRegisterPushTokenMutation,
   useListMyGamesQuery,
   useLazyListMyGamesQuery,
   useListFeedsQuery,
@@ -1113,6 +1261,12 @@ export const {
   useListFailingRefundsQuery,
   useLazyListFailingRefundsQuery,
   useRetryRefundMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useMarkNotificationReadMutation,
+  useMarkInboxReadMutation,
+  useGetUnreadNotificationCountQuery,
+  useLazyGetUnreadNotificationCountQuery,
   useSearchTimeslotsQuery,
   useLazySearchTimeslotsQuery,
   useCreateTimeslotMutation,

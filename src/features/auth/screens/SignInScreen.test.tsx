@@ -7,7 +7,7 @@ import {
   stubEndpointError,
   type RenderOptions,
 } from '@test';
-import { buildMe, buildServerConfig } from '@test/builders/accounts';
+import { buildMe, buildServerConfig } from '../../../../test/builders/accounts';
 
 import { SignInScreen } from './SignInScreen';
 

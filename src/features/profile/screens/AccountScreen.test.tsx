@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderWithProviders, stubEndpoint, stubEndpointError, type RenderOptions } from '@test';
-import { buildMe, buildServerConfig } from '@test/builders/accounts';
+import { buildMe, buildServerConfig } from '../../../../test/builders/accounts';
 
 import { AccountScreen } from './AccountScreen';
 

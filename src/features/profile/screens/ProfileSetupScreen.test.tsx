@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderWithProviders, stubEndpoint, stubEndpointError, TEST_SESSION } from '@test';
-import { buildMe } from '@test/builders/accounts';
+import { buildMe } from '../../../../test/builders/accounts';
 
 import { ProfileSetupScreen } from './ProfileSetupScreen';
 
