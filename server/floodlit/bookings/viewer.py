@@ -32,7 +32,7 @@ def build_viewer_fields(
         "can_leave": can_leave,
         "can_edit": row.is_manager and is_open,
         "can_cancel": row.is_manager and rules.is_cancellable(row, now),
-        "amount_due_minor": row.amount_due_minor if is_holding else None,
+        "amount_due_minor": row.hold_price_minor * row.spot_count if is_holding else None,
         "pending_payment_id": row.pending_payment_id if is_holding else None,
         "paid_minor": paid_minor,
         "refund_minor": paid_minor if is_refundable else 0,

@@ -75,12 +75,18 @@ class Payment(Base):
     hold_expires_at: Mapped[datetime]
     created_at: Mapped[CreationTime]
     settled_at: Mapped[datetime | None]
+    checked_at: Mapped[CreationTime]
     # When reconciliation next asks the processor; null once the result is final.
     next_check_at: Mapped[datetime | None]
 
     attendance: Mapped[Attendance] = relationship()
     timeslot: Mapped[Timeslot] = relationship()
     refund: Mapped["Refund | None"] = relationship(back_populates="payment")
+
+    def has_hold(self, now: datetime) -> bool:
+        """Whether the hold that this payment began under is still running."""
+        is_same_hold = self.attendance.hold_expires_at == self.hold_expires_at
+        return is_same_hold and now < self.hold_expires_at and not self.is_abandoned
 
 
 class Refund(Base):
@@ -98,7 +104,7 @@ class Refund(Base):
     id: Mapped[UuidPrimaryKey]
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), unique=True)
     reason: Mapped[RefundReason]
-    # Part of the processor's refund id. It increases only when the processor has failed that id.
+    # Increases only when the processor has failed the previous request for good.
     request_number: Mapped[int] = mapped_column(default=1)
     failure_count: Mapped[int] = mapped_column(default=0)
     last_error: Mapped[str | None]
@@ -107,3 +113,7 @@ class Refund(Base):
     confirmed_at: Mapped[datetime | None]
 
     payment: Mapped[Payment] = relationship(back_populates="refund")
+
+    @property
+    def processor_id(self) -> str:
+        return f"{self.id}_{self.request_number}"

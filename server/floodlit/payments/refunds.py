@@ -4,7 +4,9 @@ from sqlalchemy import ColumnElement, exists, select, update
 
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
+from floodlit.core.jobs import enqueue_after_commit
 from floodlit.payments.models import Payment, PaymentStatus, Refund, RefundReason
+from floodlit.payments.refund_tasks import submit_due_refunds
 from floodlit.payments.rules import get_refund_deadline
 from floodlit.timeslots.models import Attendance, Timeslot
 
@@ -18,6 +20,7 @@ def refund_payment(payment: Payment, reason: RefundReason) -> None:
     """Record that a settled payment is owed back. The processor is asked after the commit."""
     payment.is_covering_spot = False
     db.session.add(Refund(payment=payment, reason=reason))
+    enqueue_after_commit(submit_due_refunds)
 
 
 def refund_timeslot(timeslot: Timeslot) -> None:

@@ -158,6 +158,12 @@ def release_holds(timeslot: Timeslot) -> None:
         _change_state(timeslot, hold, AttendanceState.LEFT)
 
 
+def mark_refunded(attendance: Attendance) -> None:
+    """Record the refund of a player who has left. A player who has booked again is unchanged."""
+    if attendance.state is AttendanceState.LEFT:
+        attendance.state = AttendanceState.REFUNDED
+
+
 def set_guests(timeslot: Timeslot, attendance: Attendance, guests: list[GuestRecord]) -> None:
     """Replace the party's guests, keeping its state and its waitlist position."""
     spot_delta = 1 + len(guests) - attendance.spot_count

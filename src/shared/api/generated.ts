@@ -267,6 +267,24 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/api/v1/notifications/unread-count` }),
     }),
+    receivePaymentWebhook: build.mutation<
+      ReceivePaymentWebhookApiResponse,
+      ReceivePaymentWebhookApiArg
+    >({
+      query: () => ({ url: `/api/v1/payment-webhook`, method: 'POST' }),
+    }),
+    listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/payments`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/payments/${queryArg.paymentId}` }),
+    }),
     searchTimeslots: build.query<SearchTimeslotsApiResponse, SearchTimeslotsApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/timeslots`,
@@ -307,6 +325,13 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/api/v1/timeslots/${queryArg.timeslotId}/attendance`,
         method: 'DELETE',
+      }),
+    }),
+    startCheckout: build.mutation<StartCheckoutApiResponse, StartCheckoutApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/timeslots/${queryArg.timeslotId}/checkout`,
+        method: 'POST',
+        body: queryArg.bookingRequest,
       }),
     }),
     addInterest: build.mutation<AddInterestApiResponse, AddInterestApiArg>({
@@ -507,6 +532,17 @@ export type MarkInboxReadApiArg = {
 };
 export type GetUnreadNotificationCountApiResponse = /** status 200 OK */ UnreadNotificationCount;
 export type GetUnreadNotificationCountApiArg = void;
+export type ReceivePaymentWebhookApiResponse = unknown;
+export type ReceivePaymentWebhookApiArg = void;
+export type ListPaymentsApiResponse = /** status 200 OK */ PaymentPage;
+export type ListPaymentsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetPaymentApiResponse = /** status 200 OK */ PaymentDetail;
+export type GetPaymentApiArg = {
+  paymentId: string;
+};
 export type SearchTimeslotsApiResponse = /** status 200 OK */ TimeslotPage;
 export type SearchTimeslotsApiArg = {
   cursor?: string | null;
@@ -538,6 +574,11 @@ export type JoinTimeslotApiArg = {
 export type LeaveTimeslotApiResponse = /** status 200 OK */ TimeslotDetail;
 export type LeaveTimeslotApiArg = {
   timeslotId: string;
+};
+export type StartCheckoutApiResponse = /** status 201 Created */ Checkout;
+export type StartCheckoutApiArg = {
+  timeslotId: string;
+  bookingRequest: BookingRequest;
 };
 export type AddInterestApiResponse = /** status 200 OK */ TimeslotDetail;
 export type AddInterestApiArg = {
@@ -1010,6 +1051,54 @@ export type InboxReadMarker = {
 export type UnreadNotificationCount = {
   count: number;
 };
+export type PaymentTimeslot = {
+  id: string;
+  title: string | null;
+  kind: TimeslotKind;
+  venueName: string;
+  start: string;
+};
+export type PaymentStatus = 'pending' | 'settled' | 'failed' | 'refunded';
+export type RefundReason = 'left' | 'removed' | 'cancelled' | 'late' | 'duplicate' | 'wrong_amount';
+export type PaymentSummary = {
+  id: string;
+  timeslot: PaymentTimeslot;
+  amountMinor: number;
+  currency: string;
+  currencyDecimals: number;
+  spotCount: number;
+  status: PaymentStatus;
+  /** Set once a refund is owed. `status` stays `settled` until it is confirmed. */
+  refundReason: RefundReason | null;
+  createdAt: string;
+  refundedAt: string | null;
+};
+export type PaymentPage = {
+  items: PaymentSummary[];
+  nextCursor: string | null;
+};
+export type CheckoutState =
+  'awaiting_card' | 'processing' | 'declined' | 'hold_expired' | 'paid' | 'refunded';
+export type PaymentDetail = {
+  id: string;
+  timeslot: PaymentTimeslot;
+  amountMinor: number;
+  currency: string;
+  currencyDecimals: number;
+  spotCount: number;
+  status: PaymentStatus;
+  /** Set once a refund is owed. `status` stays `settled` until it is confirmed. */
+  refundReason: RefundReason | null;
+  createdAt: string;
+  refundedAt: string | null;
+  /** `declined` keeps the hold: a new checkout gives a new form. `refunded` includes a refund that is not yet confirmed. */
+  checkoutState: CheckoutState;
+  /** Only while a card is awaited. */
+  formUrl: string | null;
+  /** Null once the hold has ended. */
+  holdExpiresAt: string | null;
+  serverTime: string;
+};
 export type TimeslotDetailVenue = {
   id: string;
   name: string;
@@ -1144,6 +1233,16 @@ export type BookingRequest = {
   /** Omit it to keep the guests of a current booking. */
   guests?: GuestInput[] | null;
 };
+export type Checkout = {
+  paymentId: string;
+  formUrl: string;
+  holdExpiresAt: string;
+  amountMinor: number;
+  currency: string;
+  currencyDecimals: number;
+  spotCount: number;
+  serverTime: string;
+};
 export type VenueStatus = 'pending' | 'approved' | 'verified' | 'rejected';
 export type VenueSearchResult = {
   id: string;
@@ -1267,6 +1366,11 @@ export const {
   useMarkInboxReadMutation,
   useGetUnreadNotificationCountQuery,
   useLazyGetUnreadNotificationCountQuery,
+  useReceivePaymentWebhookMutation,
+  useListPaymentsQuery,
+  useLazyListPaymentsQuery,
+  useGetPaymentQuery,
+  useLazyGetPaymentQuery,
   useSearchTimeslotsQuery,
   useLazySearchTimeslotsQuery,
   useCreateTimeslotMutation,
@@ -1274,6 +1378,7 @@ export const {
   useLazyGetTimeslotQuery,
   useJoinTimeslotMutation,
   useLeaveTimeslotMutation,
+  useStartCheckoutMutation,
   useAddInterestMutation,
   useRemoveInterestMutation,
   useSearchVenuesQuery,
