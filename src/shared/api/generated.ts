@@ -221,21 +221,6 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.payoutAccountRejection,
       }),
     }),
-    listFailingRefunds: build.query<ListFailingRefundsApiResponse, ListFailingRefundsApiArg>({
-      query: (queryArg) => ({
-        url: `/api/v1/moderation/refunds`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-        },
-      }),
-    }),
-    retryRefund: build.mutation<RetryRefundApiResponse, RetryRefundApiArg>({
-      query: (queryArg) => ({
-        url: `/api/v1/moderation/refunds/${queryArg.refundId}/retry`,
-        method: 'POST',
-      }),
-    }),
     listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/notifications`,
@@ -507,15 +492,6 @@ export type RejectPayoutAccountApiResponse = unknown;
 export type RejectPayoutAccountApiArg = {
   userId: string;
   payoutAccountRejection: PayoutAccountRejection;
-};
-export type ListFailingRefundsApiResponse = /** status 200 OK */ FailingRefundPageRead;
-export type ListFailingRefundsApiArg = {
-  cursor?: string | null;
-  limit?: number;
-};
-export type RetryRefundApiResponse = unknown;
-export type RetryRefundApiArg = {
-  refundId: string;
 };
 export type ListNotificationsApiResponse = /** status 200 OK */ InboxPage;
 export type ListNotificationsApiArg = {
@@ -968,39 +944,6 @@ export type PayoutCreation = {
 export type PayoutAccountRejection = {
   reason: string;
 };
-export type FailingRefund = {
-  currency: string;
-  id: string;
-  amountMinor: number;
-  payerName: string;
-  timeslotId: string;
-  processorTxnId: string | null;
-  failureCount: number;
-  lastError: string | null;
-  createdAt: string;
-  nextAttemptAt: string;
-};
-export type FailingRefundRead = {
-  currency: string;
-  id: string;
-  amountMinor: number;
-  payerName: string;
-  timeslotId: string;
-  processorTxnId: string | null;
-  failureCount: number;
-  lastError: string | null;
-  createdAt: string;
-  nextAttemptAt: string;
-  currencyDecimals: number;
-};
-export type FailingRefundPage = {
-  items: FailingRefund[];
-  nextCursor: string | null;
-};
-export type FailingRefundPageRead = {
-  items: FailingRefundRead[];
-  nextCursor: string | null;
-};
 export type NotificationKind =
   | 'waitlist_promoted'
   | 'spot_offered'
@@ -1357,9 +1300,6 @@ export const {
   useActivatePayoutAccountMutation,
   useRecordPayoutMutation,
   useRejectPayoutAccountMutation,
-  useListFailingRefundsQuery,
-  useLazyListFailingRefundsQuery,
-  useRetryRefundMutation,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useMarkNotificationReadMutation,
