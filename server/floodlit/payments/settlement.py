@@ -57,7 +57,7 @@ def _apply_charge(payment_id: UUID, charge: Charge | None) -> Payment:
         _fail_payment(payment, PaymentFailure.DECLINED, now)
     elif charge.status is ChargeStatus.CANCELLED:
         _fail_payment(payment, PaymentFailure.CANCELLED, now)
-    else:
+    elif payment.status is PaymentStatus.PENDING:
         payment.is_processing = charge.status is ChargeStatus.PROCESSING
     return payment
 
