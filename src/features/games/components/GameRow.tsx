@@ -10,7 +10,23 @@ import { joinDetails, useFormatters } from '@/shared/format';
 import { useGameTitle } from '../useGameTitle';
 
 type GameRowProps = {
-  game: Omit<TimeslotCard, 'avatars' | 'viewer' | 'distanceMeters'>;
+  game: Pick<
+    TimeslotCard,
+    | 'id'
+    | 'title'
+    | 'kind'
+    | 'source'
+    | 'status'
+    | 'start'
+    | 'capacity'
+    | 'spotsLeft'
+    | 'goingCount'
+    | 'waitlistCount'
+    | 'interestedCount'
+    | 'priceMinor'
+    | 'currency'
+    | 'currencyDecimals'
+  >;
   /** Replaces the default line of price and interest. */
   detail?: string;
 };
