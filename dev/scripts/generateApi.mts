@@ -1,12 +1,15 @@
 /** Rewrite server/openapi.json and the generated client. With --check, fail if either was stale. */
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 
 import { execa } from 'execa';
 
 import { SERVER_DIRECTORY } from './environment';
 import { exitWithError, getPythonPath } from './processes.mjs';
+import { referenceSocketPayloads } from './socketPayloads.mjs';
 
 const SCHEMA_PATH = 'server/openapi.json';
+const GENERATOR_INPUT_PATH = 'node_modules/.cache/floodlit/openapi.json';
 const CLIENT_PATH = 'src/shared/api/generated.ts';
 
 function readGeneratedFiles(): string[] {
@@ -23,10 +26,13 @@ const schemaProcess = execa(getPythonPath(), ['-m', 'floodlit.openapi'], {
 });
 // Loaded after the subprocess starts, because each takes seconds.
 const { generateEndpoints } = await import('@rtk-query/codegen-openapi');
-writeFileSync(SCHEMA_PATH, (await schemaProcess).stdout);
+const documentJson = (await schemaProcess).stdout;
+writeFileSync(SCHEMA_PATH, documentJson);
+mkdirSync(dirname(GENERATOR_INPUT_PATH), { recursive: true });
+writeFileSync(GENERATOR_INPUT_PATH, referenceSocketPayloads(documentJson));
 
 await generateEndpoints({
-  schemaFile: SCHEMA_PATH,
+  schemaFile: GENERATOR_INPUT_PATH,
   outputFile: CLIENT_PATH,
   apiFile: './src/shared/api/baseApi.ts',
   apiImport: 'baseApi',

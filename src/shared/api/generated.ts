@@ -87,6 +87,9 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listLiveChallenges: build.query<ListLiveChallengesApiResponse, ListLiveChallengesApiArg>({
+      query: () => ({ url: `/api/v1/me/live-challenges` }),
+    }),
     getNotificationSettings: build.query<
       GetNotificationSettingsApiResponse,
       GetNotificationSettingsApiArg
@@ -312,6 +315,9 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    getChallenge: build.query<GetChallengeApiResponse, GetChallengeApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/timeslots/${queryArg.timeslotId}/challenge` }),
+    }),
     startCheckout: build.mutation<StartCheckoutApiResponse, StartCheckoutApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/timeslots/${queryArg.timeslotId}/checkout`,
@@ -360,6 +366,9 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
+    }),
+    socketPayloads: build.query<SocketPayloadsApiResponse, SocketPayloadsApiArg>({
+      query: () => ({ url: `/socket.io/` }),
     }),
   }),
   overrideExisting: false,
@@ -416,6 +425,8 @@ export type ListLedgerEntriesApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type ListLiveChallengesApiResponse = /** status 200 OK */ ChallengeViewList;
+export type ListLiveChallengesApiArg = void;
 export type GetNotificationSettingsApiResponse = /** status 200 OK */ NotificationSettings;
 export type GetNotificationSettingsApiArg = void;
 export type UpdateNotificationSettingsApiResponse = /** status 200 OK */ NotificationSettings;
@@ -551,6 +562,10 @@ export type LeaveTimeslotApiResponse = /** status 200 OK */ TimeslotDetail;
 export type LeaveTimeslotApiArg = {
   timeslotId: string;
 };
+export type GetChallengeApiResponse = /** status 200 OK */ ChallengeView;
+export type GetChallengeApiArg = {
+  timeslotId: string;
+};
 export type StartCheckoutApiResponse = /** status 201 Created */ Checkout;
 export type StartCheckoutApiArg = {
   timeslotId: string;
@@ -586,6 +601,13 @@ export type GetVenuePinsApiArg = {
 };
 export type GetHealthApiResponse = /** status 200 OK */ Health;
 export type GetHealthApiArg = void;
+export type SocketPayloadsApiResponse =
+  | /** status 200 OK */ ChallengeReference
+  | EventAcknowledgement
+  | MatchEnd
+  | MatchUpdate
+  | StandingsUpdate;
+export type SocketPayloadsApiArg = void;
 export type Position = 'GK' | 'DEF' | 'MID' | 'FWD' | 'ANY';
 export type Role = 'player' | 'venue_manager' | 'moderator';
 export type AuthProvider = 'password' | 'google';
@@ -727,6 +749,78 @@ export type LedgerPage = {
 export type LedgerPageRead = {
   items: LedgerEntryRead[];
   nextCursor: string | null;
+};
+export type ChallengePhase = 'setup' | 'league' | 'playoffs' | 'done';
+export type TeamColor = 'lime' | 'cyan' | 'orange' | 'violet' | 'pink' | 'white';
+export type ChallengePlayer = {
+  id: string;
+  /** Null for a guest or a walk-in. */
+  userId: string | null;
+  /** The user who brought this guest. */
+  hostId: string | null;
+  /** Empty after an account deletion. */
+  displayName: string;
+  photoUrl: string | null;
+  position: Position;
+  skill: number;
+};
+export type ChallengeTeam = {
+  id: string;
+  color: TeamColor;
+  players: ChallengePlayer[];
+};
+export type MatchRound = 'league' | 'semifinal' | 'final';
+export type MatchStatus = 'live' | 'ended';
+export type ChallengeMatch = {
+  round: MatchRound;
+  homeTeamId: string;
+  awayTeamId: string;
+  /** The id of the action that started the match. */
+  id: string;
+  status: MatchStatus;
+  homeGoals: number;
+  awayGoals: number;
+  shootoutWinnerId: string | null;
+  startedAt: string;
+  endedAt: string | null;
+  pausedAt: string | null;
+  /** The length of the pauses that have ended. */
+  pausedMs: number;
+};
+export type UndoType =
+  'goal_added' | 'goal_removed' | 'match_started' | 'match_ended' | 'league_ended' | 'player_added';
+export type UndoEntry = {
+  actionId: string;
+  type: UndoType;
+  teamId: string | null;
+};
+export type ChallengeState = {
+  phase: ChallengePhase;
+  teamSize: number;
+  matchMinutes: number;
+  playoffs: boolean;
+  teams: ChallengeTeam[];
+  /** In playing order, and never empty. */
+  matches: ChallengeMatch[];
+  undoStack: UndoEntry[];
+};
+export type ChallengeSnapshot = {
+  challengeId: string;
+  /** The number of accepted events. */
+  version: number;
+  /** Null before kick-off. */
+  state: ChallengeState | null;
+  /** The last one used, by device id. */
+  sequenceNumbers: {
+    [key: string]: number;
+  };
+};
+export type ChallengeView = {
+  snapshot: ChallengeSnapshot;
+  canWrite: boolean;
+};
+export type ChallengeViewList = {
+  items: ChallengeView[];
 };
 export type NotificationCategory =
   | 'spots'
@@ -1257,6 +1351,154 @@ export type VenuePins = {
 export type Health = {
   status: 'ok';
 };
+export type ChallengeReference = {
+  /** The id of the challenge's timeslot. */
+  challengeId: string;
+};
+export type EventAcknowledgement = {
+  rejectionCode: string | null;
+  snapshot: ChallengeSnapshot;
+};
+export type MatchEnd = {
+  challengeId: string;
+  version: number;
+  match: ChallengeMatch;
+};
+export type UndoAction = {
+  id: string;
+  /** By the phone's clock. */
+  occurredAt: string;
+  /** The latest match, live or ended, that the phone showed. */
+  matchId: string;
+  type: 'action:undo';
+  /** The action on top of the undo stack. */
+  actionId: string;
+};
+export type DiscardAction = {
+  id: string;
+  /** By the phone's clock. */
+  occurredAt: string;
+  /** The latest match, live or ended, that the phone showed. */
+  matchId: string;
+  type: 'challenge:discard';
+};
+export type KickOffAction = {
+  id: string;
+  /** By the phone's clock. */
+  occurredAt: string;
+  type: 'challenge:start';
+  teamSize: number;
+  matchMinutes: number;
+  playoffs: boolean;
+  teams: ChallengeTeam[];
+};
+export type ClockAction = {
+  id: string;
+  /** By the phone's clock. */
+  occurredAt: string;
+  /** The latest match, live or ended, that the phone showed. */
+  matchId: string;
+  type: 'clock:set';
+  isPaused: boolean;
+};
+export type EndLeagueAction = {
+  id: string;
+  /** By the phone's clock. */
+  occurredAt: string;
+  /** The latest match, live or ended, that the phone showed. */
+  matchId: string;
+  type: 'league:end';
+};
+export type EndMatchAction = {
+  id: string;
+  /** By the phone's clock. */
+  occurredAt: string;
+  /** The latest match, live or ended, that the phone showed. */
+  matchId: string;
+  type: 'match:end';
+  shootoutWinnerId: string | null;
+};
+export type StartMatchAction = {
+  id: string;
+  /** By the phone's clock. */
+  occurredAt: string;
+  /** The latest match, live or ended, that the phone showed. */
+  matchId: string;
+  type: 'match:start';
+};
+export type AddPlayerAction = {
+  id: string;
+  /** By the phone's clock. */
+  occurredAt: string;
+  /** The latest match, live or ended, that the phone showed. */
+  matchId: string;
+  type: 'player:add';
+  player: ChallengePlayer;
+};
+export type ScoreTapAction = {
+  id: string;
+  /** By the phone's clock. */
+  occurredAt: string;
+  /** The latest match, live or ended, that the phone showed. */
+  matchId: string;
+  type: 'score:tap';
+  teamId: string;
+  delta: 1 | -1;
+};
+export type ChallengeEvent = {
+  /** The id of the challenge's timeslot. */
+  challengeId: string;
+  deviceId: string;
+  /** Counts from 1 on each device. */
+  sequenceNumber: number;
+  action:
+    | ({
+        type: 'action:undo';
+      } & UndoAction)
+    | ({
+        type: 'challenge:discard';
+      } & DiscardAction)
+    | ({
+        type: 'challenge:start';
+      } & KickOffAction)
+    | ({
+        type: 'clock:set';
+      } & ClockAction)
+    | ({
+        type: 'league:end';
+      } & EndLeagueAction)
+    | ({
+        type: 'match:end';
+      } & EndMatchAction)
+    | ({
+        type: 'match:start';
+      } & StartMatchAction)
+    | ({
+        type: 'player:add';
+      } & AddPlayerAction)
+    | ({
+        type: 'score:tap';
+      } & ScoreTapAction);
+};
+export type MatchUpdate = {
+  version: number;
+  event: ChallengeEvent;
+  match: ChallengeMatch | null;
+};
+export type TeamStanding = {
+  teamId: string;
+  played: number;
+  wins: number;
+  draws: number;
+  losses: number;
+  goalsFor: number;
+  goalsAgainst: number;
+  points: number;
+};
+export type StandingsUpdate = {
+  snapshot: ChallengeSnapshot;
+  standings: TeamStanding[];
+};
 export const {
   useSignInWithGoogleMutation,
   useSignInMutation,
@@ -1277,6 +1519,8 @@ export const {
   useSendEmailVerificationCodeMutation,
   useListLedgerEntriesQuery,
   useLazyListLedgerEntriesQuery,
+  useListLiveChallengesQuery,
+  useLazyListLiveChallengesQuery,
   useGetNotificationSettingsQuery,
   useLazyGetNotificationSettingsQuery,
   useUpdateNotificationSettingsMutation,
@@ -1318,6 +1562,8 @@ export const {
   useLazyGetTimeslotQuery,
   useJoinTimeslotMutation,
   useLeaveTimeslotMutation,
+  useGetChallengeQuery,
+  useLazyGetChallengeQuery,
   useStartCheckoutMutation,
   useAddInterestMutation,
   useRemoveInterestMutation,
@@ -1329,4 +1575,6 @@ export const {
   useLazyGetVenuePinsQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useSocketPayloadsQuery,
+  useLazySocketPayloadsQuery,
 } = injectedRtkApi;
