@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, createPlayer, expect, goOffline, signIn, test, translate } from '../support';
+import {
+  captureScreen,
+  createPlayer,
+  expect,
+  goOffline,
+  signIn,
+  test,
+  translate,
+} from '../support';
 
 function pressButton(page: Page, key: string): Promise<void> {
   return page.getByRole('button', { name: translate(key), exact: true }).click();

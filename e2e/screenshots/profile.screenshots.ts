@@ -19,7 +19,11 @@ test('profile setup', async ({ page }) => {
 });
 
 test('profile and its screens', async ({ page }) => {
-  const openRow = (key: string) => page.getByRole('button', { name: translate(key) }).last().click();
+  const openRow = (key: string) =>
+    page
+      .getByRole('button', { name: translate(key) })
+      .last()
+      .click();
   await signIn(page, await getSeededPlayer('player'), '/profile');
   await expect(page.getByText('Maya Okafor')).toBeVisible();
   await captureScreen(page, 'profile');

@@ -22,8 +22,9 @@ api.enhanceEndpoints({
     getMe: { providesTags: ['Me'] },
     updateMe: {
       onQueryStarted: cacheReturnedMe,
-      invalidatesTags: (result, _error, { profileUpdate }) =>
-        result && profileUpdate.displayName ? ['Timeslot', 'TimeslotList', 'Player'] : [],
+      // The server writes the inbox in the user's language.
+      invalidatesTags: (_result, _error, { profileUpdate }) =>
+        profileUpdate.displayName ? ['Timeslot', 'TimeslotList', 'Player'] : ['Notification'],
     },
     changeEmail: { onQueryStarted: cacheReturnedMe },
     verifyEmail: { onQueryStarted: cacheReturnedMe, invalidatesTags: ['PayoutAccount'] },

@@ -6,6 +6,7 @@ import { httpClient } from '@/shared/api/httpClient';
 import { signedOut, useAppDispatch, useIsOnline, useSession } from '@/state';
 
 const UNREVOKED_TOKEN_KEY = 'floodlit.unrevokedToken';
+const RETRY_INTERVAL_MS = 10_000;
 
 /** Signs out at once, offline too. The token is kept until the server has revoked it. */
 export function useSignOut(): () => Promise<void> {
@@ -37,8 +38,12 @@ export function useSessionRevocation(): void {
   const { secureStorage, crashReporter } = useAdapters();
   useEffect(() => {
     if (!isOnline) return;
-    revokeStoredToken(secureStorage).catch((error: Error) => {
-      if (!isAxiosError(error)) crashReporter.recordError(error);
-    });
+    const revokeToken = () =>
+      revokeStoredToken(secureStorage).catch((error: Error) => {
+        if (!isAxiosError(error)) crashReporter.recordError(error);
+      });
+    void revokeToken();
+    const intervalId = setInterval(revokeToken, RETRY_INTERVAL_MS);
+    return () => clearInterval(intervalId);
   }, [isOnline, secureStorage, crashReporter]);
 }

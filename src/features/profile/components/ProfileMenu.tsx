@@ -5,10 +5,15 @@ import { Card, ListRow } from '@/shared/components';
 import { languageNames, type Language } from '@/shared/i18n';
 
 export function ProfileMenu() {
-  const { t, i18n } = useTranslation('profile');
+  const { t, i18n } = useTranslation(['profile', 'notifications']);
   const navigation = useNavigation();
   return (
     <Card padding="rows">
+      <ListRow
+        icon="notifications-outline"
+        title={t('notifications:title')}
+        onPress={() => navigation.navigate('NotificationSettings')}
+      />
       <ListRow
         icon="language-outline"
         title={t('language.title')}
