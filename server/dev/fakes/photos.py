@@ -1,6 +1,28 @@
-from floodlit.adapters.photos import PhotoStore
+"""Keeps photos in a directory, which `/dev/photos/` serves."""
+
+from pathlib import Path
+
 from floodlit.core.settings import Settings
 
+PHOTO_DIRECTORY = Path(__file__).parents[2] / "instance" / "photos"
 
-def create_dev_photo_store(settings: Settings) -> PhotoStore | None:
-    return None
+
+class LocalPhotoStore:
+    def __init__(self, directory: Path, base_url: str) -> None:
+        self.directory = directory
+        self.base_url = base_url
+
+    def get_url(self, key: str) -> str:
+        return f"{self.base_url}/{key}"
+
+    def put_jpeg(self, key: str, content: bytes) -> None:
+        path = self.directory / key
+        path.parent.mkdir(parents=True, exist_ok=True)
+        path.write_bytes(content)
+
+    def delete_object(self, key: str) -> None:
+        (self.directory / key).unlink(missing_ok=True)
+
+
+def create_dev_photo_store(settings: Settings) -> LocalPhotoStore:
+    return LocalPhotoStore(PHOTO_DIRECTORY, f"{settings.public_url}/dev/photos")

@@ -1,8 +1,9 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
 from geoalchemy2 import WKBElement
-from sqlalchemy import CheckConstraint, ForeignKey, Index, literal_column, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from floodlit.core.database import Base, CreationTime, UuidPrimaryKey
@@ -100,7 +101,8 @@ class Venue(Base):
 
 
 # Inlined rather than bound, so that a prepared statement can use the partial indexes.
-IS_LIVE = Venue.status.in_([literal_column(f"'{status}'") for status in LIVE_STATUSES])
+LIVE_STATUS_LITERALS = [literal_column(f"'{status}'", Text) for status in LIVE_STATUSES]
+IS_LIVE = Venue.status.in_(LIVE_STATUS_LITERALS)
 IS_PENDING = Venue.status == literal_column("'pending'")
 IS_VERIFIED = Venue.status == literal_column("'verified'")
 
@@ -120,3 +122,52 @@ class VenueExternalId(Base):
 
     external_place_id: Mapped[str] = mapped_column(primary_key=True)
     venue_id: Mapped[UUID] = mapped_column(ForeignKey("venues.id"), index=True)
+
+
+class VenuePhoto(Base):
+    __tablename__ = "venue_photos"
+
+    photo_id: Mapped[UUID] = mapped_column(ForeignKey("photos.id"), primary_key=True)
+    venue_id: Mapped[UUID] = mapped_column(ForeignKey("venues.id"), index=True)
+    # The photo with the lowest index is the cover.
+    sort_index: Mapped[int]
+
+
+class ReportCategory(StrEnum):
+    CLOSED = "closed"
+    WRONG_LOCATION = "wrong_location"
+    WRONG_DETAILS = "wrong_details"
+    DUPLICATE = "duplicate"
+    INAPPROPRIATE = "inappropriate"
+    OTHER = "other"
+
+
+class VenueReport(Base):
+    __tablename__ = "venue_reports"
+    __table_args__ = (
+        Index("ix_venue_reports_open", "created_at", "id", postgresql_where=text("resolved_at IS NULL")),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    venue_id: Mapped[UUID] = mapped_column(ForeignKey("venues.id"), index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    category: Mapped[ReportCategory]
+    reason: Mapped[str]
+    created_at: Mapped[CreationTime]
+    resolved_at: Mapped[datetime | None]
+
+
+class VenueClaim(Base):
+    """An open request to manage a venue. A decision deletes it and is logged by moderation."""
+
+    __tablename__ = "venue_claims"
+    __table_args__ = (
+        UniqueConstraint("venue_id", "user_id"),
+        Index("ix_venue_claims_order", "created_at", "id"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    venue_id: Mapped[UUID] = mapped_column(ForeignKey("venues.id"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    message: Mapped[str]
+    created_at: Mapped[CreationTime]

@@ -1,11 +1,16 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Row, Select, func, select
 
 from floodlit.accounts.models import Role, User
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, NotFoundError
-from floodlit.venues.models import Venue, VenueManager
+from floodlit.photos.models import Photo
+from floodlit.venues.models import LIVE_STATUSES, Venue, VenueManager, VenuePhoto, VenueStatus
+
+# A Venue, or a row with its `status` and `created_by_id`.
+VenueOwnership = Venue | Row[*tuple[Any, ...]]
 
 # The fields of VenueSummary.
 SUMMARY_COLUMNS = (
@@ -20,8 +25,39 @@ SUMMARY_COLUMNS = (
 )
 
 
-def is_visible_to(venue: Venue, viewer: User | None) -> bool:
-    if venue.is_live:
+class VenueNotFoundError(NotFoundError):
+    def __init__(self, venue_id: UUID) -> None:
+        super().__init__("venue_not_found", f"venue_id={venue_id} does not exist")
+
+
+def aggregate_as_json_array(statement: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
+    """Return the statement's rows as a JSON array of objects, which may be empty."""
+    rows = func.json_agg(statement.subquery().table_valued())
+    return select(func.coalesce(rows, func.json_build_array())).scalar_subquery()
+
+
+def select_photos_as_json() -> ColumnElement[Any]:
+    """Return the photos of the enclosing query's Venue as a JSON array, cover first."""
+    photos = (
+        select(Photo.id, Photo.url, Photo.thumbnail_url)
+        .join_from(VenuePhoto, Photo)
+        .where(VenuePhoto.venue_id == Venue.id)
+        .order_by(VenuePhoto.sort_index)
+        .correlate(Venue)
+    )
+    return aggregate_as_json_array(photos)
+
+
+def can_edit_photos(venue: VenueOwnership, viewer: User, *, is_manager: bool) -> bool:
+    """Photos go live unreviewed, so a creator may change them only until the venue's review."""
+    if venue.status is VenueStatus.REJECTED:
+        return False
+    is_pending_creator = venue.status is VenueStatus.PENDING and venue.created_by_id == viewer.id
+    return is_manager or is_pending_creator or viewer.role is Role.MODERATOR
+
+
+def is_visible_to(venue: VenueOwnership, viewer: User | None) -> bool:
+    if venue.status in LIVE_STATUSES:
         return True
     return viewer is not None and (
         viewer.role is Role.MODERATOR or viewer.id == venue.created_by_id
@@ -34,7 +70,7 @@ def get_visible_venue(venue_id: UUID, viewer: User | None) -> Venue:
     if venue and venue.merged_into_id:
         venue = db.session.get(Venue, venue.merged_into_id)
     if venue is None or not is_visible_to(venue, viewer):
-        raise NotFoundError("venue_not_found", f"venue_id={venue_id} does not exist")
+        raise VenueNotFoundError(venue_id)
     return venue
 
 
@@ -50,6 +86,14 @@ def get_live_venue(venue_id: UUID, viewer: User) -> Venue:
         return get_live_venue(venue.merged_into_id, viewer)
     if not venue.is_live:
         raise ConflictError("venue_not_live", f"venue_id={venue.id} has status={venue.status}")
+    return venue
+
+
+def lock_venue(venue_id: UUID) -> Venue:
+    """Lock the row against edits and against new rows that point at it. Merges are not followed."""
+    venue = db.session.get(Venue, venue_id, with_for_update=True, populate_existing=True)
+    if venue is None:
+        raise VenueNotFoundError(venue_id)
     return venue
 
 

@@ -1,0 +1,147 @@
+"""The moderators' queues, oldest first, and a venue's moderation record."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy.orm import Bundle, aliased
+
+from floodlit.accounts.models import User
+from floodlit.core.database import db
+from floodlit.core.pagination import PageQuery, limit_to_page, split_page
+from floodlit.moderation.models import VenueAction
+from floodlit.moderation.schemas import (
+    ModerationCounts,
+    OpenVenueClaimPage,
+    OpenVenueReportPage,
+    PendingVenuePage,
+    VenueModeration,
+)
+from floodlit.core.clock import get_current_time
+from floodlit.timeslots.models import Timeslot
+from floodlit.timeslots.queries import AnyRow, AnySelect
+from floodlit.venues.duplicates import SUGGESTION_RADIUS_METERS, build_duplicate_condition
+from floodlit.venues.models import IS_PENDING, LIVE_STATUS_LITERALS, Venue, VenueClaim, VenueManager, VenueReport
+from floodlit.venues.queries import SUMMARY_COLUMNS, aggregate_as_json_array, get_visible_venue, select_photos_as_json
+
+MAX_COUNT = 100
+NEARBY_VENUE_COUNT = 3
+ACTION_COUNT = 50
+
+_CONTACT_COLUMNS = (User.id, User.display_name, User.photo_url, User.email)
+
+
+def _count_rows(statement: AnySelect) -> ColumnElement[int]:
+    return select(func.count()).select_from(statement.limit(MAX_COUNT).subquery()).scalar_subquery()
+
+
+def _select_nearby_venues_as_json() -> ColumnElement[Any]:
+    other = aliased(Venue)
+    distance = func.ST_Distance(other.location, Venue.location, False)
+    is_duplicate = build_duplicate_condition(other, Venue.location, Venue.normalized_name).label(
+        "is_duplicate"
+    )
+    venues = (
+        select(other.id, other.name, other.lat, other.lng, other.status, other.surface)
+        .add_columns(other.city_name, other.cover_thumbnail_url.label("thumbnail_url"))
+        .add_columns(func.round(distance).label("distance_meters"), is_duplicate)
+        .where(
+            other.status.in_(LIVE_STATUS_LITERALS),
+            func.ST_DWithin(other.location, Venue.location, SUGGESTION_RADIUS_METERS, False),
+        )
+        .order_by(is_duplicate.desc(), distance)
+        .limit(NEARBY_VENUE_COUNT)
+        .correlate(Venue)
+    )
+    return aggregate_as_json_array(venues)
+
+
+_COUNTS_STATEMENT = select(
+    _count_rows(select(Venue.id).where(IS_PENDING)).label("pending_venue_count"),
+    _count_rows(select(VenueReport.id).filter_by(resolved_at=None)).label("open_report_count"),
+    _count_rows(select(VenueClaim.id)).label("open_claim_count"),
+)
+_PENDING_VENUES_STATEMENT = (
+    select(*SUMMARY_COLUMNS, Venue.lit, Venue.paid, Venue.created_at)
+    .add_columns(User.display_name.label("creator_name"), select_photos_as_json().label("photos"))
+    .add_columns(_select_nearby_venues_as_json().label("nearby_venues"))
+    .outerjoin_from(Venue, User, User.id == Venue.created_by_id)
+    .where(IS_PENDING)
+)
+_REPORTS_STATEMENT = (
+    select(VenueReport.id, VenueReport.category, VenueReport.reason, VenueReport.created_at)
+    .add_columns(Bundle("venue", *SUMMARY_COLUMNS), User.display_name.label("reporter_name"))
+    .join_from(VenueReport, Venue)
+    .join(User, User.id == VenueReport.user_id)
+    .where(VenueReport.resolved_at.is_(None))
+)
+_CLAIMS_STATEMENT = (
+    select(VenueClaim.id, VenueClaim.message, VenueClaim.created_at)
+    .add_columns(Bundle("venue", *SUMMARY_COLUMNS), Bundle("claimant", *_CONTACT_COLUMNS))
+    .add_columns(User.email_verified_at.is_not(None).label("is_email_verified"))
+    .join_from(VenueClaim, Venue)
+    .join(User, User.id == VenueClaim.user_id)
+)
+
+
+def _fetch_page(
+    statement: AnySelect, model: type[Venue | VenueReport | VenueClaim], query: PageQuery
+) -> dict[str, Any]:
+    rows = db.session.execute(limit_to_page(statement, query, model.created_at, model.id)).all()
+    page_rows, next_cursor = split_page(rows, query, lambda row: (row.created_at, row.id))
+    return {"items": [row._asdict() for row in page_rows], "next_cursor": next_cursor}
+
+
+def get_moderation_counts() -> ModerationCounts:
+    return ModerationCounts.model_validate(db.session.execute(_COUNTS_STATEMENT).one())
+
+
+def list_pending_venues(query: PageQuery) -> PendingVenuePage:
+    return PendingVenuePage.model_validate(_fetch_page(_PENDING_VENUES_STATEMENT, Venue, query))
+
+
+def list_open_reports(query: PageQuery) -> OpenVenueReportPage:
+    return OpenVenueReportPage.model_validate(_fetch_page(_REPORTS_STATEMENT, VenueReport, query))
+
+
+def list_open_claims(query: PageQuery) -> OpenVenueClaimPage:
+    return OpenVenueClaimPage.model_validate(_fetch_page(_CLAIMS_STATEMENT, VenueClaim, query))
+
+
+def list_future_timeslot_ids(venue_id: UUID) -> list[UUID]:
+    """Return the ids in the order that timeslots are locked."""
+    statement = select(Timeslot.id).where(
+        Timeslot.venue_id == venue_id,
+        Timeslot.starts_at > get_current_time(),
+        Timeslot.cancelled_at.is_(None),
+    )
+    return list(db.session.scalars(statement.order_by(Timeslot.id)))
+
+
+def get_venue_moderation(venue_id: UUID, moderator: User) -> VenueModeration:
+    venue = get_visible_venue(venue_id, moderator)
+    subject = aliased(User)
+    managers = (
+        select(*_CONTACT_COLUMNS)
+        .join(VenueManager)
+        .where(VenueManager.venue_id == venue.id)
+        .order_by(VenueManager.created_at)
+    )
+    actions = (
+        select(VenueAction.id, VenueAction.kind, VenueAction.note, VenueAction.created_at)
+        .add_columns(User.display_name.label("moderator_name"))
+        .add_columns(subject.display_name.label("subject_name"))
+        .join(User, User.id == VenueAction.moderator_id)
+        .outerjoin(subject, subject.id == VenueAction.subject_user_id)
+        .where(VenueAction.venue_id == venue.id)
+        .order_by(VenueAction.id.desc())
+        .limit(ACTION_COUNT)
+    )
+    return VenueModeration.model_validate(
+        {
+            "managers": db.session.execute(managers).all(),
+            "future_game_count": len(list_future_timeslot_ids(venue.id)),
+            "actions": db.session.execute(actions).all(),
+        }
+    )
