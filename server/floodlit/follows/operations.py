@@ -40,5 +40,8 @@ def notify_followers(timeslot: Timeslot, kind: NotificationKind) -> None:
             ~build_block_condition(VenueFollow.user_id, organizer_id),
         )
     notify_about_timeslot(
-        timeslot, db.session.scalars(statement).all(), kind, deduplication_key=f"follow:{timeslot.id}"
+        timeslot,
+        db.session.scalars(statement).all(),
+        kind,
+        deduplication_key=f"follow:{timeslot.id}",
     )

@@ -1,13 +1,13 @@
 """The moderators' queues, oldest first, and a venue's moderation record."""
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Bundle, aliased
 
 from floodlit.accounts.models import User
+from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.pagination import PageQuery, limit_to_page, split_page
 from floodlit.moderation.models import VenueAction
@@ -18,12 +18,23 @@ from floodlit.moderation.schemas import (
     PendingVenuePage,
     VenueModeration,
 )
-from floodlit.core.clock import get_current_time
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.queries import AnyRow, AnySelect
+from floodlit.timeslots.queries import AnySelect
 from floodlit.venues.duplicates import SUGGESTION_RADIUS_METERS, build_duplicate_condition
-from floodlit.venues.models import IS_PENDING, LIVE_STATUS_LITERALS, Venue, VenueClaim, VenueManager, VenueReport
-from floodlit.venues.queries import SUMMARY_COLUMNS, aggregate_as_json_array, get_visible_venue, select_photos_as_json
+from floodlit.venues.models import (
+    IS_PENDING,
+    LIVE_STATUS_LITERALS,
+    Venue,
+    VenueClaim,
+    VenueManager,
+    VenueReport,
+)
+from floodlit.venues.queries import (
+    SUMMARY_COLUMNS,
+    aggregate_as_json_array,
+    get_visible_venue,
+    select_photos_as_json,
+)
 
 MAX_COUNT = 100
 NEARBY_VENUE_COUNT = 3

@@ -17,8 +17,7 @@ from floodlit.moderation.models import VenueActionKind
 from floodlit.moderation.queries import list_future_timeslot_ids
 from floodlit.moderation.schemas import VenueEdit, VenueRejection
 from floodlit.notifications.kinds import NotificationKind
-from floodlit.series.lifecycle import end_venue_series
-from floodlit.timeslots.models import CancellationReason, Timeslot
+from floodlit.timeslots.models import CancellationReason
 from floodlit.timeslots.spots import lock_timeslot
 from floodlit.venues import gallery
 from floodlit.venues.models import VenueClaim, VenuePhoto, VenueReport, VenueStatus
@@ -33,7 +32,9 @@ def edit_venue(venue_id: UUID, edit: VenueEdit, moderator: User) -> None:
         locality = find_locality(*position)
         # Within one zone, an earlier correction of the currency still holds.
         is_same_zone = locality.time_zone == find_locality(venue.lat, venue.lng).time_zone
-        changes = ({"city_name": locality.city_name} if is_same_zone else asdict(locality)) | changes
+        changes = (
+            {"city_name": locality.city_name} if is_same_zone else asdict(locality)
+        ) | changes
     if changes.get("name", venue.name) != venue.name:
         venue.is_name_generated = False
     for column, value in changes.items():
@@ -57,7 +58,6 @@ def approve_venue(venue_id: UUID, moderator: User) -> None:
 def reject_venue(venue_id: UUID, rejection: VenueRejection, moderator: User) -> None:
     """Take the venue off the map, and cancel and refund its future games."""
     venue = lock_undecided_venue(venue_id, rejection.expected_status)
-    end_venue_series(venue.id)
     for timeslot_id in list_future_timeslot_ids(venue.id):
         cancel_timeslot(lock_timeslot(timeslot_id), CancellationReason.VENUE_REMOVED)
 
@@ -86,4 +86,6 @@ def resolve_report(report_id: UUID, moderator: User) -> None:
     if report.resolved_at:
         raise ConflictError("report_already_resolved", f"report_id={report_id} is resolved")
     report.resolved_at = get_current_time()
-    record_action(report.venue_id, moderator, VenueActionKind.REPORT_RESOLVED, note=report.reason or None)
+    record_action(
+        report.venue_id, moderator, VenueActionKind.REPORT_RESOLVED, note=report.reason or None
+    )

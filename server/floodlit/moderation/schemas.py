@@ -1,16 +1,14 @@
 from datetime import datetime
-from functools import cache
 from typing import Annotated
 from uuid import UUID
-from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field
-from pydantic_core import PydanticCustomError
+from pydantic import Field
 
 from floodlit.accounts.schemas import Email
 from floodlit.core.geography import Latitude, Longitude
 from floodlit.core.money import CurrencyCode
 from floodlit.core.schemas import RequestSchema, Schema
+from floodlit.core.time_zones import TimeZoneName
 from floodlit.moderation.models import VenueActionKind
 from floodlit.photos.schemas import UploadedPhoto
 from floodlit.venues.models import ReportCategory, Surface, VenueStatus
@@ -19,19 +17,6 @@ from floodlit.venues.schemas import MAX_MESSAGE_LENGTH, NearbyVenue, VenueName, 
 MAX_MANAGER_COUNT = 20
 
 
-@cache
-def _get_zone_names() -> dict[str, str]:
-    return {name.lower(): name for name in available_timezones() if "/" in name or name == "UTC"}
-
-
-def _validate_time_zone(text: str) -> str:
-    name = _get_zone_names().get(text.lower().replace(" ", "_"))
-    if name is None:
-        raise PydanticCustomError("unknown_time_zone", "Input should be an IANA time zone")
-    return name
-
-
-TimeZoneName = Annotated[str, Field(max_length=64), AfterValidator(_validate_time_zone)]
 Reason = Annotated[str, Field(min_length=3, max_length=MAX_MESSAGE_LENGTH)]
 
 

@@ -80,7 +80,9 @@ def encode_photo_in_thread(content: bytes) -> EncodedPhoto:
     """Keep the decoding off the event loop, where it would block every other request."""
     # gevent prints a traceback for an exception that leaves a thread, so a refusal is returned.
     with _encoding_lock:
-        result = get_hub().threadpool.apply(wrap_errors(InvalidFieldError, encode_photo), (content,))
+        result = get_hub().threadpool.apply(
+            wrap_errors(InvalidFieldError, encode_photo), (content,)
+        )
     if isinstance(result, InvalidFieldError):
         raise result
     return cast(EncodedPhoto, result)

@@ -10,7 +10,9 @@ from floodlit.core.database import Base, CreationTime, UuidPrimaryKey
 class Photo(Base):
     __tablename__ = "photos"
     __table_args__ = (
-        Index("ix_photos_expires_at", "expires_at", postgresql_where=text("expires_at IS NOT NULL")),
+        Index(
+            "ix_photos_expires_at", "expires_at", postgresql_where=text("expires_at IS NOT NULL")
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -3,7 +3,15 @@ from enum import StrEnum
 from uuid import UUID
 
 from geoalchemy2 import WKBElement
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, literal_column, text
+from sqlalchemy import (
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    Text,
+    UniqueConstraint,
+    literal_column,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from floodlit.core.database import Base, CreationTime, UuidPrimaryKey
@@ -145,7 +153,12 @@ class ReportCategory(StrEnum):
 class VenueReport(Base):
     __tablename__ = "venue_reports"
     __table_args__ = (
-        Index("ix_venue_reports_open", "created_at", "id", postgresql_where=text("resolved_at IS NULL")),
+        Index(
+            "ix_venue_reports_open",
+            "created_at",
+            "id",
+            postgresql_where=text("resolved_at IS NULL"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -138,6 +138,19 @@ def create_tables() -> None:
         postgresql_where=sa.text("status = 'verified'"),
     )
     op.create_table(
+        "venue_claims",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_venue_claims_user_id")),
+        sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_venue_claims_venue_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_venue_claims")),
+        sa.UniqueConstraint("venue_id", "user_id", name=op.f("uq_venue_claims_venue_id_user_id")),
+    )
+    op.create_index("ix_venue_claims_order", "venue_claims", ["created_at", "id"], unique=False)
+    op.create_table(
         "venue_external_ids",
         sa.Column("external_place_id", sa.Text(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -161,3 +174,50 @@ def create_tables() -> None:
         sa.PrimaryKeyConstraint("venue_id", "user_id", name=op.f("pk_venue_managers")),
     )
     op.create_index(op.f("ix_venue_managers_user_id"), "venue_managers", ["user_id"], unique=False)
+    op.create_table(
+        "venue_photos",
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_venue_photos_photo_id")),
+        sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_venue_photos_venue_id")),
+        sa.PrimaryKeyConstraint("photo_id", name=op.f("pk_venue_photos")),
+    )
+    op.create_index(op.f("ix_venue_photos_venue_id"), "venue_photos", ["venue_id"], unique=False)
+    op.create_table(
+        "venue_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "closed",
+                "wrong_location",
+                "wrong_details",
+                "duplicate",
+                "inappropriate",
+                "other",
+                name="reportcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_venue_reports_user_id")),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_venue_reports_venue_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_venue_reports")),
+    )
+    op.create_index(
+        "ix_venue_reports_open",
+        "venue_reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(op.f("ix_venue_reports_venue_id"), "venue_reports", ["venue_id"], unique=False)

@@ -78,6 +78,15 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/api/v1/me/email-verification/code`, method: 'POST' }),
     }),
+    listFollowedVenues: build.query<ListFollowedVenuesApiResponse, ListFollowedVenuesApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/me/followed-venues`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     listLedgerEntries: build.query<ListLedgerEntriesApiResponse, ListLedgerEntriesApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/me/ledger`,
@@ -126,6 +135,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.payoutAccountRequest,
       }),
     }),
+    setProfilePhoto: build.mutation<SetProfilePhotoApiResponse, SetProfilePhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/me/photo`,
+        method: 'PUT',
+        body: queryArg.profilePhotoUpdate,
+      }),
+    }),
+    deleteProfilePhoto: build.mutation<DeleteProfilePhotoApiResponse, DeleteProfilePhotoApiArg>({
+      query: () => ({ url: `/api/v1/me/photo`, method: 'DELETE' }),
+    }),
     registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/me/push-token`,
@@ -142,6 +161,9 @@ const injectedRtkApi = api.injectEndpoints({
           scope: queryArg.scope,
         },
       }),
+    }),
+    getModerationCounts: build.query<GetModerationCountsApiResponse, GetModerationCountsApiArg>({
+      query: () => ({ url: `/api/v1/moderation/counts` }),
     }),
     listFeeds: build.query<ListFeedsApiResponse, ListFeedsApiArg>({
       query: (queryArg) => ({
@@ -224,6 +246,114 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.payoutAccountRejection,
       }),
     }),
+    listVenueClaims: build.query<ListVenueClaimsApiResponse, ListVenueClaimsApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venue-claims`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    approveVenueClaim: build.mutation<ApproveVenueClaimApiResponse, ApproveVenueClaimApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venue-claims/${queryArg.claimId}/approve`,
+        method: 'POST',
+      }),
+    }),
+    rejectVenueClaim: build.mutation<RejectVenueClaimApiResponse, RejectVenueClaimApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venue-claims/${queryArg.claimId}/reject`,
+        method: 'POST',
+        body: queryArg.claimRejection,
+      }),
+    }),
+    listVenueReports: build.query<ListVenueReportsApiResponse, ListVenueReportsApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venue-reports`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    resolveVenueReport: build.mutation<ResolveVenueReportApiResponse, ResolveVenueReportApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venue-reports/${queryArg.reportId}/resolve`,
+        method: 'POST',
+      }),
+    }),
+    listPendingVenues: build.query<ListPendingVenuesApiResponse, ListPendingVenuesApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venues`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getVenueModeration: build.query<GetVenueModerationApiResponse, GetVenueModerationApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/moderation/venues/${queryArg.venueId}` }),
+    }),
+    editVenue: build.mutation<EditVenueApiResponse, EditVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venues/${queryArg.venueId}`,
+        method: 'PATCH',
+        body: queryArg.venueEdit,
+      }),
+    }),
+    approveVenue: build.mutation<ApproveVenueApiResponse, ApproveVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venues/${queryArg.venueId}/approve`,
+        method: 'POST',
+      }),
+    }),
+    addVenueManager: build.mutation<AddVenueManagerApiResponse, AddVenueManagerApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venues/${queryArg.venueId}/managers`,
+        method: 'POST',
+        body: queryArg.venueManagerAddition,
+      }),
+    }),
+    removeVenueManager: build.mutation<RemoveVenueManagerApiResponse, RemoveVenueManagerApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venues/${queryArg.venueId}/managers/${queryArg.userId}`,
+        method: 'DELETE',
+      }),
+    }),
+    mergeVenue: build.mutation<MergeVenueApiResponse, MergeVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venues/${queryArg.venueId}/merge`,
+        method: 'POST',
+        body: queryArg.venueMerge,
+      }),
+    }),
+    moderateVenuePhoto: build.mutation<ModerateVenuePhotoApiResponse, ModerateVenuePhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venues/${queryArg.venueId}/photos/${queryArg.photoId}`,
+        method: 'DELETE',
+      }),
+    }),
+    rejectVenue: build.mutation<RejectVenueApiResponse, RejectVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venues/${queryArg.venueId}/reject`,
+        method: 'POST',
+        body: queryArg.venueRejection,
+      }),
+    }),
+    unverifyVenue: build.mutation<UnverifyVenueApiResponse, UnverifyVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venues/${queryArg.venueId}/unverify`,
+        method: 'POST',
+      }),
+    }),
+    verifyVenue: build.mutation<VerifyVenueApiResponse, VerifyVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/venues/${queryArg.venueId}/verify`,
+        method: 'POST',
+        body: queryArg.venueVerification,
+      }),
+    }),
     listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/notifications`,
@@ -272,6 +402,9 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
       query: (queryArg) => ({ url: `/api/v1/payments/${queryArg.paymentId}` }),
+    }),
+    uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/photos`, method: 'POST', body: queryArg.photoUpload }),
     }),
     searchTimeslots: build.query<SearchTimeslotsApiResponse, SearchTimeslotsApiArg>({
       query: (queryArg) => ({
@@ -347,8 +480,58 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    createVenue: build.mutation<CreateVenueApiResponse, CreateVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/venues`,
+        method: 'POST',
+        body: queryArg.venueCreation,
+      }),
+    }),
     getVenue: build.query<GetVenueApiResponse, GetVenueApiArg>({
       query: (queryArg) => ({ url: `/api/v1/venues/${queryArg.venueId}` }),
+    }),
+    claimVenue: build.mutation<ClaimVenueApiResponse, ClaimVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/venues/${queryArg.venueId}/claim`,
+        method: 'PUT',
+        body: queryArg.venueClaimCreation,
+      }),
+    }),
+    followVenue: build.mutation<FollowVenueApiResponse, FollowVenueApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/venues/${queryArg.venueId}/follow`, method: 'PUT' }),
+    }),
+    unfollowVenue: build.mutation<UnfollowVenueApiResponse, UnfollowVenueApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/venues/${queryArg.venueId}/follow`, method: 'DELETE' }),
+    }),
+    addVenuePhotos: build.mutation<AddVenuePhotosApiResponse, AddVenuePhotosApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/venues/${queryArg.venueId}/photos`,
+        method: 'POST',
+        body: queryArg.venuePhotoAddition,
+      }),
+    }),
+    removeVenuePhoto: build.mutation<RemoveVenuePhotoApiResponse, RemoveVenuePhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/venues/${queryArg.venueId}/photos/${queryArg.photoId}`,
+        method: 'DELETE',
+      }),
+    }),
+    reportVenue: build.mutation<ReportVenueApiResponse, ReportVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/venues/${queryArg.venueId}/reports`,
+        method: 'POST',
+        body: queryArg.venueReportCreation,
+      }),
+    }),
+    listNearbyVenues: build.query<ListNearbyVenuesApiResponse, ListNearbyVenuesApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/venues/nearby`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          name: queryArg.name,
+        },
+      }),
     }),
     getVenuePins: build.query<GetVenuePinsApiResponse, GetVenuePinsApiArg>({
       query: (queryArg) => ({
@@ -420,6 +603,11 @@ export type VerifyEmailApiArg = {
 };
 export type SendEmailVerificationCodeApiResponse = unknown;
 export type SendEmailVerificationCodeApiArg = void;
+export type ListFollowedVenuesApiResponse = /** status 200 OK */ VenuePage;
+export type ListFollowedVenuesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type ListLedgerEntriesApiResponse = /** status 200 OK */ LedgerPageRead;
 export type ListLedgerEntriesApiArg = {
   cursor?: string | null;
@@ -443,6 +631,12 @@ export type RequestPayoutAccountApiResponse = /** status 200 OK */ PayoutOvervie
 export type RequestPayoutAccountApiArg = {
   payoutAccountRequest: PayoutAccountRequest;
 };
+export type SetProfilePhotoApiResponse = /** status 200 OK */ Me;
+export type SetProfilePhotoApiArg = {
+  profilePhotoUpdate: ProfilePhotoUpdate;
+};
+export type DeleteProfilePhotoApiResponse = /** status 200 OK */ Me;
+export type DeleteProfilePhotoApiArg = void;
 export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
   pushTokenRegistration: PushTokenRegistration;
@@ -453,6 +647,8 @@ export type ListMyGamesApiArg = {
   limit?: number;
   scope?: MyGamesScope;
 };
+export type GetModerationCountsApiResponse = /** status 200 OK */ ModerationCounts;
+export type GetModerationCountsApiArg = void;
 export type ListFeedsApiResponse = /** status 200 OK */ FeedList;
 export type ListFeedsApiArg = {
   cursor?: string | null;
@@ -504,6 +700,81 @@ export type RejectPayoutAccountApiArg = {
   userId: string;
   payoutAccountRejection: PayoutAccountRejection;
 };
+export type ListVenueClaimsApiResponse = /** status 200 OK */ OpenVenueClaimPage;
+export type ListVenueClaimsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ApproveVenueClaimApiResponse = unknown;
+export type ApproveVenueClaimApiArg = {
+  claimId: string;
+};
+export type RejectVenueClaimApiResponse = unknown;
+export type RejectVenueClaimApiArg = {
+  claimId: string;
+  claimRejection: ClaimRejection;
+};
+export type ListVenueReportsApiResponse = /** status 200 OK */ OpenVenueReportPage;
+export type ListVenueReportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ResolveVenueReportApiResponse = unknown;
+export type ResolveVenueReportApiArg = {
+  reportId: string;
+};
+export type ListPendingVenuesApiResponse = /** status 200 OK */ PendingVenuePage;
+export type ListPendingVenuesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetVenueModerationApiResponse = /** status 200 OK */ VenueModeration;
+export type GetVenueModerationApiArg = {
+  venueId: string;
+};
+export type EditVenueApiResponse = /** status 200 OK */ VenueDetail;
+export type EditVenueApiArg = {
+  venueId: string;
+  venueEdit: VenueEdit;
+};
+export type ApproveVenueApiResponse = /** status 200 OK */ VenueDetail;
+export type ApproveVenueApiArg = {
+  venueId: string;
+};
+export type AddVenueManagerApiResponse = unknown;
+export type AddVenueManagerApiArg = {
+  venueId: string;
+  venueManagerAddition: VenueManagerAddition;
+};
+export type RemoveVenueManagerApiResponse = unknown;
+export type RemoveVenueManagerApiArg = {
+  venueId: string;
+  userId: string;
+};
+export type MergeVenueApiResponse = /** status 200 OK */ VenueDetail;
+export type MergeVenueApiArg = {
+  venueId: string;
+  venueMerge: VenueMerge;
+};
+export type ModerateVenuePhotoApiResponse = unknown;
+export type ModerateVenuePhotoApiArg = {
+  venueId: string;
+  photoId: string;
+};
+export type RejectVenueApiResponse = /** status 200 OK */ VenueDetail;
+export type RejectVenueApiArg = {
+  venueId: string;
+  venueRejection: VenueRejection;
+};
+export type UnverifyVenueApiResponse = /** status 200 OK */ VenueDetail;
+export type UnverifyVenueApiArg = {
+  venueId: string;
+};
+export type VerifyVenueApiResponse = /** status 200 OK */ VenueDetail;
+export type VerifyVenueApiArg = {
+  venueId: string;
+  venueVerification: VenueVerification;
+};
 export type ListNotificationsApiResponse = /** status 200 OK */ InboxPage;
 export type ListNotificationsApiArg = {
   cursor?: string | null;
@@ -529,6 +800,10 @@ export type ListPaymentsApiArg = {
 export type GetPaymentApiResponse = /** status 200 OK */ PaymentDetail;
 export type GetPaymentApiArg = {
   paymentId: string;
+};
+export type UploadPhotoApiResponse = /** status 201 Created */ UploadedPhoto;
+export type UploadPhotoApiArg = {
+  photoUpload: PhotoUpload;
 };
 export type SearchTimeslotsApiResponse = /** status 200 OK */ TimeslotPage;
 export type SearchTimeslotsApiArg = {
@@ -585,9 +860,47 @@ export type SearchVenuesApiArg = {
   lat?: number | null;
   lng?: number | null;
 };
+export type CreateVenueApiResponse = /** status 201 Created */ VenueDetail;
+export type CreateVenueApiArg = {
+  venueCreation: VenueCreation;
+};
 export type GetVenueApiResponse = /** status 200 OK */ VenueDetail;
 export type GetVenueApiArg = {
   venueId: string;
+};
+export type ClaimVenueApiResponse = unknown;
+export type ClaimVenueApiArg = {
+  venueId: string;
+  venueClaimCreation: VenueClaimCreation;
+};
+export type FollowVenueApiResponse = unknown;
+export type FollowVenueApiArg = {
+  venueId: string;
+};
+export type UnfollowVenueApiResponse = unknown;
+export type UnfollowVenueApiArg = {
+  venueId: string;
+};
+export type AddVenuePhotosApiResponse = unknown;
+export type AddVenuePhotosApiArg = {
+  venueId: string;
+  venuePhotoAddition: VenuePhotoAddition;
+};
+export type RemoveVenuePhotoApiResponse = unknown;
+export type RemoveVenuePhotoApiArg = {
+  venueId: string;
+  photoId: string;
+};
+export type ReportVenueApiResponse = unknown;
+export type ReportVenueApiArg = {
+  venueId: string;
+  venueReportCreation: VenueReportCreation;
+};
+export type ListNearbyVenuesApiResponse = /** status 200 OK */ NearbyVenues;
+export type ListNearbyVenuesApiArg = {
+  lat: number;
+  lng: number;
+  name?: string;
 };
 export type GetVenuePinsApiResponse = /** status 200 OK */ VenuePins;
 export type GetVenuePinsApiArg = {
@@ -715,6 +1028,22 @@ export type EmailChange = {
 };
 export type EmailVerification = {
   code: string;
+};
+export type VenueStatus = 'pending' | 'approved' | 'verified' | 'rejected';
+export type Surface = 'grass' | 'artificial' | 'indoor' | 'futsal' | 'sand';
+export type VenueSummary = {
+  id: string;
+  name: string;
+  lat: number;
+  lng: number;
+  status: VenueStatus;
+  surface: Surface | null;
+  cityName: string | null;
+  thumbnailUrl: string | null;
+};
+export type VenuePage = {
+  items: VenueSummary[];
+  nextCursor: string | null;
 };
 export type LedgerEntryKind = 'pending_takings' | 'takings' | 'payout';
 export type LedgerEntry = {
@@ -871,13 +1200,15 @@ export type PayoutOverviewRead = {
 export type PayoutAccountRequest = {
   holderName: string;
 };
+export type ProfilePhotoUpdate = {
+  photoId: string;
+};
 export type PushTokenRegistration = {
   token: string;
 };
 export type TimeslotKind = 'pickup' | 'tournament' | 'sub_needed';
 export type TimeslotSource = 'native' | 'imported';
 export type TimeslotStatus = 'open' | 'full' | 'cancelled' | 'finished';
-export type Surface = 'grass' | 'artificial' | 'indoor' | 'futsal' | 'sand';
 export type TimeslotVenue = {
   id: string;
   name: string;
@@ -938,6 +1269,11 @@ export type TimeslotPage = {
   nextCursor: string | null;
 };
 export type MyGamesScope = 'upcoming' | 'organizing' | 'past';
+export type ModerationCounts = {
+  pendingVenueCount: number;
+  openReportCount: number;
+  openClaimCount: number;
+};
 export type FeedVenue = {
   id: string;
   name: string;
@@ -1038,6 +1374,161 @@ export type PayoutCreation = {
 export type PayoutAccountRejection = {
   reason: string;
 };
+export type ContactablePlayer = {
+  id: string;
+  displayName: string;
+  photoUrl: string | null;
+  email: string | null;
+};
+export type OpenVenueClaim = {
+  id: string;
+  venue: VenueSummary;
+  claimant: ContactablePlayer;
+  isEmailVerified: boolean;
+  message: string;
+  createdAt: string;
+};
+export type OpenVenueClaimPage = {
+  items: OpenVenueClaim[];
+  nextCursor: string | null;
+};
+export type ClaimRejection = {
+  reason: string;
+};
+export type ReportCategory =
+  'closed' | 'wrong_location' | 'wrong_details' | 'duplicate' | 'inappropriate' | 'other';
+export type OpenVenueReport = {
+  id: string;
+  venue: VenueSummary;
+  category: ReportCategory;
+  reason: string;
+  reporterName: string;
+  createdAt: string;
+};
+export type OpenVenueReportPage = {
+  items: OpenVenueReport[];
+  nextCursor: string | null;
+};
+export type UploadedPhoto = {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+};
+export type NearbyVenue = {
+  id: string;
+  name: string;
+  lat: number;
+  lng: number;
+  status: VenueStatus;
+  surface: Surface | null;
+  cityName: string | null;
+  thumbnailUrl: string | null;
+  distanceMeters: number;
+  isDuplicate: boolean;
+};
+export type PendingVenue = {
+  id: string;
+  name: string;
+  lat: number;
+  lng: number;
+  status: VenueStatus;
+  surface: Surface | null;
+  cityName: string | null;
+  thumbnailUrl: string | null;
+  lit: boolean | null;
+  paid: boolean | null;
+  createdAt: string;
+  creatorName: string | null;
+  photos: UploadedPhoto[];
+  nearbyVenues: NearbyVenue[];
+};
+export type PendingVenuePage = {
+  items: PendingVenue[];
+  nextCursor: string | null;
+};
+export type VenueActionKind =
+  | 'edited'
+  | 'approved'
+  | 'rejected'
+  | 'merged'
+  | 'verified'
+  | 'unverified'
+  | 'manager_added'
+  | 'manager_removed'
+  | 'claim_rejected'
+  | 'report_resolved'
+  | 'photo_removed';
+export type VenueActionEntry = {
+  id: number;
+  kind: VenueActionKind;
+  moderatorName: string;
+  subjectName: string | null;
+  note: string | null;
+  createdAt: string;
+};
+export type VenueModeration = {
+  managers: ContactablePlayer[];
+  futureGameCount: number;
+  /** The latest 50, newest first. */
+  actions: VenueActionEntry[];
+};
+export type VenueViewer = {
+  isManager: boolean;
+  isFollowing: boolean;
+  hasOpenClaim: boolean;
+  canCreateTimeslot: boolean;
+  canEditPhotos: boolean;
+  canModerate: boolean;
+};
+export type VenueDetail = {
+  id: string;
+  name: string;
+  lat: number;
+  lng: number;
+  status: VenueStatus;
+  surface: Surface | null;
+  cityName: string | null;
+  thumbnailUrl: string | null;
+  lit: boolean | null;
+  paid: boolean | null;
+  timeZone: string;
+  currency: string;
+  currencyDecimals: number;
+  isImported: boolean;
+  credit: string | null;
+  rejectionReason: string | null;
+  photos: UploadedPhoto[];
+  viewer: VenueViewer;
+};
+export type VenueEdit = {
+  name?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+  surface?: Surface | null;
+  lit?: boolean | null;
+  paid?: boolean | null;
+  timeZone?: string | null;
+  currency?: string | null;
+};
+export type VenueManagerAddition = {
+  email: string;
+};
+export type VenueMerge = {
+  /** The status that the moderator saw. Another one gives 409. */
+  expectedStatus?: VenueStatus | null;
+  targetVenueId: string;
+  /** Also move the managers and the verification. */
+  transferManagers?: boolean;
+};
+export type VenueRejection = {
+  /** The status that the moderator saw. Another one gives 409. */
+  expectedStatus?: VenueStatus | null;
+  reason: string;
+};
+export type VenueVerification = {
+  /** Added to the current managers. */
+  managerIds?: string[];
+};
 export type NotificationKind =
   | 'waitlist_promoted'
   | 'spot_offered'
@@ -1135,6 +1626,9 @@ export type PaymentDetail = {
   /** Null once the hold has ended. */
   holdExpiresAt: string | null;
   serverTime: string;
+};
+export type PhotoUpload = {
+  file: Blob;
 };
 export type TimeslotDetailVenue = {
   id: string;
@@ -1280,7 +1774,6 @@ export type Checkout = {
   spotCount: number;
   serverTime: string;
 };
-export type VenueStatus = 'pending' | 'approved' | 'verified' | 'rejected';
 export type VenueSearchResult = {
   id: string;
   name: string;
@@ -1296,34 +1789,28 @@ export type VenueSearchResults = {
   items: VenueSearchResult[];
   nextCursor: string | null;
 };
-export type VenuePhotoResponse = {
-  id: string;
-  url: string;
-  thumbnailUrl: string;
-};
-export type VenueViewer = {
-  isManager: boolean;
-  canCreateTimeslot: boolean;
-};
-export type VenueDetail = {
-  id: string;
+export type VenueCreation = {
   name: string;
   lat: number;
   lng: number;
-  status: VenueStatus;
-  surface: Surface | null;
-  cityName: string | null;
-  thumbnailUrl: string | null;
-  lit: boolean | null;
-  paid: boolean | null;
-  timeZone: string;
-  currency: string;
-  currencyDecimals: number;
-  isImported: boolean;
-  credit: string | null;
-  rejectionReason: string | null;
-  photos: VenuePhotoResponse[];
-  viewer: VenueViewer;
+  surface: Surface;
+  lit: boolean;
+  paid: boolean;
+  photoIds?: string[];
+};
+export type VenueClaimCreation = {
+  message: string;
+};
+export type VenuePhotoAddition = {
+  photoIds: string[];
+};
+export type VenueReportCreation = {
+  category?: ReportCategory;
+  reason?: string;
+};
+export type NearbyVenues = {
+  items: NearbyVenue[];
+  nextCursor: string | null;
 };
 export type VenuePin = {
   id: string;
@@ -1517,6 +2004,8 @@ export const {
   useChangeEmailMutation,
   useVerifyEmailMutation,
   useSendEmailVerificationCodeMutation,
+  useListFollowedVenuesQuery,
+  useLazyListFollowedVenuesQuery,
   useListLedgerEntriesQuery,
   useLazyListLedgerEntriesQuery,
   useListLiveChallengesQuery,
@@ -1528,9 +2017,13 @@ export const {
   useGetPayoutOverviewQuery,
   useLazyGetPayoutOverviewQuery,
   useRequestPayoutAccountMutation,
+  useSetProfilePhotoMutation,
+  useDeleteProfilePhotoMutation,
   useRegisterPushTokenMutation,
   useListMyGamesQuery,
   useLazyListMyGamesQuery,
+  useGetModerationCountsQuery,
+  useLazyGetModerationCountsQuery,
   useListFeedsQuery,
   useLazyListFeedsQuery,
   useCreateFeedMutation,
@@ -1544,6 +2037,26 @@ export const {
   useActivatePayoutAccountMutation,
   useRecordPayoutMutation,
   useRejectPayoutAccountMutation,
+  useListVenueClaimsQuery,
+  useLazyListVenueClaimsQuery,
+  useApproveVenueClaimMutation,
+  useRejectVenueClaimMutation,
+  useListVenueReportsQuery,
+  useLazyListVenueReportsQuery,
+  useResolveVenueReportMutation,
+  useListPendingVenuesQuery,
+  useLazyListPendingVenuesQuery,
+  useGetVenueModerationQuery,
+  useLazyGetVenueModerationQuery,
+  useEditVenueMutation,
+  useApproveVenueMutation,
+  useAddVenueManagerMutation,
+  useRemoveVenueManagerMutation,
+  useMergeVenueMutation,
+  useModerateVenuePhotoMutation,
+  useRejectVenueMutation,
+  useUnverifyVenueMutation,
+  useVerifyVenueMutation,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useMarkNotificationReadMutation,
@@ -1555,6 +2068,7 @@ export const {
   useLazyListPaymentsQuery,
   useGetPaymentQuery,
   useLazyGetPaymentQuery,
+  useUploadPhotoMutation,
   useSearchTimeslotsQuery,
   useLazySearchTimeslotsQuery,
   useCreateTimeslotMutation,
@@ -1569,8 +2083,17 @@ export const {
   useRemoveInterestMutation,
   useSearchVenuesQuery,
   useLazySearchVenuesQuery,
+  useCreateVenueMutation,
   useGetVenueQuery,
   useLazyGetVenueQuery,
+  useClaimVenueMutation,
+  useFollowVenueMutation,
+  useUnfollowVenueMutation,
+  useAddVenuePhotosMutation,
+  useRemoveVenuePhotoMutation,
+  useReportVenueMutation,
+  useListNearbyVenuesQuery,
+  useLazyListNearbyVenuesQuery,
   useGetVenuePinsQuery,
   useLazyGetVenuePinsQuery,
   useGetHealthQuery,

@@ -1,0 +1,155 @@
+import pytest
+from sqlalchemy import select
+
+from floodlit.core.database import Base, db
+from floodlit.follows.models import VenueFollow
+from floodlit.follows.operations import follow_venue
+from floodlit.moderation.merge import VENUE_REFERENCES
+from floodlit.notifications.kinds import NotificationKind
+from floodlit.venues.models import VenueExternalId, VenueStatus
+from floodlit.venues.queries import list_manager_ids
+
+# `merge_venue` moves these through functions of their own.
+SEPARATELY_MOVED_COLUMNS = {"venue_managers.venue_id", "venue_photos.venue_id"}
+
+
+@pytest.fixture
+def target(create_venue):
+    return create_venue(name="Venue A")
+
+
+@pytest.fixture
+def source(create_venue):
+    return create_venue(name="Venue B", lat=51.5334)
+
+
+@pytest.fixture
+def merge(moderate_venue):
+    def merge_venues(source, target, **options):
+        return moderate_venue(source, "merge", targetVenueId=str(target.id), **options)
+
+    return merge_venues
+
+
+@pytest.fixture
+def get_venue(create_client, create_user):
+    return lambda venue: create_client(create_user()).get(f"/api/v1/venues/{venue.id}").json
+
+
+def test_merge_covers_every_foreign_key_to_venues():
+    referencing_columns = {
+        str(foreign_key.parent)
+        for table in Base.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.column.table.name == "venues"
+    }
+
+    moved_columns = {str(column.expression) for column in VENUE_REFERENCES}
+
+    assert referencing_columns == moved_columns | SEPARATELY_MOVED_COLUMNS
+
+
+def test_games_move_to_target(source, target, merge, create_timeslot):
+    games = [create_timeslot(venue=source) for _ in range(2)]
+
+    merge(source, target)
+
+    assert [game.venue_id for game in games] == [target.id, target.id]
+
+
+def test_old_id_resolves_through_two_merges(source, target, merge, create_venue, get_venue):
+    survivor = create_venue(name="Venue C")
+
+    merge(source, target)
+    merge(target, survivor)
+
+    assert get_venue(source)["id"] == str(survivor.id)
+
+
+def test_source_leaves_the_map(source, target, merge, get_pins):
+    merge(source, target)
+
+    assert [pin["name"] for pin in get_pins()["pins"]] == ["Venue A"]
+
+
+def test_external_id_moves_to_target(source, target, merge):
+    external_id = VenueExternalId(external_place_id="way/1", venue_id=source.id)
+    db.session.add(external_id)
+
+    merge(source, target)
+
+    assert external_id.venue_id == target.id
+
+
+def test_follower_of_both_follows_target_once(source, target, merge, create_user):
+    user = create_user()
+    for venue in (source, target):
+        follow_venue(venue.id, user)
+
+    merge(source, target)
+
+    assert db.session.scalars(select(VenueFollow.venue_id)).all() == [target.id]
+
+
+def test_photo_becomes_cover_of_target_without_one(
+    create_venue, target, merge, create_user, create_client, upload_photo
+):
+    creator = create_user()
+    source = create_venue(status=VenueStatus.PENDING, created_by_id=creator.id)
+    photo = upload_photo(creator).json
+    create_client(creator).post(
+        f"/api/v1/venues/{source.id}/photos", json={"photoIds": [photo["id"]]}
+    )
+
+    survivor = merge(source, target).json
+
+    assert (survivor["photos"], survivor["thumbnailUrl"]) == ([photo], photo["thumbnailUrl"])
+
+
+def test_managers_and_verification_stay_behind_by_default(create_venue, create_user, target, merge):
+    merge(create_venue(managers=[create_user()]), target)
+
+    assert (target.status, list_manager_ids(target.id)) == (VenueStatus.APPROVED, [])
+
+
+def test_managers_and_verification_move_when_confirmed(create_venue, create_user, target, merge):
+    manager = create_user()
+
+    merge(create_venue(managers=[manager]), target, transferManagers=True)
+
+    assert (target.status, list_manager_ids(target.id)) == (VenueStatus.VERIFIED, [manager.id])
+
+
+@pytest.mark.parametrize(
+    ("target_lat", "expected_kinds"), [(51.533, []), (51.6, [NotificationKind.GAME_CHANGED])]
+)
+def test_players_are_told_only_of_a_distant_target(
+    source,
+    create_venue,
+    merge,
+    create_timeslot,
+    create_attendance,
+    get_notification_kinds,
+    target_lat,
+    expected_kinds,
+):
+    attendance = create_attendance(create_timeslot(venue=source))
+
+    merge(source, create_venue(lat=target_lat))
+
+    assert get_notification_kinds(attendance.user) == expected_kinds
+
+
+@pytest.mark.parametrize("status", [VenueStatus.PENDING, VenueStatus.REJECTED])
+def test_target_must_be_live(source, create_venue, merge, status):
+    assert merge(source, create_venue(status=status)).json["code"] == "merge_target_invalid"
+
+
+def test_venue_cannot_merge_into_itself(source, merge):
+    assert merge(source, source).json["code"] == "merge_target_invalid"
+
+
+def test_second_merge_of_source_conflicts(source, target, merge):
+    merge(source, target)
+
+    assert merge(source, target).status_code == 409

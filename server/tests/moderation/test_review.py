@@ -1,0 +1,185 @@
+from datetime import timedelta
+
+import pytest
+
+from floodlit.accounts.models import Role
+from floodlit.core.clock import get_current_time
+from floodlit.notifications.kinds import NotificationKind
+from floodlit.timeslots.models import CancellationReason
+from floodlit.venues.models import VenueStatus
+
+MODERATION = "/api/v1/moderation"
+
+
+@pytest.fixture
+def creator(create_user):
+    return create_user(display_name="Maya Okafor")
+
+
+@pytest.fixture
+def pending_venue(create_venue, creator):
+    return create_venue(
+        name="Haggerston pitch", status=VenueStatus.PENDING, created_by_id=creator.id
+    )
+
+
+def test_player_cannot_moderate(pending_venue, creator, create_client):
+    response = create_client(creator).post(f"{MODERATION}/venues/{pending_venue.id}/approve")
+
+    assert response.status_code == 403
+
+
+def test_queue_shows_creator_and_likely_duplicate(
+    pending_venue, create_venue, venue_moderator_client
+):
+    create_venue(name="Haggerston Park", lat=51.5334)
+
+    [item] = venue_moderator_client.get(f"{MODERATION}/venues").json["items"]
+
+    assert item["creatorName"] == "Maya Okafor"
+    assert [(venue["name"], venue["isDuplicate"]) for venue in item["nearbyVenues"]] == [
+        ("Haggerston Park", True)
+    ]
+
+
+def test_queue_pages_oldest_first(create_venue, venue_moderator_client):
+    for name in ("First", "Second"):
+        create_venue(name=name, status=VenueStatus.PENDING)
+    first_page = venue_moderator_client.get(f"{MODERATION}/venues?limit=1").json
+
+    second_page = venue_moderator_client.get(
+        f"{MODERATION}/venues", query_string={"cursor": first_page["nextCursor"]}
+    ).json
+
+    assert [item["name"] for item in first_page["items"] + second_page["items"]] == [
+        "First",
+        "Second",
+    ]
+
+
+def test_approval_puts_venue_on_the_map(pending_venue, moderate_venue, get_pins):
+    moderate_venue(pending_venue, "approve")
+
+    assert [pin["status"] for pin in get_pins()["pins"]] == ["approved"]
+
+
+@pytest.mark.parametrize(
+    ("action", "expected_kind"),
+    [("approve", NotificationKind.VENUE_APPROVED), ("reject", NotificationKind.VENUE_REJECTED)],
+)
+def test_creator_is_told_the_decision(
+    pending_venue, creator, moderate_venue, get_notification_kinds, action, expected_kind
+):
+    moderate_venue(pending_venue, action, reason="Private garden")
+
+    assert get_notification_kinds(creator) == [expected_kind]
+
+
+def test_action_records_moderator_and_reason(pending_venue, moderate_venue, venue_moderator_client):
+    moderate_venue(pending_venue, "reject", reason="Private garden")
+
+    [action] = venue_moderator_client.get(f"{MODERATION}/venues/{pending_venue.id}").json["actions"]
+
+    assert (action["kind"], action["moderatorName"], action["note"]) == (
+        "rejected",
+        "Jonas Berg",
+        "Private garden",
+    )
+
+
+def test_rejection_needs_a_reason(pending_venue, moderate_venue):
+    assert list(moderate_venue(pending_venue, "reject", reason=" ").json["fieldErrors"]) == [
+        "reason"
+    ]
+
+
+def test_rejection_from_stale_queue_conflicts(pending_venue, moderate_venue):
+    moderate_venue(pending_venue, "approve")
+
+    response = moderate_venue(pending_venue, "reject", reason="Closed", expectedStatus="pending")
+
+    assert (response.status_code, response.json["code"]) == (409, "venue_already_decided")
+
+
+def test_simultaneous_decisions_give_one_result_and_one_conflict(
+    pending_venue, create_client, create_user, run_concurrently
+):
+    path = f"{MODERATION}/venues/{pending_venue.id}"
+    first, second = (create_client(create_user(role=Role.MODERATOR)) for _ in range(2))
+    rejection = {"reason": "Closed", "expectedStatus": "pending"}
+
+    responses = run_concurrently(
+        [
+            lambda: first.post(f"{path}/approve"),
+            lambda: second.post(f"{path}/reject", json=rejection),
+        ]
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+def test_rejecting_live_venue_cancels_only_future_games(
+    create_venue, create_timeslot, moderate_venue
+):
+    venue, now = create_venue(), get_current_time()
+    future_game = create_timeslot(venue=venue)
+    past_game = create_timeslot(venue=venue, starts_at=now - timedelta(hours=2), ends_at=now)
+
+    moderate_venue(venue, "reject", reason="Built over")
+
+    assert future_game.cancellation_reason is CancellationReason.VENUE_REMOVED
+    assert past_game.cancelled_at is None
+
+
+def test_edit_corrects_zone_and_currency_as_typed(pending_venue, venue_moderator_client):
+    body = {"timeZone": "america/new york", "currency": "usd"}
+
+    venue = venue_moderator_client.patch(f"{MODERATION}/venues/{pending_venue.id}", json=body).json
+
+    assert (venue["timeZone"], venue["currency"]) == ("America/New_York", "USD")
+
+
+def test_move_to_another_zone_derives_locality(pending_venue, venue_moderator_client):
+    body = {"lat": 40.41, "lng": -3.69}
+
+    venue = venue_moderator_client.patch(f"{MODERATION}/venues/{pending_venue.id}", json=body).json
+
+    assert (venue["timeZone"], venue["currency"], venue["cityName"]) == (
+        "Europe/Madrid",
+        "EUR",
+        "Madrid",
+    )
+
+
+@pytest.fixture
+def open_report(create_venue, creator, create_client, venue_moderator_client):
+    path = f"/api/v1/venues/{create_venue().id}/reports"
+    create_client(creator).post(path, json={"category": "closed", "reason": "Gate is locked"})
+    return venue_moderator_client.get(f"{MODERATION}/venue-reports").json["items"][0]
+
+
+def test_report_enters_the_queue(open_report):
+    assert (open_report["venue"]["name"], open_report["reason"], open_report["reporterName"]) == (
+        "Haggerston Park",
+        "Gate is locked",
+        "Maya Okafor",
+    )
+
+
+def test_resolved_report_leaves_the_count(open_report, venue_moderator_client):
+    venue_moderator_client.post(f"{MODERATION}/venue-reports/{open_report['id']}/resolve")
+
+    assert venue_moderator_client.get(f"{MODERATION}/counts").json["openReportCount"] == 0
+
+
+def test_resolving_twice_conflicts(open_report, venue_moderator_client):
+    path = f"{MODERATION}/venue-reports/{open_report['id']}/resolve"
+    venue_moderator_client.post(path)
+
+    assert venue_moderator_client.post(path).json["code"] == "report_already_resolved"
+
+
+def test_report_without_category_needs_a_reason(create_venue, creator, create_client):
+    response = create_client(creator).post(f"/api/v1/venues/{create_venue().id}/reports", json={})
+
+    assert list(response.json["fieldErrors"]) == ["reason"]
