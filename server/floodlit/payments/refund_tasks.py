@@ -30,14 +30,14 @@ logger = logging.getLogger(__name__)
 def submit_due_refunds() -> None:
     while refund := _claim_due_refund():
         try:
-            _submit_refund(refund)
+            submit_refund(refund)
         except GatewayError as error:
             logger.warning("refund_id=%s was not submitted: %s", refund.id, error)
             if isinstance(error, GatewayUnavailableError):
                 return
 
 
-def _submit_refund(refund: Refund) -> None:
+def submit_refund(refund: Refund) -> None:
     """Ask for the refund, or for its result if it was asked for before. Commits."""
     gateway, processor_id = get_gateway(), refund.processor_id
     db.session.commit()
