@@ -31,8 +31,17 @@ export function buildVenueDetail({
     isImported: false,
     credit: null,
     rejectionReason: null,
+    shareUrl: 'https://floodlit.example/venues/venue-1',
     photos: [],
-    viewer: { isManager: false, canCreateTimeslot: true, ...viewer },
+    viewer: {
+      isManager: false,
+      isFollowing: false,
+      hasOpenClaim: false,
+      canCreateTimeslot: true,
+      canEditPhotos: false,
+      canModerate: false,
+      ...viewer,
+    },
     ...overrides,
   };
 }

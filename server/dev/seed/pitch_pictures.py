@@ -29,8 +29,8 @@ def _draw_pitch(draw: ImageDraw.ImageDraw) -> None:
             [_project_point(*corner) for corner in corners], ("#23803F", "#1D7037")[index % 2]
         )
     for half_width, depth in ((1, 1), (1, 0.78), (0.55, 0.34), (0.26, 0.14)):
-        corners = [(-half_width, 0), (half_width, 0), (half_width, depth), (-half_width, depth)]
-        draw.polygon([_project_point(*corner) for corner in corners], outline="#DCEFE0", width=4)
+        box = [(-half_width, 0), (half_width, 0), (half_width, depth), (-half_width, depth)]
+        draw.polygon([_project_point(*corner) for corner in box], outline="#DCEFE0", width=4)
     (left, ground), (right, _) = _project_point(-0.15, 0), _project_point(0.15, 0)
     draw.line(
         [(left, ground), (left, ground - 52), (right, ground - 52), (right, ground)], "white", 6

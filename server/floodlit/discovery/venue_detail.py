@@ -6,6 +6,7 @@ from sqlalchemy.orm import aliased
 from floodlit.accounts.models import Role, User
 from floodlit.core.database import db
 from floodlit.core.money import get_currency_decimals
+from floodlit.core.settings import get_settings
 from floodlit.follows.models import VenueFollow
 from floodlit.venues.models import LIVE_STATUSES, Venue, VenueClaim, VenueManager
 from floodlit.venues.queries import (
@@ -66,5 +67,9 @@ def get_venue_detail(venue_id: UUID, viewer: User) -> VenueDetail:
     }
     return VenueDetail.model_validate(
         row._asdict()
-        | {"currency_decimals": get_currency_decimals(row.currency), "viewer": viewer_fields}
+        | {
+            "currency_decimals": get_currency_decimals(row.currency),
+            "share_url": f"{get_settings().public_url}/venues/{row.id}",
+            "viewer": viewer_fields,
+        }
     )

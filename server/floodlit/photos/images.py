@@ -3,11 +3,10 @@
 from dataclasses import dataclass
 from io import BytesIO
 from threading import Lock
-from typing import cast
 
 from gevent import get_hub
 from gevent.util import wrap_errors
-from PIL import Image, ImageOps
+from PIL import Image, ImageOps, UnidentifiedImageError
 
 from floodlit.core.errors import InvalidFieldError
 
@@ -65,7 +64,7 @@ def _encode_jpeg(image: Image.Image) -> bytes:
 def encode_photo(content: bytes) -> EncodedPhoto:
     try:
         image = _decode_upright(content)
-    except Image.UnidentifiedImageError:
+    except UnidentifiedImageError:
         raise InvalidFieldError(
             "file", "photo_unsupported", f"file is not one of {', '.join(ACCEPTED_FORMATS)}"
         ) from None
@@ -81,8 +80,8 @@ def encode_photo_in_thread(content: bytes) -> EncodedPhoto:
     # gevent prints a traceback for an exception that leaves a thread, so a refusal is returned.
     with _encoding_lock:
         result = get_hub().threadpool.apply(
-            wrap_errors(InvalidFieldError, encode_photo), (content,)
+            wrap_errors((InvalidFieldError,), encode_photo), (content,)
         )
     if isinstance(result, InvalidFieldError):
         raise result
-    return cast(EncodedPhoto, result)
+    return result

@@ -118,5 +118,6 @@ class VenueDetail(VenueSummary):
     is_imported: bool
     credit: str | None
     rejection_reason: str | None
+    share_url: str
     photos: list[UploadedPhoto]
     viewer: VenueViewer

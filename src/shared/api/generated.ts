@@ -1497,6 +1497,7 @@ export type VenueDetail = {
   isImported: boolean;
   credit: string | null;
   rejectionReason: string | null;
+  shareUrl: string;
   photos: UploadedPhoto[];
   viewer: VenueViewer;
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
+import { NotificationBell } from '@/features/notifications';
 import { Icon, Text } from '@/shared/components';
 import { colors } from '@/shared/theme';
 
@@ -22,6 +23,7 @@ export function MapSearchBar({ cityName, isLoading, onPress }: MapSearchBarProps
         </Text>
         {isLoading && <ActivityIndicator aria-label={t('common:loading')} color={colors.lime} />}
       </Pressable>
+      <NotificationBell />
     </View>
   );
 }

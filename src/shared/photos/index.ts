@@ -1,0 +1,2 @@
+export { PhotoSourceSheet } from './PhotoSourceSheet';
+export { usePhotoUploads, type PhotoUpload } from './usePhotoUploads';
