@@ -162,6 +162,12 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listUnreadChats: build.query<ListUnreadChatsApiResponse, ListUnreadChatsApiArg>({
+      query: () => ({ url: `/api/v1/me/unread-chats` }),
+    }),
+    deleteMessage: build.mutation<DeleteMessageApiResponse, DeleteMessageApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/messages/${queryArg.messageId}`, method: 'DELETE' }),
+    }),
     getModerationCounts: build.query<GetModerationCountsApiResponse, GetModerationCountsApiArg>({
       query: () => ({ url: `/api/v1/moderation/counts` }),
     }),
@@ -406,6 +412,9 @@ const injectedRtkApi = api.injectEndpoints({
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
       query: (queryArg) => ({ url: `/api/v1/photos`, method: 'POST', body: queryArg.photoUpload }),
     }),
+    getPlayer: build.query<GetPlayerApiResponse, GetPlayerApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/players/${queryArg.userId}` }),
+    }),
     searchTimeslots: build.query<SearchTimeslotsApiResponse, SearchTimeslotsApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/timeslots`,
@@ -468,6 +477,29 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/api/v1/timeslots/${queryArg.timeslotId}/interest`,
         method: 'DELETE',
+      }),
+    }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/timeslots/${queryArg.timeslotId}/messages`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createMessage: build.mutation<CreateMessageApiResponse, CreateMessageApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/timeslots/${queryArg.timeslotId}/messages`,
+        method: 'POST',
+        body: queryArg.messageCreation,
+      }),
+    }),
+    markChatRead: build.mutation<MarkChatReadApiResponse, MarkChatReadApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/timeslots/${queryArg.timeslotId}/read-marker`,
+        method: 'PUT',
+        body: queryArg.chatReadReceipt,
       }),
     }),
     searchVenues: build.query<SearchVenuesApiResponse, SearchVenuesApiArg>({
@@ -647,6 +679,12 @@ export type ListMyGamesApiArg = {
   limit?: number;
   scope?: MyGamesScope;
 };
+export type ListUnreadChatsApiResponse = /** status 200 OK */ UnreadChatList;
+export type ListUnreadChatsApiArg = void;
+export type DeleteMessageApiResponse = unknown;
+export type DeleteMessageApiArg = {
+  messageId: string;
+};
 export type GetModerationCountsApiResponse = /** status 200 OK */ ModerationCounts;
 export type GetModerationCountsApiArg = void;
 export type ListFeedsApiResponse = /** status 200 OK */ FeedList;
@@ -805,6 +843,10 @@ export type UploadPhotoApiResponse = /** status 201 Created */ UploadedPhoto;
 export type UploadPhotoApiArg = {
   photoUpload: PhotoUpload;
 };
+export type GetPlayerApiResponse = /** status 200 OK */ PlayerProfile;
+export type GetPlayerApiArg = {
+  userId: string;
+};
 export type SearchTimeslotsApiResponse = /** status 200 OK */ TimeslotPage;
 export type SearchTimeslotsApiArg = {
   cursor?: string | null;
@@ -853,6 +895,22 @@ export type AddInterestApiArg = {
 export type RemoveInterestApiResponse = /** status 200 OK */ TimeslotDetail;
 export type RemoveInterestApiArg = {
   timeslotId: string;
+};
+export type ListMessagesApiResponse = /** status 200 OK */ ChatMessagePage;
+export type ListMessagesApiArg = {
+  timeslotId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateMessageApiResponse = /** status 201 Created */ ChatMessage;
+export type CreateMessageApiArg = {
+  timeslotId: string;
+  messageCreation: MessageCreation;
+};
+export type MarkChatReadApiResponse = unknown;
+export type MarkChatReadApiArg = {
+  timeslotId: string;
+  chatReadReceipt: ChatReadReceipt;
 };
 export type SearchVenuesApiResponse = /** status 200 OK */ VenueSearchResults;
 export type SearchVenuesApiArg = {
@@ -919,6 +977,7 @@ export type SocketPayloadsApiResponse =
   | EventAcknowledgement
   | MatchEnd
   | MatchUpdate
+  | MessageRemoval
   | StandingsUpdate;
 export type SocketPayloadsApiArg = void;
 export type Position = 'GK' | 'DEF' | 'MID' | 'FWD' | 'ANY';
@@ -1269,6 +1328,13 @@ export type TimeslotPage = {
   nextCursor: string | null;
 };
 export type MyGamesScope = 'upcoming' | 'organizing' | 'past';
+export type UnreadChat = {
+  timeslotId: string;
+  unreadCount: number;
+};
+export type UnreadChatList = {
+  items: UnreadChat[];
+};
 export type ModerationCounts = {
   pendingVenueCount: number;
   openReportCount: number;
@@ -1631,6 +1697,24 @@ export type PaymentDetail = {
 export type PhotoUpload = {
   file: Blob;
 };
+export type MatchOutcome = 'win' | 'draw' | 'loss';
+export type PlayerProfile = {
+  id: string;
+  displayName: string;
+  photoUrl: string | null;
+  position: Position;
+  skill: number;
+  gameCount: number;
+  bestTeamCount: number;
+  /** Null until a game with check-in has counted. */
+  turnUpRate: number | null;
+  /** The number of games behind `turnUpRate`. */
+  checkInGameCount: number;
+  /** The last five matches, oldest first. */
+  recentForm: MatchOutcome[];
+  /** By the viewer. */
+  isBlocked: boolean;
+};
 export type TimeslotDetailVenue = {
   id: string;
   name: string;
@@ -1774,6 +1858,28 @@ export type Checkout = {
   currencyDecimals: number;
   spotCount: number;
   serverTime: string;
+};
+export type ChatMessage = {
+  id: string;
+  timeslotId: string;
+  senderId: string;
+  senderName: string;
+  senderPhotoUrl: string | null;
+  isFromOrganizer: boolean;
+  text: string;
+  createdAt: string;
+};
+export type ChatMessagePage = {
+  /** Newest first. */
+  items: ChatMessage[];
+  nextCursor: string | null;
+};
+export type MessageCreation = {
+  text: string;
+};
+export type ChatReadReceipt = {
+  /** The `createdAt` of the newest message shown. */
+  readUntil: string;
 };
 export type VenueSearchResult = {
   id: string;
@@ -1973,6 +2079,10 @@ export type MatchUpdate = {
   event: ChallengeEvent;
   match: ChallengeMatch | null;
 };
+export type MessageRemoval = {
+  id: string;
+  timeslotId: string;
+};
 export type TeamStanding = {
   teamId: string;
   played: number;
@@ -2023,6 +2133,9 @@ export const {
   useRegisterPushTokenMutation,
   useListMyGamesQuery,
   useLazyListMyGamesQuery,
+  useListUnreadChatsQuery,
+  useLazyListUnreadChatsQuery,
+  useDeleteMessageMutation,
   useGetModerationCountsQuery,
   useLazyGetModerationCountsQuery,
   useListFeedsQuery,
@@ -2070,6 +2183,8 @@ export const {
   useGetPaymentQuery,
   useLazyGetPaymentQuery,
   useUploadPhotoMutation,
+  useGetPlayerQuery,
+  useLazyGetPlayerQuery,
   useSearchTimeslotsQuery,
   useLazySearchTimeslotsQuery,
   useCreateTimeslotMutation,
@@ -2082,6 +2197,10 @@ export const {
   useStartCheckoutMutation,
   useAddInterestMutation,
   useRemoveInterestMutation,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useCreateMessageMutation,
+  useMarkChatReadMutation,
   useSearchVenuesQuery,
   useLazySearchVenuesQuery,
   useCreateVenueMutation,
