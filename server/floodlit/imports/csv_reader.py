@@ -47,7 +47,9 @@ def read_csv_records(file: TextIO, ignored_headers: list[str]) -> Iterator[Recor
         header = next(reader)
         row_number += 1
         tags = _read_tags(header)
-        ignored_headers += [cell for cell, tag in zip(header, tags, strict=True) if cell and not tag]
+        ignored_headers += [
+            cell for cell, tag in zip(header, tags, strict=True) if cell and not tag
+        ]
         for row in reader:
             row_number += 1
             cells = list(map(clean_line, row))

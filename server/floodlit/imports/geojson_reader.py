@@ -37,7 +37,10 @@ def _read_feature(number: int, feature: Any) -> Record | Skip:
     except (ShapelyError, ValueError, TypeError, LookupError, AttributeError):
         return Skip(number, "geometry is missing or invalid")
     return Record(
-        number, round(lat, COORDINATE_DECIMALS), round(lng, COORDINATE_DECIMALS), _read_tags(feature)
+        number,
+        round(lat, COORDINATE_DECIMALS),
+        round(lng, COORDINATE_DECIMALS),
+        _read_tags(feature),
     )
 
 
@@ -48,7 +51,9 @@ def _read_tags(feature: dict[str, Any]) -> dict[str, str]:
     if isinstance(properties.get("tags"), dict):
         properties = properties | properties["tags"]
     tags = {
-        key.lower(): clean_line(str(value)) for key, value in properties.items() if value is not None
+        key.lower(): clean_line(str(value))
+        for key, value in properties.items()
+        if value is not None
     }
     feature_id = "" if feature.get("id") is None else clean_line(str(feature["id"]))
     place_id = tags.get("externalplaceid") or tags.get("@id") or feature_id or tags.get("id", "")

@@ -10,8 +10,15 @@ from floodlit.imports.models import Feed
 from floodlit.imports.schemas import FeedDetail, FeedList
 
 
+def get_feed(feed_id: UUID) -> Feed:
+    return _require_feed(db.session.get(Feed, feed_id), feed_id)
+
+
 def lock_feed(feed_id: UUID) -> Feed:
-    feed = db.session.get(Feed, feed_id, with_for_update=True, populate_existing=True)
+    return _require_feed(db.session.get(Feed, feed_id, with_for_update=True), feed_id)
+
+
+def _require_feed(feed: Feed | None, feed_id: UUID) -> Feed:
     if feed is None:
         raise NotFoundError("feed_not_found", f"feed_id={feed_id} does not exist")
     return feed

@@ -30,6 +30,12 @@ def create_feed(body: FeedSettings) -> FeedDetail:
     return FeedDetail.model_validate(feed)
 
 
+@blueprint.get("/moderation/feeds/<feed_id>")
+def get_feed(feed_id: UUID) -> FeedDetail:
+    get_current_moderator()
+    return FeedDetail.model_validate(queries.get_feed(feed_id))
+
+
 @blueprint.put("/moderation/feeds/<feed_id>")
 def update_feed(feed_id: UUID, body: FeedSettings) -> FeedDetail:
     feed = lock_feed_as_moderator(feed_id)

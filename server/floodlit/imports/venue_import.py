@@ -235,7 +235,9 @@ def _insert_venues() -> None:
         "created_at": literal(get_current_time()),
     }
     names = [*(column.name for column in _VENUE_COLUMNS), *constants]
-    db.session.execute(insert(Venue).from_select(names, select(*_VENUE_COLUMNS, *constants.values())))
+    db.session.execute(
+        insert(Venue).from_select(names, select(*_VENUE_COLUMNS, *constants.values()))
+    )
     db.session.execute(
         insert(VenueExternalId).from_select(
             ["external_place_id", "venue_id"], select(_staged.c.external_id, _staged.c.id)
