@@ -53,7 +53,7 @@ export function DefaultVenueField({ control }: FeedFieldProps) {
         detail={t('form.optional')}
         hint={t('form.defaultVenueHint')}
         icon="location-outline"
-        value={value && joinDetails([value.name, value.cityName])}
+        value={value && joinDetails(value.name, value.cityName)}
         placeholder={t('form.defaultVenuePlaceholder')}
         onPress={() => setIsPickerOpen(true)}
       />

@@ -27,7 +27,7 @@ function FeedForm({ feed }: { feed?: FeedDetail }) {
 
   function closeWithMessage(message: string) {
     showSuccess(message);
-    navigation.dispatch(StackActions.popTo('Moderation', { tab: 'import' }));
+    navigation.dispatch(StackActions.popTo('Moderation', undefined, { merge: true }));
   }
 
   const { control, setFocus, submit, hasChanges } = useFeedForm(feed, () =>
