@@ -100,7 +100,7 @@ def _add_series(
 ) -> None:
     """Add the occurrences of the components that share `uid`."""
     for component in components:
-        _validate_component(component)
+        _validate_component(component, zone)
     is_recurring = any(
         name in component
         for component in components
@@ -112,12 +112,14 @@ def _add_series(
     occurrences = recurring_ical_events.of(series).between(
         now.astimezone(zone), window_end.astimezone(zone)
     )
-    occurrences.sort(key=lambda each: _to_instant(each["RECURRENCE-ID"].dt, zone))
+    occurrences.sort(key=lambda each: _to_instant(_get_time(each, "RECURRENCE-ID"), zone))
 
     # An occurrence is keyed by its original date, so it keeps its row when the series changes time.
     counts_by_date: Counter[date] = Counter()
     for occurrence in occurrences[:MAX_OCCURRENCE_COUNT]:
-        original_date = _to_instant(occurrence["RECURRENCE-ID"].dt, zone).astimezone(zone).date()
+        original_date = (
+            _to_instant(_get_time(occurrence, "RECURRENCE-ID"), zone).astimezone(zone).date()
+        )
         counts_by_date[original_date] += 1
         suffix = f"{original_date}/{counts_by_date[original_date]}" if is_recurring else ""
         try:
@@ -129,12 +131,14 @@ def _add_series(
             parsed.events.append(event)
 
 
-def _validate_component(component: Component) -> None:
-    start = component["DTSTART"]
-    if isinstance(start.dt, datetime) and "TZID" in start.params and start.dt.tzinfo is None:
+def _validate_component(component: Component, zone: ZoneInfo) -> None:
+    start = _get_time(component, "DTSTART")
+    is_floating = isinstance(start, datetime) and start.tzinfo is None
+    if is_floating and "TZID" in component.get("DTSTART").params:
         raise UnusableEventError(EventSkipReason.UNKNOWN_TIME_ZONE)
     # The expansion would swap the two, which moves the start.
-    if "DTEND" in component and _is_before(component["DTEND"].dt, start.dt):
+    end = _get_time(component, "DTEND") if "DTEND" in component else start
+    if _to_instant(end, zone) < _to_instant(start, zone):
         raise UnusableEventError(EventSkipReason.UNREADABLE)
     rules = component.get("RRULE", [])
     for rule in rules if isinstance(rules, list) else [rules]:
@@ -143,8 +147,9 @@ def _validate_component(component: Component) -> None:
             raise UnusableEventError(EventSkipReason.TOO_FREQUENT)
 
 
-def _is_before(first: date, second: date) -> bool:
-    return _to_instant(first, ZoneInfo("UTC")) < _to_instant(second, ZoneInfo("UTC"))
+def _get_time(component: Component, name: str) -> date:
+    value: date = component.get(name).dt
+    return value
 
 
 def _to_instant(value: date, zone: ZoneInfo) -> datetime:
@@ -154,10 +159,10 @@ def _to_instant(value: date, zone: ZoneInfo) -> datetime:
 
 
 def _build_event(occurrence: Component, uid: str, key: str, zone: ZoneInfo) -> CalendarEvent:
-    if not isinstance(occurrence["DTSTART"].dt, datetime):
+    if not isinstance(_get_time(occurrence, "DTSTART"), datetime):
         raise UnusableEventError(EventSkipReason.ALL_DAY)
-    starts_at = _to_instant(occurrence["DTSTART"].dt, zone)
-    duration = _to_instant(occurrence["DTEND"].dt, zone) - starts_at
+    starts_at = _to_instant(_get_time(occurrence, "DTSTART"), zone)
+    duration = _to_instant(_get_time(occurrence, "DTEND"), zone) - starts_at
     if duration > MAX_DURATION:
         raise UnusableEventError(EventSkipReason.TOO_LONG)
     notes = convert_to_plain_text(_get_text(occurrence, "DESCRIPTION")[:MAX_MARKUP_LENGTH])

@@ -2,6 +2,7 @@ import codecs
 from collections.abc import Iterator
 from io import BufferedReader, TextIOWrapper
 from pathlib import Path
+from typing import NoReturn
 
 import click
 from flask.cli import AppGroup
@@ -34,7 +35,7 @@ def validate_encoding(_context: click.Context, _parameter: click.Parameter, name
 
 
 def track_progress(
-    records: Iterator[Record | Skip], file: BufferedReader, progress_bar: "tqdm[None]"
+    records: Iterator[Record | Skip], file: BufferedReader, progress_bar: "tqdm[NoReturn]"
 ) -> Iterator[Record | Skip]:
     for record in records:
         progress_bar.update(file.tell() - progress_bar.n)

@@ -187,6 +187,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.feedSettings,
       }),
     }),
+    getFeed: build.query<GetFeedApiResponse, GetFeedApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/moderation/feeds/${queryArg.feedId}` }),
+    }),
     updateFeed: build.mutation<UpdateFeedApiResponse, UpdateFeedApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/moderation/feeds/${queryArg.feedId}`,
@@ -695,6 +698,10 @@ export type ListFeedsApiArg = {
 export type CreateFeedApiResponse = /** status 201 Created */ FeedDetail;
 export type CreateFeedApiArg = {
   feedSettings: FeedSettings;
+};
+export type GetFeedApiResponse = /** status 200 OK */ FeedDetail;
+export type GetFeedApiArg = {
+  feedId: string;
 };
 export type UpdateFeedApiResponse = /** status 200 OK */ FeedDetail;
 export type UpdateFeedApiArg = {
@@ -2141,6 +2148,8 @@ export const {
   useListFeedsQuery,
   useLazyListFeedsQuery,
   useCreateFeedMutation,
+  useGetFeedQuery,
+  useLazyGetFeedQuery,
   useUpdateFeedMutation,
   useDeleteFeedMutation,
   usePauseFeedMutation,
