@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
-import { View } from 'react-native';
 
 import { FEATURES, type TabRoutes } from './features';
 import { TabBar } from './TabBar';
@@ -17,7 +16,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TAB_NAMES.map((name) => (
-        <Tab.Screen key={name} name={name} component={TAB_COMPONENTS[name] ?? View} />
+        <Tab.Screen key={name} name={name} component={TAB_COMPONENTS[name]} />
       ))}
     </Tab.Navigator>
   );

@@ -3,6 +3,9 @@ import type { Dispatch } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
 
+// Only isConnected is read. The reachability probe would poll a Google address on iOS.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** Feeds the phone's connection and foreground state to the store. Returns the unsubscriber. */
 export function subscribeToConnectivity(dispatch: Dispatch): () => void {
   return setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {

@@ -2,7 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 
 import type { Adapters } from '@/adapters';
-import { baseApi } from '@/shared/api';
+import { baseApi, cacheEvictionMiddleware } from '@/shared/api';
 
 import { rootReducer } from './rootReducer';
 import { signedOut, type Session } from './sessionSlice';
@@ -17,6 +17,7 @@ export function createStore(session: Session | null) {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }).concat(
         baseApi.middleware,
+cacheEvictionMiddleware,
       ),
   });
 }

@@ -3,5 +3,5 @@ export { tokenRejected, type ApiRequest } from './axiosBaseQuery';
 export { baseApi, type TagType } from './baseApi';
 export { createPagedQuery, type PagedQueryResult } from './createPagedQuery';
 export { API_URL } from './httpClient';
-export { persistEndpoint, pickPersistedQueries } from './persistedQueries';
+export { cacheEvictionMiddleware, persistEndpoint, pickPersistedQueries } from './persistedQueries';
 export { useRefetchOnScreenFocus } from './useRefetchOnScreenFocus';

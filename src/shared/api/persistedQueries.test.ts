@@ -1,3 +1,5 @@
+import { createTestStore, stubEndpoint } from '@test';
+
 import { api } from './generated';
 import {
   MAX_PERSISTED_CHARACTERS,
@@ -48,3 +50,21 @@ it.each(['pending', 'rejected'])(
     });
   },
 );
+
+it('evicts the oldest result that no screen uses', async () => {
+  jest.useFakeTimers();
+  stubEndpoint('getTimeslot', {});
+  const store = createTestStore();
+
+  for (const timeslotId of ['subscribed', 'unused', 'recent', 'newest']) {
+    await store.dispatch(api.endpoints.getTimeslot.initiate({ timeslotId }, { subscribe: timeslotId === 'subscribed' }));
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+
+  expect(api.util.selectCachedArgsForQuery(store.getState(), 'getTimeslot')).toEqual([
+    { timeslotId: 'subscribed' },
+    { timeslotId: 'recent' },
+    { timeslotId: 'newest' },
+  ]);
+  jest.useRealTimers();
+});

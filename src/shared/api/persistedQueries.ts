@@ -1,8 +1,10 @@
-import { QueryStatus } from '@reduxjs/toolkit/query';
+import { isFulfilled, type Middleware } from '@reduxjs/toolkit';
+import { QueryStatus, type QueryCacheKey } from '@reduxjs/toolkit/query';
 
 import { baseApi } from './baseApi';
 
-type Queries = ReturnType<typeof baseApi.reducer>['queries'];
+type ApiState = ReturnType<typeof baseApi.reducer>;
+type Queries = ApiState['queries'];
 
 const RETENTION_SECONDS = 7 * 24 * 60 * 60;
 /** Android reads at most 2 MB from one AsyncStorage row; escaping and UTF-8 add to this count. */
@@ -16,28 +18,47 @@ export function persistEndpoint({ name }: { name: string }, maxEntryCount: numbe
   baseApi.enhanceEndpoints({ endpoints: { [name]: { keepUnusedDataFor: RETENTION_SECONDS } } });
 }
 
+/** Splits the persisted endpoints' results, newest first, at each endpoint's entry count. */
+function partitionEntries(queries: Queries) {
+  const remainingCounts = new Map(maxEntryCounts);
+  const entries = Object.entries(queries)
+    .flatMap(([cacheKey, query]) =>
+      query?.endpointName && maxEntryCounts.has(query.endpointName) && query.data !== undefined ? [{ cacheKey, query }] : [],
+    )
+    .sort((first, second) => (second.query.fulfilledTimeStamp ?? 0) - (first.query.fulfilledTimeStamp ?? 0));
+  const retainedEntries: typeof entries = [];
+  const excessEntries: typeof entries = [];
+  for (const entry of entries) {
+    const remainingCount = remainingCounts.get(entry.query.endpointName) ?? 0;
+    remainingCounts.set(entry.query.endpointName, remainingCount - 1);
+    (remainingCount > 0 ? retainedEntries : excessEntries).push(entry);
+  }
+  return { retainedEntries, excessEntries };
+}
+
 /** Returns the newest results that fit each endpoint's count and the total size limit. */
 export function pickPersistedQueries(queries: Queries): Queries {
-  const remainingCounts = new Map(maxEntryCounts);
   let remainingCharacters = MAX_PERSISTED_CHARACTERS;
   const persistedQueries: Queries = {};
-  const newestEntries = Object.entries(queries).sort(
-    ([, first], [, second]) => (second?.fulfilledTimeStamp ?? 0) - (first?.fulfilledTimeStamp ?? 0),
-  );
-  for (const [cacheKey, query] of newestEntries) {
-    if (query?.data === undefined) continue;
-    const remainingCount = remainingCounts.get(query.endpointName) ?? 0;
-    if (remainingCount === 0) continue;
+  for (const { cacheKey, query } of partitionEntries(queries).retainedEntries) {
     const characterCount = cacheKey.length + JSON.stringify(query).length;
     if (characterCount > remainingCharacters) continue;
-    remainingCounts.set(query.endpointName, remainingCount - 1);
     remainingCharacters -= characterCount;
     // A query that is restored as pending would never be fetched again.
-    persistedQueries[cacheKey] = {
-      ...query,
-      status: QueryStatus.fulfilled,
-      error: undefined,
-    } as Queries[string];
+    persistedQueries[cacheKey] = { ...query, status: QueryStatus.fulfilled, error: undefined } as Queries[string];
   }
   return persistedQueries;
 }
+
+/** Frees results past their endpoint's count that no screen uses. RTK Query evicts only by age. */
+export const cacheEvictionMiddleware: Middleware<object, { api: ApiState }> =
+  ({ dispatch, getState }) => (next) => (action) => {
+    const result = next(action);
+    if (!isFulfilled(action)) return result;
+    const { queries, subscriptions } = getState().api;
+    for (const { cacheKey, query } of partitionEntries(queries).excessEntries) {
+      const isInUse = query.status === QueryStatus.pending || Object.keys(subscriptions[cacheKey] ?? {}).length > 0;
+      if (!isInUse) dispatch(baseApi.internalActions.removeQueryResult({ queryCacheKey: cacheKey as QueryCacheKey }));
+    }
+    return result;
+  };

@@ -5,6 +5,8 @@ import type { TimeslotDetail } from '@/shared/api/generated';
 import { Badge, BadgeGroup, Hero, Text } from '@/shared/components';
 import { useFormatters } from '@/shared/format';
 
+const MAX_DISPLAY_TITLE_LENGTH = 30;
+
 export function TimeslotHero({ timeslot }: { timeslot: TimeslotDetail }) {
   const { t } = useTranslation('timeslot');
   const { formatSkillRange, formatPrice } = useFormatters();
@@ -21,7 +23,7 @@ export function TimeslotHero({ timeslot }: { timeslot: TimeslotDetail }) {
         {timeslot.isLinkOnly && <Badge color="primary" icon="link" label={t('linkOnly')} />}
         {timeslot.status === 'full' && <Badge color="error" label={t('full')} />}
       </BadgeGroup>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'} weight="bold">
         {title}
       </Text>
     </Hero>

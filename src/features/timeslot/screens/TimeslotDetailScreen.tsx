@@ -13,6 +13,7 @@ import { ScheduleCard } from '../components/ScheduleCard';
 import { ShareButton } from '../components/ShareButton';
 import { StatusNotice } from '../components/StatusNotice';
 import { TimeslotHero } from '../components/TimeslotHero';
+import { TimeslotSkeleton } from '../components/TimeslotSkeleton';
 import { TimeslotTabs } from '../components/TimeslotTabs';
 
 const POLLING_INTERVAL_MS = 15_000;
@@ -55,7 +56,7 @@ export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'Timeslo
     return (
       <Screen header={<Header />}>
         <StaleDataNotice query={query} isOnline={isOnline} />
-        <QueryPlaceholder query={query} errorTitle={t('loadFailed')} />
+        <QueryPlaceholder query={query} skeleton={<TimeslotSkeleton />} errorTitle={t('loadFailed')} />
       </Screen>
     );
   }
