@@ -17,7 +17,7 @@ export function createStore(session: Session | null) {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }).concat(
         baseApi.middleware,
-cacheEvictionMiddleware,
+        cacheEvictionMiddleware,
       ),
   });
 }

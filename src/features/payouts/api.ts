@@ -26,6 +26,10 @@ export const useLedgerPages = createPagedQuery(api.endpoints.listLedgerEntries, 
   persistedEntryCount: 1,
 });
 
-export const usePayoutQueuePages = createPagedQuery(api.endpoints.listPayoutQueue, { providesTags: ['PayoutAccount'] });
+export const usePayoutQueuePages = createPagedQuery(api.endpoints.listPayoutQueue, {
+  providesTags: ['PayoutAccount'],
+});
 
-export const useFailingRefundPages = createPagedQuery(api.endpoints.listFailingRefunds, { providesTags: ['Payment'] });
+export const useFailingRefundPages = createPagedQuery(api.endpoints.listFailingRefunds, {
+  providesTags: ['Payment'],
+});

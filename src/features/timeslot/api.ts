@@ -1,12 +1,22 @@
-import { persistEndpoint } from '@/shared/api';
+import type { TagDescription } from '@reduxjs/toolkit/query';
+
+import { persistEndpoint, type TagType } from '@/shared/api';
 import { api, type TimeslotDetail } from '@/shared/api/generated';
 import type { AppDispatch } from '@/state';
 
 const PERSISTED_TIMESLOT_COUNT = 40;
 
+type TimeslotArgs = { timeslotId: string };
+type Tags = TagDescription<TagType>[];
+
+/** The cached data that a change to the viewer's booking outdates. */
+export function getBookingTags(timeslotId: string): Tags {
+  return [{ type: 'Timeslot', id: timeslotId }, 'TimeslotList', 'VenuePins', 'Payment', 'Chat'];
+}
+
 /** Shows the detail that a mutation returns without waiting for the refetch. */
 async function cacheReturnedTimeslot(
-  { timeslotId }: { timeslotId: string },
+  { timeslotId }: TimeslotArgs,
   {
     dispatch,
     queryFulfilled,
@@ -22,24 +32,17 @@ async function cacheReturnedTimeslot(
   );
 }
 
-function getTimeslotTags(
-  _result: unknown,
-  _error: unknown,
-  { timeslotId }: { timeslotId: string },
-) {
-  return [{ type: 'Timeslot', id: timeslotId } as const];
-}
-
 const interestMutation = {
   onQueryStarted: cacheReturnedTimeslot,
-  invalidatesTags: (...args: Parameters<typeof getTimeslotTags>) =>
-    [...getTimeslotTags(...args), 'TimeslotList'] as const,
+  invalidatesTags: (_result: unknown, _error: unknown, { timeslotId }: TimeslotArgs): Tags => [
+    { type: 'Timeslot', id: timeslotId },
+    'TimeslotList',
+  ],
 };
 
-const attendanceMutation = {
-  onQueryStarted: cacheReturnedTimeslot,
-  invalidatesTags: (...args: Parameters<typeof getTimeslotTags>) =>
-    [...getTimeslotTags(...args), 'TimeslotList', 'VenuePins', 'Payment', 'Chat'] as const,
+const bookingMutation = {
+  invalidatesTags: (_result: unknown, _error: unknown, { timeslotId }: TimeslotArgs) =>
+    getBookingTags(timeslotId),
 };
 
 export const {
@@ -47,13 +50,17 @@ export const {
   useLazyGetTimeslotQuery,
   useJoinTimeslotMutation,
   useLeaveTimeslotMutation,
+  useStartCheckoutMutation,
   useAddInterestMutation,
   useRemoveInterestMutation,
 } = api.enhanceEndpoints({
   endpoints: {
-    getTimeslot: { providesTags: getTimeslotTags },
-    joinTimeslot: attendanceMutation,
-    leaveTimeslot: attendanceMutation,
+    getTimeslot: {
+      providesTags: (_result, _error, { timeslotId }) => [{ type: 'Timeslot', id: timeslotId }],
+    },
+    joinTimeslot: { ...bookingMutation, onQueryStarted: cacheReturnedTimeslot },
+    leaveTimeslot: { ...bookingMutation, onQueryStarted: cacheReturnedTimeslot },
+    startCheckout: bookingMutation,
     addInterest: interestMutation,
     removeInterest: interestMutation,
   },

@@ -2,7 +2,12 @@ import type { Feature } from '@/shared/navigation';
 
 import { TimeslotDetailScreen } from './screens/TimeslotDetailScreen';
 
-export { useGetTimeslotQuery, useLeaveTimeslotMutation } from './api';
+export {
+  getBookingTags,
+  useJoinTimeslotMutation,
+  useLazyGetTimeslotQuery,
+  useStartCheckoutMutation,
+} from './api';
 export { HoldCountdown } from './components/HoldCountdown';
 
 export type TimeslotRoutes = {

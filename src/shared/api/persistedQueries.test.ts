@@ -57,7 +57,12 @@ it('evicts the oldest result that no screen uses', async () => {
   const store = createTestStore();
 
   for (const timeslotId of ['subscribed', 'unused', 'recent', 'newest']) {
-    await store.dispatch(api.endpoints.getTimeslot.initiate({ timeslotId }, { subscribe: timeslotId === 'subscribed' }));
+    await store.dispatch(
+      api.endpoints.getTimeslot.initiate(
+        { timeslotId },
+        { subscribe: timeslotId === 'subscribed' },
+      ),
+    );
     await jest.advanceTimersByTimeAsync(1000);
   }
 

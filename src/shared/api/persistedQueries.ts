@@ -23,9 +23,14 @@ function partitionEntries(queries: Queries) {
   const remainingCounts = new Map(maxEntryCounts);
   const entries = Object.entries(queries)
     .flatMap(([cacheKey, query]) =>
-      query?.endpointName && maxEntryCounts.has(query.endpointName) && query.data !== undefined ? [{ cacheKey, query }] : [],
+      query?.endpointName && maxEntryCounts.has(query.endpointName) && query.data !== undefined
+        ? [{ cacheKey, query }]
+        : [],
     )
-    .sort((first, second) => (second.query.fulfilledTimeStamp ?? 0) - (first.query.fulfilledTimeStamp ?? 0));
+    .sort(
+      (first, second) =>
+        (second.query.fulfilledTimeStamp ?? 0) - (first.query.fulfilledTimeStamp ?? 0),
+    );
   const retainedEntries: typeof entries = [];
   const excessEntries: typeof entries = [];
   for (const entry of entries) {
@@ -45,20 +50,31 @@ export function pickPersistedQueries(queries: Queries): Queries {
     if (characterCount > remainingCharacters) continue;
     remainingCharacters -= characterCount;
     // A query that is restored as pending would never be fetched again.
-    persistedQueries[cacheKey] = { ...query, status: QueryStatus.fulfilled, error: undefined } as Queries[string];
+    persistedQueries[cacheKey] = {
+      ...query,
+      status: QueryStatus.fulfilled,
+      error: undefined,
+    } as Queries[string];
   }
   return persistedQueries;
 }
 
 /** Frees results past their endpoint's count that no screen uses. RTK Query evicts only by age. */
 export const cacheEvictionMiddleware: Middleware<object, { api: ApiState }> =
-  ({ dispatch, getState }) => (next) => (action) => {
+  ({ dispatch, getState }) =>
+  (next) =>
+  (action) => {
     const result = next(action);
     if (!isFulfilled(action)) return result;
     const { queries, subscriptions } = getState().api;
     for (const { cacheKey, query } of partitionEntries(queries).excessEntries) {
-      const isInUse = query.status === QueryStatus.pending || Object.keys(subscriptions[cacheKey] ?? {}).length > 0;
-      if (!isInUse) dispatch(baseApi.internalActions.removeQueryResult({ queryCacheKey: cacheKey as QueryCacheKey }));
+      const isInUse =
+        query.status === QueryStatus.pending ||
+        Object.keys(subscriptions[cacheKey] ?? {}).length > 0;
+      if (!isInUse)
+        dispatch(
+          baseApi.internalActions.removeQueryResult({ queryCacheKey: cacheKey as QueryCacheKey }),
+        );
     }
     return result;
   };

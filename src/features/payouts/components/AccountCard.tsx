@@ -27,7 +27,10 @@ export function AccountCard({ account, hasBalance }: AccountCardProps) {
     isDisabled: !isOnline,
     ...(isEmailUnverified
       ? { label: t('request.verifyEmail'), onPress: () => navigation.navigate('VerifyEmail') }
-      : { label: t(account ? 'request.again' : 'request.open'), onPress: () => setIsSheetOpen(true) }),
+      : {
+          label: t(account ? 'request.again' : 'request.open'),
+          onPress: () => setIsSheetOpen(true),
+        }),
   };
 
   async function submitRequest(holderName: string): Promise<void> {
@@ -54,7 +57,10 @@ export function AccountCard({ account, hasBalance }: AccountCardProps) {
           />
           {account.status === 'rejected' ? (
             <>
-              <Notice tone="error" message={t('rejectionReason', { reason: account.rejectionReason })} />
+              <Notice
+                tone="error"
+                message={t('rejectionReason', { reason: account.rejectionReason })}
+              />
               <Button {...action} />
             </>
           ) : (
@@ -70,7 +76,13 @@ export function AccountCard({ account, hasBalance }: AccountCardProps) {
         title={t('request.title')}
         message={t('request.message')}
         fieldName="holderName"
-        field={{ label: t('request.holderName'), hint: t('request.hint'), maxLength: 100, autoCapitalize: 'words', autoComplete: 'name' }}
+        field={{
+          label: t('request.holderName'),
+          hint: t('request.hint'),
+          maxLength: 100,
+          autoCapitalize: 'words',
+          autoComplete: 'name',
+        }}
         submitLabel={t('request.submit')}
         onSubmit={submitRequest}
       />

@@ -6,7 +6,11 @@ import { Avatar, Text } from '@/shared/components';
 export function AccountHolder({ account, detail }: { account: PayoutQueueItem; detail: string }) {
   return (
     <View className="flex-row items-center gap-3">
-      <Avatar name={account.displayName || account.holderName} photoUrl={account.photoUrl} size={44} />
+      <Avatar
+        name={account.displayName || account.holderName}
+        photoUrl={account.photoUrl}
+        size={44}
+      />
       <View className="flex-1">
         <Text weight="semibold">{account.holderName}</Text>
         <Text variant="small" color="secondary" selectable>

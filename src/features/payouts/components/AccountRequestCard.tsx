@@ -32,10 +32,26 @@ export function AccountRequestCard({ account }: { account: PayoutQueueItem }) {
 
   return (
     <Card className="gap-3" accessibilityLabel={name}>
-      <AccountHolder account={account} detail={joinDetails(account.displayName, formatRelativeTime(account.requestedAt))} />
+      <AccountHolder
+        account={account}
+        detail={joinDetails(account.displayName, formatRelativeTime(account.requestedAt))}
+      />
       <View className="flex-row gap-2">
-        <Button label={t('reject.open')} variant="danger" size="small" className="flex-1" isDisabled={!isOnline} onPress={() => setOpenSheet('reject')} />
-        <Button label={t('activate.open')} size="small" className="flex-1" isDisabled={!isOnline} onPress={() => setOpenSheet('activate')} />
+        <Button
+          label={t('reject.open')}
+          variant="danger"
+          size="small"
+          className="flex-1"
+          isDisabled={!isOnline}
+          onPress={() => setOpenSheet('reject')}
+        />
+        <Button
+          label={t('activate.open')}
+          size="small"
+          className="flex-1"
+          isDisabled={!isOnline}
+          onPress={() => setOpenSheet('activate')}
+        />
       </View>
       <TextPromptSheet
         isOpen={openSheet === 'activate'}
@@ -43,7 +59,13 @@ export function AccountRequestCard({ account }: { account: PayoutQueueItem }) {
         title={t('activate.title')}
         message={t('activate.message', { name })}
         fieldName="processorReference"
-        field={{ label: t('activate.reference'), hint: t('activate.hint'), maxLength: 100, autoCapitalize: 'none', autoCorrect: false }}
+        field={{
+          label: t('activate.reference'),
+          hint: t('activate.hint'),
+          maxLength: 100,
+          autoCapitalize: 'none',
+          autoCorrect: false,
+        }}
         submitLabel={t('activate.submit')}
         onSubmit={submitActivation}
       />

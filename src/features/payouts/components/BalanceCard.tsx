@@ -5,7 +5,15 @@ import type { Balance } from '@/shared/api/generated';
 import { Card, Divider, Text } from '@/shared/components';
 import { useFormatters } from '@/shared/format';
 
-function Amount({ label, value, isMain = false }: { label: string; value: string; isMain?: boolean }) {
+function Amount({
+  label,
+  value,
+  isMain = false,
+}: {
+  label: string;
+  value: string;
+  isMain?: boolean;
+}) {
   return (
     <View accessible aria-label={`${label}: ${value}`} className="shrink grow">
       <Text variant="small" color="secondary">

@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FailingRefund } from '@/shared/api/generated';
-import { Badge, BadgeGroup, Button, Card, showError, showInfo, Text } from '@/shared/components';
+import {
+  Badge,
+  BadgeGroup,
+  Button,
+  Card,
+  showError,
+  showInfo,
+  showSuccess,
+  Text,
+} from '@/shared/components';
 import { useFormatters } from '@/shared/format';
 import { useIsOnline } from '@/state';
 
@@ -17,9 +26,10 @@ export function FailingRefundCard({ refund }: { refund: FailingRefund }) {
   const [retryRefund] = useRetryRefundMutation();
 
   async function requestRetry(): Promise<void> {
-    const { error } = await retryRefund({ refundId: refund.id });
+    const { data: payment, error } = await retryRefund({ refundId: refund.id });
     if (error) showError(error);
-    else showInfo(t('refund.retrying'));
+    else if (payment.status === 'refunded') showSuccess(t('refund.confirmed'));
+    else showInfo(t('refund.unconfirmed'));
   }
 
   return (
@@ -29,32 +39,43 @@ export function FailingRefundCard({ refund }: { refund: FailingRefund }) {
           {refund.payerName || t('common:formerPlayer')}
         </Text>
         <Text variant="heading" isTabular>
-          {formatMoney(refund.amountMinor, refund)}
+          {formatMoney(refund.payment.amountMinor, refund.payment)}
         </Text>
       </View>
       <BadgeGroup>
         <Badge color="error" label={t('refund.failureCount', { count: refund.failureCount })} />
-        <Badge label={t('refund.nextAttempt', { time: formatDayAndTime(new Date(refund.nextAttemptAt)) })} />
+        <Badge
+          label={t('refund.nextAttempt', {
+            time: formatDayAndTime(new Date(refund.nextAttemptAt)),
+          })}
+        />
       </BadgeGroup>
       {refund.lastError !== null && (
         <Text variant="small" color="secondary" selectable>
           {t('refund.lastError', { error: refund.lastError })}
         </Text>
       )}
-      {refund.processorTxnId !== null && (
-        <Text variant="caption" color="secondary" selectable>
-          {t('refund.reference', { reference: refund.processorTxnId })}
-        </Text>
-      )}
+
+      <Text variant="caption" color="secondary" selectable>
+        {t('refund.reference', { reference: refund.payment.id })}
+      </Text>
       <View className="mt-1 flex-row gap-2">
         <Button
           label={t('refund.openGame')}
           variant="secondary"
           size="small"
           className="flex-1"
-          onPress={() => navigation.navigate('TimeslotDetail', { timeslotId: refund.timeslotId })}
+          onPress={() =>
+            navigation.navigate('TimeslotDetail', { timeslotId: refund.payment.timeslot.id })
+          }
         />
-        <Button label={t('refund.retry')} size="small" className="flex-1" isDisabled={!isOnline} onPress={requestRetry} />
+        <Button
+          label={t('refund.retry')}
+          size="small"
+          className="flex-1"
+          isDisabled={!isOnline}
+          onPress={requestRetry}
+        />
       </View>
     </Card>
   );

@@ -38,7 +38,11 @@ export function LedgerRow({ entry }: { entry: LedgerEntry }) {
           </Text>
         }
         hasChevron={false}
-        onPress={isPayout ? undefined : () => navigation.navigate('TimeslotDetail', { timeslotId: entry.id })}
+        onPress={
+          isPayout
+            ? undefined
+            : () => navigation.navigate('TimeslotDetail', { timeslotId: entry.id })
+        }
       />
     </View>
   );

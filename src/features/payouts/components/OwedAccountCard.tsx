@@ -20,7 +20,12 @@ function OwedBalanceRow({ account, balance }: { account: PayoutQueueItem; balanc
       <Text variant="title" weight="bold" isTabular>
         {formatMoney(balance.owedMinor, balance)}
       </Text>
-      <Button label={t('record.open')} size="small" isDisabled={!isOnline} onPress={() => setIsSheetOpen(true)} />
+      <Button
+        label={t('record.open')}
+        size="small"
+        isDisabled={!isOnline}
+        onPress={() => setIsSheetOpen(true)}
+      />
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('record.title')}>
         <PayoutForm account={account} balance={balance} onRecorded={() => setIsSheetOpen(false)} />
       </Sheet>

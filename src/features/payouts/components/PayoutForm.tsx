@@ -40,7 +40,12 @@ export function PayoutForm({ account, balance, onRecorded }: PayoutFormProps) {
   return (
     <>
       <Text color="secondary">{t('record.message', { name: account.holderName })}</Text>
-      <FormTextField control={form.control} name="amountMinor" label={t('record.amount', { currency })} inputMode="decimal" />
+      <FormTextField
+        control={form.control}
+        name="amountMinor"
+        label={t('record.amount', { currency })}
+        inputMode="decimal"
+      />
       <FormTextField
         control={form.control}
         name="reference"

@@ -15,7 +15,13 @@ type Queue = (typeof QUEUES)[number];
 
 function EmptyQueue({ queue }: { queue: Queue }) {
   const { t } = useTranslation('payouts');
-  return <EmptyState icon="checkmark-done" title={t(`queue.${queue}.emptyTitle`)} message={t(`queue.${queue}.emptyMessage`)} />;
+  return (
+    <EmptyState
+      icon="checkmark-done"
+      title={t(`queue.${queue}.emptyTitle`)}
+      message={t(`queue.${queue}.emptyMessage`)}
+    />
+  );
 }
 
 function AccountList({ queue, chips }: { queue: PayoutQueue; chips: ReactNode }) {
@@ -26,7 +32,12 @@ function AccountList({ queue, chips }: { queue: PayoutQueue; chips: ReactNode })
     <PagedList
       items={query.items}
       query={query}
-      header={<>{chips}<StaleDataNotice query={query} isOnline={isOnline} /></>}
+      header={
+        <>
+          {chips}
+          <StaleDataNotice query={{ ...query, data: query.items }} isOnline={isOnline} />
+        </>
+      }
       emptyState={<EmptyQueue queue={queue} />}
       keyExtractor={(account) => account.userId}
       // The key keeps a recycled card from inheriting another account's form.
@@ -42,7 +53,12 @@ function RefundList({ chips }: { chips: ReactNode }) {
     <PagedList
       items={query.items}
       query={query}
-      header={<>{chips}<StaleDataNotice query={query} isOnline={isOnline} /></>}
+      header={
+        <>
+          {chips}
+          <StaleDataNotice query={{ ...query, data: query.items }} isOnline={isOnline} />
+        </>
+      }
       emptyState={<EmptyQueue queue="refunds" />}
       keyExtractor={(refund) => refund.id}
       renderItem={({ item }) => <FailingRefundCard refund={item} />}
@@ -57,7 +73,13 @@ export function PayoutsTab() {
   const chips = (
     <ChipScroller>
       {QUEUES.map((queue) => (
-        <Chip key={queue} role="radio" label={t(`queue.${queue}.label`)} isSelected={queue === selectedQueue} onPress={() => setSelectedQueue(queue)} />
+        <Chip
+          key={queue}
+          role="radio"
+          label={t(`queue.${queue}.label`)}
+          isSelected={queue === selectedQueue}
+          onPress={() => setSelectedQueue(queue)}
+        />
       ))}
     </ChipScroller>
   );

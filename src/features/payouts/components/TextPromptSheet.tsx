@@ -1,7 +1,14 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormTextField, Sheet, showSubmitError, Text, type TextFieldProps } from '@/shared/components';
+import {
+  Button,
+  FormTextField,
+  Sheet,
+  showSubmitError,
+  Text,
+  type TextFieldProps,
+} from '@/shared/components';
 
 interface TextPromptSheetProps {
   isOpen: boolean;
@@ -10,14 +17,27 @@ interface TextPromptSheetProps {
   message: string;
   /** The field's name in the request body, under which the server reports its errors. */
   fieldName: string;
-  field: Pick<TextFieldProps, 'label' | 'hint' | 'maxLength' | 'autoCapitalize' | 'autoComplete' | 'autoCorrect'>;
+  field: Pick<
+    TextFieldProps,
+    'label' | 'hint' | 'maxLength' | 'autoCapitalize' | 'autoComplete' | 'autoCorrect'
+  >;
   submitLabel: string;
   isDestructive?: boolean;
   /** The sheet closes when the promise resolves, and shows the error when it rejects. */
   onSubmit: (value: string) => Promise<unknown>;
 }
 
-export function TextPromptSheet({ isOpen, onClose, title, message, fieldName, field, submitLabel, isDestructive, onSubmit }: TextPromptSheetProps) {
+export function TextPromptSheet({
+  isOpen,
+  onClose,
+  title,
+  message,
+  fieldName,
+  field,
+  submitLabel,
+  isDestructive,
+  onSubmit,
+}: TextPromptSheetProps) {
   const { t } = useTranslation();
   const form = useForm<Record<string, string>>({ defaultValues: { [fieldName]: '' } });
 
@@ -30,8 +50,19 @@ export function TextPromptSheet({ isOpen, onClose, title, message, fieldName, fi
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       <Text color="secondary">{message}</Text>
-      <FormTextField control={form.control} name={fieldName} returnKeyType="done" onSubmitEditing={() => submitForm()} {...field} />
-      <Button label={submitLabel} variant={isDestructive ? 'danger' : 'primary'} className="mt-2" onPress={submitForm} />
+      <FormTextField
+        control={form.control}
+        name={fieldName}
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+        {...field}
+      />
+      <Button
+        label={submitLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        className="mt-2"
+        onPress={submitForm}
+      />
     </Sheet>
   );
 }

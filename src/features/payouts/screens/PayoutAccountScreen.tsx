@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRefetchOnScreenFocus } from '@/shared/api';
-import { Divider, Header, PagedList, QueryPlaceholder, Screen, SectionHeader, StaleDataNotice, Text } from '@/shared/components';
+import {
+  Divider,
+  Header,
+  PagedList,
+  QueryPlaceholder,
+  Screen,
+  SectionHeader,
+  StaleDataNotice,
+  Text,
+} from '@/shared/components';
 import { useIsOnline } from '@/state';
 
 import { useGetPayoutOverviewQuery, useLedgerPages } from '../api';

@@ -15,7 +15,7 @@ interface HoldCountdownProps {
   /** The server's clock in the response that was received at `fetchedAt`. */
   serverTime: string;
   fetchedAt: number | undefined;
-  onExpire: () => unknown;
+  onExpire?: () => unknown;
 }
 
 /** Counts down on the server's clock, whatever the phone's clock is set to. */
@@ -35,7 +35,7 @@ export function HoldCountdown({
   const isExpired = secondsLeft === 0;
   const color = secondsLeft <= WARNING_SECONDS ? 'warning' : 'lime';
 
-  const handleExpire = useEffectEvent(onExpire);
+  const handleExpire = useEffectEvent(() => onExpire?.());
   useEffect(() => {
     if (isExpired) handleExpire();
   }, [isExpired]);

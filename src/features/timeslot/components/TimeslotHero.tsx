@@ -23,7 +23,11 @@ export function TimeslotHero({ timeslot }: { timeslot: TimeslotDetail }) {
         {timeslot.isLinkOnly && <Badge color="primary" icon="link" label={t('linkOnly')} />}
         {timeslot.status === 'full' && <Badge color="error" label={t('full')} />}
       </BadgeGroup>
-      <Text role="heading" variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'} weight="bold">
+      <Text
+        role="heading"
+        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+        weight="bold"
+      >
         {title}
       </Text>
     </Hero>

@@ -9,6 +9,7 @@ import { useIsOnline } from '@/state';
 import { useGetTimeslotQuery } from '../api';
 import { BookingFooter } from '../components/BookingFooter';
 import { CountsCard } from '../components/CountsCard';
+import { GuestsCard } from '../components/GuestsCard';
 import { ScheduleCard } from '../components/ScheduleCard';
 import { ShareButton } from '../components/ShareButton';
 import { StatusNotice } from '../components/StatusNotice';
@@ -56,7 +57,11 @@ export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'Timeslo
     return (
       <Screen header={<Header />}>
         <StaleDataNotice query={query} isOnline={isOnline} />
-        <QueryPlaceholder query={query} skeleton={<TimeslotSkeleton />} errorTitle={t('loadFailed')} />
+        <QueryPlaceholder
+          query={query}
+          skeleton={<TimeslotSkeleton />}
+          errorTitle={t('loadFailed')}
+        />
       </Screen>
     );
   }
@@ -76,6 +81,7 @@ export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'Timeslo
       />
       <ScheduleCard timeslot={timeslot} />
       <CountsCard timeslot={timeslot} />
+      <GuestsCard timeslot={timeslot} />
       <TimeslotTabs timeslot={timeslot} />
     </Screen>
   );

@@ -1,0 +1,77 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import {
+  getBookingTags,
+  useLazyGetTimeslotQuery,
+  useStartCheckoutMutation,
+} from '@/features/timeslot';
+import { api, useGetPaymentQuery, type GuestInput } from '@/shared/api/generated';
+import { useAppDispatch, useIsOnline } from '@/state';
+
+const POLLING_INTERVAL_MS = 2_000;
+
+interface Attempt {
+  paymentId?: string;
+  error?: unknown;
+  isAfterDecline?: boolean;
+}
+
+/** Opens or resumes the viewer's payment for a timeslot, and polls the server for its result. */
+export function useCheckout(timeslotId: string) {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const [fetchTimeslot] = useLazyGetTimeslotQuery();
+  const [startCheckout] = useStartCheckoutMutation();
+  const [attempt, setAttempt] = useState<Attempt>({});
+  // The server forgets the guests when a hold expires, and a new hold should include them.
+  const [guests, setGuests] = useState<GuestInput[]>();
+
+  const paymentArgs = attempt.paymentId ? { paymentId: attempt.paymentId } : skipToken;
+  const checkoutState =
+    api.endpoints.getPayment.useQueryState(paymentArgs).currentData?.checkoutState;
+  const isFinal = checkoutState === 'paid' || checkoutState === 'refunded';
+  const paymentQuery = useGetPaymentQuery(paymentArgs, {
+    pollingInterval: isOnline && !isFinal ? POLLING_INTERVAL_MS : 0,
+    skipPollingIfUnfocused: true,
+  });
+
+  async function startAttempt(): Promise<void> {
+    const { data, error } = await startCheckout({ timeslotId, bookingRequest: { guests } });
+    setAttempt({ paymentId: data?.paymentId, error, isAfterDecline: checkoutState === 'declined' });
+  }
+
+  /** Resumes an unfinished payment, since a second one could charge the card twice. */
+  async function resumeOrStartAttempt(): Promise<void> {
+    const { data: timeslot, error } = await fetchTimeslot({ timeslotId });
+    if (error || timeslot === undefined) return setAttempt({ error });
+    const { viewer } = timeslot;
+    if (viewer.guests.length > 0)
+      setGuests(viewer.guests.map(({ name, position, skill }) => ({ name, position, skill })));
+    if (viewer.pendingPaymentId === null) return startAttempt();
+    setAttempt({ paymentId: viewer.pendingPaymentId });
+  }
+
+  const handleMount = useEffectEvent(resumeOrStartAttempt);
+  useEffect(() => void handleMount(), []);
+
+  const handleStateChange = useEffectEvent(() => {
+    // The processor accepts no second card for a declined payment.
+    if (checkoutState === 'declined') void startAttempt();
+    if (isFinal || checkoutState === 'hold_expired')
+      dispatch(api.util.invalidateTags(getBookingTags(timeslotId)));
+  });
+  useEffect(() => handleStateChange(), [checkoutState]);
+
+  return {
+    paymentQuery,
+    /** Why no payment could be opened. */
+    startError: attempt.error,
+    isAfterDecline: attempt.isAfterDecline === true || checkoutState === 'declined',
+    guests,
+    startAttempt,
+    resumeOrStartAttempt,
+  };
+}
+
+export type CheckoutController = ReturnType<typeof useCheckout>;
