@@ -1,13 +1,18 @@
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import exists, select
 
 from floodlit.accounts.models import User
+from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
-from floodlit.core.pagination import limit_to_page, split_page
+from floodlit.core.pagination import PageQuery, limit_to_page, split_page
+from floodlit.payments.models import Payment, Refund
 from floodlit.payouts.ledger import find_balances, select_balances
 from floodlit.payouts.models import PayoutAccount, PayoutAccountStatus
 from floodlit.payouts.schemas import (
+    FailingRefund,
+    FailingRefundPage,
     PayoutAccountSummary,
     PayoutOverview,
     PayoutQueue,
@@ -15,6 +20,11 @@ from floodlit.payouts.schemas import (
     PayoutQueuePage,
     PayoutQueueQuery,
 )
+
+# Fewer failures are usually a passing outage that the next automatic attempt resolves.
+MIN_REPORTED_FAILURE_COUNT = 3
+# A refund that the processor keeps pending or in review never counts a failure.
+MIN_REPORTED_AGE = timedelta(days=3)
 
 
 def has_active_payout_account(user_id: UUID) -> bool:
@@ -65,3 +75,31 @@ def find_payout_queue(query: PayoutQueueQuery) -> PayoutQueuePage:
         for row in page_rows
     ]
     return PayoutQueuePage(items=items, next_cursor=next_cursor)
+
+
+def find_failing_refunds(query: PageQuery) -> FailingRefundPage:
+    statement = (
+        select(
+            Refund.id,
+            Refund.failure_count,
+            Refund.last_error,
+            Refund.created_at,
+            Refund.next_attempt_at,
+            Payment.amount_minor,
+            Payment.currency,
+            Payment.timeslot_id,
+            Payment.processor_txn_id,
+            User.display_name.label("payer_name"),
+        )
+        .join(Refund.payment)
+        .join(User, User.id == Payment.user_id)
+        .where(
+            Refund.confirmed_at.is_(None),
+            (Refund.failure_count >= MIN_REPORTED_FAILURE_COUNT)
+            | (Refund.created_at <= get_current_time() - MIN_REPORTED_AGE),
+        )
+    )
+    rows = db.session.execute(limit_to_page(statement, query, Refund.created_at, Refund.id)).all()
+    page_rows, next_cursor = split_page(rows, query, lambda row: (row.created_at, row.id))
+    items = [FailingRefund.model_validate(row) for row in page_rows]
+    return FailingRefundPage(items=items, next_cursor=next_cursor)

@@ -7,6 +7,7 @@ from floodlit.core.routing import ApiBlueprint
 from floodlit.payouts import operations, queries
 from floodlit.payouts.ledger import find_ledger_page
 from floodlit.payouts.schemas import (
+    FailingRefundPage,
     LedgerPage,
     PayoutAccountActivation,
     PayoutAccountRejection,
@@ -59,3 +60,15 @@ def record_payout(user_id: UUID, body: PayoutCreation) -> PayoutOverview:
     """Record money that was sent outside the app."""
     operations.add_payout(user_id, body, get_current_moderator())
     return queries.build_payout_overview(user_id)
+
+
+@blueprint.get("/moderation/refunds")
+def list_failing_refunds(query: PageQuery) -> FailingRefundPage:
+    get_current_moderator()
+    return queries.find_failing_refunds(query)
+
+
+@blueprint.post("/moderation/refunds/<refund_id>/retry")
+def retry_refund(refund_id: UUID) -> None:
+    get_current_moderator()
+    operations.schedule_refund_now(refund_id)

@@ -98,3 +98,20 @@ class PayoutQueueItem(Schema):
 class PayoutQueuePage(Schema):
     items: list[PayoutQueueItem]
     next_cursor: str | None
+
+
+class FailingRefund(CurrencySchema):
+    id: UUID
+    amount_minor: int
+    payer_name: str
+    timeslot_id: UUID
+    processor_txn_id: str | None
+    failure_count: int
+    last_error: str | None
+    created_at: datetime
+    next_attempt_at: datetime
+
+
+class FailingRefundPage(Schema):
+    items: list[FailingRefund]
+    next_cursor: str | None

@@ -7,8 +7,8 @@ import { EmptyState } from '@/shared/components';
 import { colors } from '@/shared/theme';
 
 interface CardFormProps {
-  /** Null while the next form is being created. */
-  url: string | null;
+  /** Undefined while the next form is being created. */
+  url: string | undefined;
   /** Called after each page load, including the processor's redirect once it has a result. */
   onPageLoad: () => unknown;
 }
@@ -35,8 +35,8 @@ export function CardForm({ url, onPageLoad }: CardFormProps) {
   }
 
   return (
-    <View className="max-h-[520px] min-h-[340px] grow overflow-hidden rounded-card bg-card">
-      {url !== null && (
+    <View className="max-h-[460px] min-h-[300px] grow overflow-hidden rounded-card bg-card">
+      {url !== undefined && (
         <WebView
           url={url}
           label={t('form.label')}

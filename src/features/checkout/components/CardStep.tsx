@@ -18,6 +18,7 @@ export function CardStep({
 }) {
   const { t } = useTranslation(['checkout', 'common']);
   const { paymentQuery } = checkout;
+  const isProcessing = payment.checkoutState === 'processing';
   // The processor was unreachable when this payment was opened.
   const hasNoForm = payment.checkoutState === 'awaiting_card' && payment.formUrl === null;
 
@@ -25,7 +26,8 @@ export function CardStep({
     <>
       <PaymentCountdown payment={payment} fetchedAt={paymentQuery.fulfilledTimeStamp} />
       <OrderSummary payment={payment} />
-      {checkout.isAfterDecline && <Notice tone="error" message={t('declined')} />}
+      {isProcessing && <Notice icon="hourglass-outline" message={t('processing.notice')} />}
+      {checkout.isAfterDecline && !isProcessing && <Notice tone="error" message={t('declined')} />}
       {hasNoForm ? (
         <EmptyState
           icon="card-outline"
@@ -37,7 +39,7 @@ export function CardStep({
           }}
         />
       ) : (
-        <CardForm key={payment.formUrl} url={payment.formUrl} onPageLoad={paymentQuery.refetch} />
+        <CardForm key={checkout.formUrl} url={checkout.formUrl} onPageLoad={paymentQuery.refetch} />
       )}
       <RefundTerms payment={payment} />
     </>

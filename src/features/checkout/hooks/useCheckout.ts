@@ -36,6 +36,14 @@ export function useCheckout(timeslotId: string) {
     skipPollingIfUnfocused: true,
   });
 
+  // The server stops sending the URL once a card is submitted, but 3-D Secure runs in the same page.
+  const [lastForm, setLastForm] = useState<{ paymentId: string; url: string }>();
+  const payment = paymentQuery.data;
+  if (payment?.formUrl && payment.formUrl !== lastForm?.url)
+    setLastForm({ paymentId: payment.id, url: payment.formUrl });
+  const isLastFormCurrent =
+    lastForm?.paymentId === payment?.id && payment?.checkoutState !== 'declined';
+
   async function startAttempt(): Promise<void> {
     const { data, error } = await startCheckout({ timeslotId, bookingRequest: { guests } });
     setAttempt({ paymentId: data?.paymentId, error, isAfterDecline: checkoutState === 'declined' });
@@ -65,6 +73,7 @@ export function useCheckout(timeslotId: string) {
 
   return {
     paymentQuery,
+    formUrl: isLastFormCurrent ? lastForm?.url : undefined,
     /** Why no payment could be opened. */
     startError: attempt.error,
     isAfterDecline: attempt.isAfterDecline === true || checkoutState === 'declined',

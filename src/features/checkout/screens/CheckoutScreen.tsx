@@ -45,6 +45,7 @@ function CheckoutContent({ timeslotId, onClose }: { timeslotId: string; onClose:
     case 'declined':
       return <CardStep payment={payment} checkout={checkout} />;
     case 'processing':
+      if (checkout.formUrl) return <CardStep payment={payment} checkout={checkout} />;
       return (
         <PaymentProcessing
           payment={payment}

@@ -3,16 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FailingRefund } from '@/shared/api/generated';
-import {
-  Badge,
-  BadgeGroup,
-  Button,
-  Card,
-  showError,
-  showInfo,
-  showSuccess,
-  Text,
-} from '@/shared/components';
+import { Badge, BadgeGroup, Button, Card, showError, showInfo, Text } from '@/shared/components';
 import { useFormatters } from '@/shared/format';
 import { useIsOnline } from '@/state';
 
@@ -26,10 +17,9 @@ export function FailingRefundCard({ refund }: { refund: FailingRefund }) {
   const [retryRefund] = useRetryRefundMutation();
 
   async function requestRetry(): Promise<void> {
-    const { data: payment, error } = await retryRefund({ refundId: refund.id });
+    const { error } = await retryRefund({ refundId: refund.id });
     if (error) showError(error);
-    else if (payment.status === 'refunded') showSuccess(t('refund.confirmed'));
-    else showInfo(t('refund.unconfirmed'));
+    else showInfo(t('refund.retrying'));
   }
 
   return (
@@ -39,11 +29,18 @@ export function FailingRefundCard({ refund }: { refund: FailingRefund }) {
           {refund.payerName || t('common:formerPlayer')}
         </Text>
         <Text variant="heading" isTabular>
-          {formatMoney(refund.payment.amountMinor, refund.payment)}
+          {formatMoney(refund.amountMinor, refund)}
         </Text>
       </View>
       <BadgeGroup>
-        <Badge color="error" label={t('refund.failureCount', { count: refund.failureCount })} />
+        <Badge
+          color="error"
+          label={
+            refund.failureCount > 0
+              ? t('refund.failureCount', { count: refund.failureCount })
+              : t('refund.unconfirmed')
+          }
+        />
         <Badge
           label={t('refund.nextAttempt', {
             time: formatDayAndTime(new Date(refund.nextAttemptAt)),
@@ -57,7 +54,7 @@ export function FailingRefundCard({ refund }: { refund: FailingRefund }) {
       )}
 
       <Text variant="caption" color="secondary" selectable>
-        {t('refund.reference', { reference: refund.payment.id })}
+        {t('refund.reference', { reference: refund.processorTxnId })}
       </Text>
       <View className="mt-1 flex-row gap-2">
         <Button
@@ -65,9 +62,7 @@ export function FailingRefundCard({ refund }: { refund: FailingRefund }) {
           variant="secondary"
           size="small"
           className="flex-1"
-          onPress={() =>
-            navigation.navigate('TimeslotDetail', { timeslotId: refund.payment.timeslot.id })
-          }
+          onPress={() => navigation.navigate('TimeslotDetail', { timeslotId: refund.timeslotId })}
         />
         <Button
           label={t('refund.retry')}
