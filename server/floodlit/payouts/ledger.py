@@ -9,6 +9,7 @@ from sqlalchemy import Select, Subquery, case, func, literal, null, select, unio
 
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
+from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, limit_to_page, split_page
 from floodlit.payments.models import Payment
 from floodlit.payments.refunds import IS_TAKING
@@ -79,7 +80,8 @@ def find_balances(user_ids: Collection[UUID]) -> defaultdict[UUID, list[Balance]
     for row in db.session.execute(
         statement.where(columns.user_id.in_(user_ids)).order_by(columns.currency)
     ):
-        balances_by_user_id[row.user_id].append(Balance.model_validate(row))
+        balance = Balance(**row._asdict(), currency_decimals=get_currency_decimals(row.currency))
+        balances_by_user_id[row.user_id].append(balance)
     return balances_by_user_id
 
 
@@ -100,6 +102,7 @@ def find_ledger_page(user_id: UUID, query: PageQuery) -> LedgerPage:
             kind=row.kind,
             amount_minor=row.amount_minor,
             currency=row.currency,
+            currency_decimals=get_currency_decimals(row.currency),
             occurred_at=to_local_time(row.occurred_at, row.time_zone or "UTC"),
             description=row.description or row.venue_name,
             owed_from=row.owed_from,

@@ -6,6 +6,7 @@ from sqlalchemy import exists, select
 from floodlit.accounts.models import User
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
+from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, limit_to_page, split_page
 from floodlit.payments.models import Payment, Refund
 from floodlit.payouts.ledger import find_balances, select_balances
@@ -101,5 +102,8 @@ def find_failing_refunds(query: PageQuery) -> FailingRefundPage:
     )
     rows = db.session.execute(limit_to_page(statement, query, Refund.created_at, Refund.id)).all()
     page_rows, next_cursor = split_page(rows, query, lambda row: (row.created_at, row.id))
-    items = [FailingRefund.model_validate(row) for row in page_rows]
+    items = [
+        FailingRefund(**row._asdict(), currency_decimals=get_currency_decimals(row.currency))
+        for row in page_rows
+    ]
     return FailingRefundPage(items=items, next_cursor=next_cursor)

@@ -2,9 +2,9 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
-from floodlit.core.money import MAX_AMOUNT_MINOR, CurrencyCode, get_currency_decimals
+from floodlit.core.money import MAX_AMOUNT_MINOR, CurrencyCode
 from floodlit.core.pagination import PageQuery
 from floodlit.core.schemas import RequestSchema, Schema
 from floodlit.payouts.models import PayoutAccountStatus
@@ -39,11 +39,7 @@ class PayoutQueueQuery(PageQuery):
 
 class CurrencySchema(Schema):
     currency: str
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def currency_decimals(self) -> int:
-        return get_currency_decimals(self.currency)
+    currency_decimals: int
 
 
 class Balance(CurrencySchema):

@@ -15,6 +15,8 @@ interface Attempt {
   paymentId?: string;
   error?: unknown;
   isAfterDecline?: boolean;
+  /** The server forgets them when a hold expires, and a new hold should include them. */
+  guests?: GuestInput[];
 }
 
 /** Opens or resumes the viewer's payment for a timeslot, and polls the server for its result. */
@@ -24,8 +26,6 @@ export function useCheckout(timeslotId: string) {
   const [fetchTimeslot] = useLazyGetTimeslotQuery();
   const [startCheckout] = useStartCheckoutMutation();
   const [attempt, setAttempt] = useState<Attempt>({});
-  // The server forgets the guests when a hold expires, and a new hold should include them.
-  const [guests, setGuests] = useState<GuestInput[]>();
 
   const paymentArgs = attempt.paymentId ? { paymentId: attempt.paymentId } : skipToken;
   const checkoutState =
@@ -44,21 +44,30 @@ export function useCheckout(timeslotId: string) {
   const isLastFormCurrent =
     lastForm?.paymentId === payment?.id && payment?.checkoutState !== 'declined';
 
-  async function startAttempt(): Promise<void> {
-    const { data, error } = await startCheckout({ timeslotId, bookingRequest: { guests } });
-    setAttempt({ paymentId: data?.paymentId, error, isAfterDecline: checkoutState === 'declined' });
+  async function createAttempt(): Promise<Attempt> {
+    const { data, error } = await startCheckout({
+      timeslotId,
+      bookingRequest: { guests: attempt.guests },
+    });
+    return {
+      paymentId: data?.paymentId,
+      error,
+      guests: attempt.guests,
+      isAfterDecline: checkoutState === 'declined',
+    };
   }
 
-  /** Resumes an unfinished payment, since a second one could charge the card twice. */
-  async function resumeOrStartAttempt(): Promise<void> {
+  /** Prefers an unfinished payment, since a second one could charge the card twice. */
+  async function findOrCreateAttempt(): Promise<Attempt> {
     const { data: timeslot, error } = await fetchTimeslot({ timeslotId });
-    if (error || timeslot === undefined) return setAttempt({ error });
-    const { viewer } = timeslot;
-    if (viewer.guests.length > 0)
-      setGuests(viewer.guests.map(({ name, position, skill }) => ({ name, position, skill })));
-    if (viewer.pendingPaymentId === null) return startAttempt();
-    setAttempt({ paymentId: viewer.pendingPaymentId });
+    if (error || timeslot === undefined) return { ...attempt, error };
+    const { pendingPaymentId, guests } = timeslot.viewer;
+    const nextAttempt = pendingPaymentId ? { paymentId: pendingPaymentId } : await createAttempt();
+    return guests.length > 0 ? { ...nextAttempt, guests } : nextAttempt;
   }
+
+  const startAttempt = () => createAttempt().then(setAttempt);
+  const resumeOrStartAttempt = () => findOrCreateAttempt().then(setAttempt);
 
   const handleMount = useEffectEvent(resumeOrStartAttempt);
   useEffect(() => void handleMount(), []);
@@ -77,7 +86,7 @@ export function useCheckout(timeslotId: string) {
     /** Why no payment could be opened. */
     startError: attempt.error,
     isAfterDecline: attempt.isAfterDecline === true || checkoutState === 'declined',
-    guests,
+    guests: attempt.guests,
     startAttempt,
     resumeOrStartAttempt,
   };
