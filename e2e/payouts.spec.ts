@@ -76,5 +76,5 @@ test('a moderator retries a failing refund', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Retry now' }).first().click();
 
-  await expect(page.getByText('The refund will be tried again in a moment.')).toBeVisible();
+  await expect(page.getByText('The card processor still hasn’t confirmed it.')).toBeVisible();
 });

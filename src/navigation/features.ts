@@ -5,7 +5,7 @@ import { challengeFeature, type ChallengeRoutes } from '@/features/challenge';
 import { chatFeature } from '@/features/chat';
 import { checkoutFeature, type CheckoutRoutes } from '@/features/checkout';
 import { gamesFeature } from '@/features/games';
-import { importsFeature } from '@/features/imports';
+import { importsFeature, type ImportsRoutes } from '@/features/imports';
 import { managerFeature, type ManagerRoutes } from '@/features/manager';
 import { mapFeature } from '@/features/map';
 import { moderationFeature, type ModerationRoutes } from '@/features/moderation';
@@ -29,6 +29,7 @@ declare global {
         AuthRoutes,
         ChallengeRoutes,
         CheckoutRoutes,
+        ImportsRoutes,
         ManagerRoutes,
         ModerationRoutes,
         NotificationsRoutes,

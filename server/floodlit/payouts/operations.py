@@ -2,8 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import update
-
 from floodlit.accounts.models import User
 from floodlit.accounts.queries import lock_user
 from floodlit.core.clock import get_current_time
@@ -11,7 +9,6 @@ from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.notifications.operations import create_notifications
-from floodlit.payments.models import Refund
 from floodlit.payouts.ledger import find_balances
 from floodlit.payouts.models import Payout, PayoutAccount, PayoutAccountStatus
 from floodlit.payouts.schemas import PayoutCreation
@@ -74,16 +71,6 @@ def add_payout(user_id: UUID, creation: PayoutCreation, moderator: User) -> None
         amount_minor=creation.amount_minor,
         currency=creation.currency,
     )
-
-
-def schedule_refund_now(refund_id: UUID) -> None:
-    statement = (
-        update(Refund)
-        .where(Refund.id == refund_id, Refund.confirmed_at.is_(None))
-        .values(next_attempt_at=get_current_time())
-    )
-    if db.session.scalar(statement.returning(Refund.id)) is None:
-        raise NotFoundError("refund_not_found", f"refund_id={refund_id} is not outstanding")
 
 
 def _find_and_lock_account(user_id: UUID) -> PayoutAccount | None:

@@ -1,9 +1,15 @@
 from uuid import UUID
 
 from floodlit.accounts.authentication import get_current_moderator, get_current_user
+from floodlit.adapters.payments.gateway import GatewayError
+from floodlit.core.database import db
+from floodlit.core.errors import NotFoundError
 from floodlit.core.pagination import PageQuery
 from floodlit.core.rate_limits import limiter
 from floodlit.core.routing import ApiBlueprint
+from floodlit.payments.gateway import build_outage_error
+from floodlit.payments.models import Refund
+from floodlit.payments.refund_tasks import submit_refund
 from floodlit.payouts import operations, queries
 from floodlit.payouts.ledger import find_ledger_page
 from floodlit.payouts.schemas import (
@@ -16,6 +22,7 @@ from floodlit.payouts.schemas import (
     PayoutOverview,
     PayoutQueuePage,
     PayoutQueueQuery,
+    RefundRetry,
 )
 
 blueprint = ApiBlueprint(__name__)
@@ -69,6 +76,14 @@ def list_failing_refunds(query: PageQuery) -> FailingRefundPage:
 
 
 @blueprint.post("/moderation/refunds/<refund_id>/retry")
-def retry_refund(refund_id: UUID) -> None:
+def retry_refund(refund_id: UUID) -> RefundRetry:
+    """Submit the refund to the processor now, ahead of its next automatic attempt."""
     get_current_moderator()
-    operations.schedule_refund_now(refund_id)
+    refund = db.session.get(Refund, refund_id)
+    if refund is None or refund.confirmed_at:
+        raise NotFoundError("refund_not_found", f"refund_id={refund_id} is not outstanding")
+    try:
+        submit_refund(refund)
+    except GatewayError as error:
+        raise build_outage_error() from error
+    return RefundRetry(is_confirmed=refund.confirmed_at is not None)

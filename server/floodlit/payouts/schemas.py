@@ -111,3 +111,7 @@ class FailingRefund(CurrencySchema):
 class FailingRefundPage(Schema):
     items: list[FailingRefund]
     next_cursor: str | None
+
+
+class RefundRetry(Schema):
+    is_confirmed: bool

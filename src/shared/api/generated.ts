@@ -255,6 +255,21 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.payoutAccountRejection,
       }),
     }),
+    listFailingRefunds: build.query<ListFailingRefundsApiResponse, ListFailingRefundsApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/refunds`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    retryRefund: build.mutation<RetryRefundApiResponse, RetryRefundApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/refunds/${queryArg.refundId}/retry`,
+        method: 'POST',
+      }),
+    }),
     listVenueClaims: build.query<ListVenueClaimsApiResponse, ListVenueClaimsApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/moderation/venue-claims`,
@@ -643,7 +658,7 @@ export type ListFollowedVenuesApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type ListLedgerEntriesApiResponse = /** status 200 OK */ LedgerPageRead;
+export type ListLedgerEntriesApiResponse = /** status 200 OK */ LedgerPage;
 export type ListLedgerEntriesApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -660,9 +675,9 @@ export type ChangePasswordApiResponse = unknown;
 export type ChangePasswordApiArg = {
   passwordChange: PasswordChange;
 };
-export type GetPayoutOverviewApiResponse = /** status 200 OK */ PayoutOverviewRead;
+export type GetPayoutOverviewApiResponse = /** status 200 OK */ PayoutOverview;
 export type GetPayoutOverviewApiArg = void;
-export type RequestPayoutAccountApiResponse = /** status 200 OK */ PayoutOverviewRead;
+export type RequestPayoutAccountApiResponse = /** status 200 OK */ PayoutOverview;
 export type RequestPayoutAccountApiArg = {
   payoutAccountRequest: PayoutAccountRequest;
 };
@@ -724,7 +739,7 @@ export type RunFeedApiResponse = /** status 202 Accepted */ FeedDetail;
 export type RunFeedApiArg = {
   feedId: string;
 };
-export type ListPayoutQueueApiResponse = /** status 200 OK */ PayoutQueuePageRead;
+export type ListPayoutQueueApiResponse = /** status 200 OK */ PayoutQueuePage;
 export type ListPayoutQueueApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -735,7 +750,7 @@ export type ActivatePayoutAccountApiArg = {
   userId: string;
   payoutAccountActivation: PayoutAccountActivation;
 };
-export type RecordPayoutApiResponse = /** status 201 Created */ PayoutOverviewRead;
+export type RecordPayoutApiResponse = /** status 201 Created */ PayoutOverview;
 export type RecordPayoutApiArg = {
   userId: string;
   payoutCreation: PayoutCreation;
@@ -744,6 +759,15 @@ export type RejectPayoutAccountApiResponse = unknown;
 export type RejectPayoutAccountApiArg = {
   userId: string;
   payoutAccountRejection: PayoutAccountRejection;
+};
+export type ListFailingRefundsApiResponse = /** status 200 OK */ FailingRefundPage;
+export type ListFailingRefundsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RetryRefundApiResponse = /** status 200 OK */ RefundRetry;
+export type RetryRefundApiArg = {
+  refundId: string;
 };
 export type ListVenueClaimsApiResponse = /** status 200 OK */ OpenVenueClaimPage;
 export type ListVenueClaimsApiArg = {
@@ -1114,35 +1138,19 @@ export type VenuePage = {
 export type LedgerEntryKind = 'pending_takings' | 'takings' | 'payout';
 export type LedgerEntry = {
   currency: string;
-  /** The id of the timeslot, or of the payout. */
-  id: string;
-  kind: LedgerEntryKind;
-  amountMinor: number;
-  /** The game's start, or when the payout was recorded. */
-  occurredAt: string;
-  /** The game's title or venue, or the reference. */
-  description: string | null;
-  owedFrom: string | null;
-};
-export type LedgerEntryRead = {
-  currency: string;
-  /** The id of the timeslot, or of the payout. */
-  id: string;
-  kind: LedgerEntryKind;
-  amountMinor: number;
-  /** The game's start, or when the payout was recorded. */
-  occurredAt: string;
-  /** The game's title or venue, or the reference. */
-  description: string | null;
-  owedFrom: string | null;
   currencyDecimals: number;
+  /** The id of the timeslot, or of the payout. */
+  id: string;
+  kind: LedgerEntryKind;
+  amountMinor: number;
+  /** The game's start, or when the payout was recorded. */
+  occurredAt: string;
+  /** The game's title or venue, or the reference. */
+  description: string | null;
+  owedFrom: string | null;
 };
 export type LedgerPage = {
   items: LedgerEntry[];
-  nextCursor: string | null;
-};
-export type LedgerPageRead = {
-  items: LedgerEntryRead[];
   nextCursor: string | null;
 };
 export type ChallengePhase = 'setup' | 'league' | 'playoffs' | 'done';
@@ -1242,26 +1250,15 @@ export type PayoutAccountSummary = {
 };
 export type Balance = {
   currency: string;
-  /** Takings of games that can still be cancelled. */
-  pendingMinor: number;
-  owedMinor: number;
-  paidMinor: number;
-};
-export type BalanceRead = {
-  currency: string;
-  /** Takings of games that can still be cancelled. */
-  pendingMinor: number;
-  owedMinor: number;
-  paidMinor: number;
   currencyDecimals: number;
+  /** Takings of games that can still be cancelled. */
+  pendingMinor: number;
+  owedMinor: number;
+  paidMinor: number;
 };
 export type PayoutOverview = {
   account: PayoutAccountSummary | null;
   balances: Balance[];
-};
-export type PayoutOverviewRead = {
-  account: PayoutAccountSummary | null;
-  balances: BalanceRead[];
 };
 export type PayoutAccountRequest = {
   holderName: string;
@@ -1417,22 +1414,8 @@ export type PayoutQueueItem = {
   requestedAt: string;
   balances: Balance[];
 };
-export type PayoutQueueItemRead = {
-  userId: string;
-  displayName: string;
-  photoUrl: string | null;
-  email: string | null;
-  holderName: string;
-  processorReference: string | null;
-  requestedAt: string;
-  balances: BalanceRead[];
-};
 export type PayoutQueuePage = {
   items: PayoutQueueItem[];
-  nextCursor: string | null;
-};
-export type PayoutQueuePageRead = {
-  items: PayoutQueueItemRead[];
   nextCursor: string | null;
 };
 export type PayoutQueue = 'requested' | 'owed';
@@ -1446,6 +1429,26 @@ export type PayoutCreation = {
 };
 export type PayoutAccountRejection = {
   reason: string;
+};
+export type FailingRefund = {
+  currency: string;
+  currencyDecimals: number;
+  id: string;
+  amountMinor: number;
+  payerName: string;
+  timeslotId: string;
+  processorTxnId: string | null;
+  failureCount: number;
+  lastError: string | null;
+  createdAt: string;
+  nextAttemptAt: string;
+};
+export type FailingRefundPage = {
+  items: FailingRefund[];
+  nextCursor: string | null;
+};
+export type RefundRetry = {
+  isConfirmed: boolean;
 };
 export type ContactablePlayer = {
   id: string;
@@ -2160,6 +2163,9 @@ export const {
   useActivatePayoutAccountMutation,
   useRecordPayoutMutation,
   useRejectPayoutAccountMutation,
+  useListFailingRefundsQuery,
+  useLazyListFailingRefundsQuery,
+  useRetryRefundMutation,
   useListVenueClaimsQuery,
   useLazyListVenueClaimsQuery,
   useApproveVenueClaimMutation,

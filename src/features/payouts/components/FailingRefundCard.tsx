@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FailingRefund } from '@/shared/api/generated';
-import { Badge, BadgeGroup, Button, Card, showError, showInfo, Text } from '@/shared/components';
+import {
+  Badge,
+  BadgeGroup,
+  Button,
+  Card,
+  showError,
+  showInfo,
+  showSuccess,
+  Text,
+} from '@/shared/components';
 import { useFormatters } from '@/shared/format';
 import { useIsOnline } from '@/state';
 
@@ -17,9 +26,10 @@ export function FailingRefundCard({ refund }: { refund: FailingRefund }) {
   const [retryRefund] = useRetryRefundMutation();
 
   async function requestRetry(): Promise<void> {
-    const { error } = await retryRefund({ refundId: refund.id });
+    const { data: retry, error } = await retryRefund({ refundId: refund.id });
     if (error) showError(error);
-    else showInfo(t('refund.retrying'));
+    else if (retry.isConfirmed) showSuccess(t('refund.confirmed'));
+    else showInfo(t('refund.stillUnconfirmed'));
   }
 
   return (
