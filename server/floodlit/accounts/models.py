@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from floodlit.core.database import Base, CreationTime, UuidPrimaryKey
@@ -43,7 +43,15 @@ class User(Base):
     """A deleted user keeps the row, with no email and an empty `display_name`."""
 
     __tablename__ = "users"
-    __table_args__ = (CheckConstraint("skill BETWEEN 1 AND 5", name="skill_range"),)
+    __table_args__ = (
+        CheckConstraint("skill BETWEEN 1 AND 5", name="skill_range"),
+        Index(
+            "ix_users_suspended",
+            "suspended_at",
+            "id",
+            postgresql_where=text("suspended_at IS NOT NULL"),
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     email: Mapped[str | None] = mapped_column(unique=True)

@@ -3,7 +3,8 @@
 from flask import request
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import bindparam, delete, select
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy.exc import IntegrityError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from floodlit.accounts.authentication import authenticate_token
 from floodlit.accounts.models import SessionSocket, User, UserSession
@@ -33,6 +34,8 @@ def authenticate_socket(auth: object = None) -> None:
         db.session.commit()
     except (UnauthorizedError, IntegrityError):
         raise SocketRefusedError("unauthenticated") from None
+    except (OperationalError, PoolTimeoutError):
+        raise SocketRefusedError("service_unavailable") from None
 
 
 @socketio.on("disconnect")

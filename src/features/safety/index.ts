@@ -1,7 +1,19 @@
 import type { Feature } from '@/shared/navigation';
 
+import { BlockedPlayersScreen } from './screens/BlockedPlayersScreen';
+import { SuspendedPlayersScreen } from './screens/SuspendedPlayersScreen';
+
+export { SafetySheet, type SafetyTarget } from './components/SafetySheet';
+export { SafetyTab } from './components/SafetyTab';
+
 export type SafetyRoutes = {
   BlockedPlayers: undefined;
+  SuspendedPlayers: undefined;
 };
 
-export const safetyFeature: Feature = {};
+export const safetyFeature: Feature = {
+  screens: {
+    BlockedPlayers: { component: BlockedPlayersScreen, path: 'account/blocked' },
+    SuspendedPlayers: { component: SuspendedPlayersScreen, path: 'moderation/suspended' },
+  },
+};

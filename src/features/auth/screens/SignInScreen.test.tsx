@@ -101,7 +101,7 @@ it('asks for the password before linking Google', async () => {
 });
 
 it('revokes the token of the previous session', async () => {
-  const signOut = stubEndpoint('signOut', undefined);
+  const signOut = stubEndpoint('signOut', '');
   const adapters = createFakeAdapters();
   await adapters.secureStorage.setItem('floodlit.unrevokedToken', 'old-token');
 

@@ -47,7 +47,7 @@ it('asks for permission after the first join only', async () => {
 });
 
 it('registers the token again when it changes', async () => {
-  const registerPushToken = stubEndpoint('registerPushToken', undefined);
+  const registerPushToken = stubEndpoint('registerPushToken', '');
   const { adapters } = await renderBackground(createGrantedAdapters());
   await waitFor(() => expect(registerPushToken).toHaveBeenCalled());
 

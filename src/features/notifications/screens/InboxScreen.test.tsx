@@ -24,7 +24,7 @@ it.each([
 });
 
 it('marks what it shows as read', async () => {
-  const markInboxRead = stubEndpoint('markInboxRead', undefined);
+  const markInboxRead = stubEndpoint('markInboxRead', '');
 
   renderInbox([buildInboxItem({ createdAt: '2027-01-10T12:00:00Z' })]);
 

@@ -39,7 +39,7 @@ it('opens the privacy policy in the browser', async () => {
 });
 
 it('ends the session after deleting the account', async () => {
-  stubEndpoint('deleteMe', undefined);
+  stubEndpoint('deleteMe', '');
   const { store } = await renderAccount();
 
   fireEvent.press(await findDeleteButton());

@@ -12,13 +12,14 @@ import {
   Screen,
   SkeletonCards,
 } from '@/shared/components';
+import type { ScreenProps } from '@/shared/navigation';
 
 import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
 import { OperatorLinks } from '../components/OperatorLinks';
 import { SignInDetails } from '../components/SignInDetails';
 
-export function AccountScreen() {
-  const { t } = useTranslation('profile');
+export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
+  const { t } = useTranslation(['profile', 'safety']);
   const meQuery = useGetMeQuery();
   const signOut = useSignOut();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
@@ -29,6 +30,13 @@ export function AccountScreen() {
       <QueryBoundary query={meQuery} skeleton={<SkeletonCards count={1} />}>
         {(me) => <SignInDetails me={me} />}
       </QueryBoundary>
+      <Card padding="rows">
+        <ListRow
+          icon="ban-outline"
+          title={t('safety:blocked.title')}
+          onPress={() => navigation.navigate('BlockedPlayers')}
+        />
+      </Card>
       <OperatorLinks />
       <Card padding="rows">
         <ListRow
