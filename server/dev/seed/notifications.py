@@ -1,7 +1,6 @@
 """Fills the player's inbox with one of each common kind."""
 
 from datetime import timedelta
-from typing import Any
 
 from sqlalchemy import select, update
 

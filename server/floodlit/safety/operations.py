@@ -7,6 +7,7 @@ from floodlit.accounts.models import Role, User
 from floodlit.accounts.operations import suspend_user
 from floodlit.accounts.queries import get_user, lock_user
 from floodlit.blocks.models import Block
+from floodlit.challenges.rosters import anonymize_rosters
 from floodlit.chat.models import Message
 from floodlit.chat.operations import remove_message
 from floodlit.core.clock import get_current_time
@@ -14,7 +15,7 @@ from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, ForbiddenError, NotFoundError, UnprocessableError
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.notifications.operations import create_notifications
-from floodlit.photos.profile import delete_profile_photo
+from floodlit.photos.operations import delete_profile_photo
 from floodlit.safety.models import SafetyReport, SafetyResolution
 from floodlit.safety.schemas import SafetyReportCreation
 from floodlit.safety.withdrawal import withdraw_from_timeslots
@@ -81,6 +82,7 @@ def _remove_content(report: SafetyReport, player: User) -> None:
     else:
         player.display_name = ""
         delete_profile_photo(player)
+        anonymize_rosters(player.id)
     create_notifications([player.id], NotificationKind.CONTENT_REMOVED)
 
 

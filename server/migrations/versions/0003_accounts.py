@@ -54,6 +54,13 @@ def create_tables() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("google_subject", name=op.f("uq_users_google_subject")),
     )
+    op.create_index(
+        "ix_users_suspended",
+        "users",
+        ["suspended_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.create_table(
         "account_codes",
         sa.Column("user_id", sa.Uuid(), nullable=False),

@@ -1,7 +1,10 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 
-import { persistEndpoint } from '@/shared/api';
+import { persistEndpoint, type TagType } from '@/shared/api';
 import { api, type Me } from '@/shared/api/generated';
+
+/** What shows the user's name and photo. */
+const PLAYER_TAGS: TagType[] = ['Timeslot', 'TimeslotList', 'Player', 'Chat'];
 
 type MutationLifecycle = {
   dispatch: Dispatch;
@@ -24,8 +27,10 @@ api.enhanceEndpoints({
       onQueryStarted: cacheReturnedMe,
       // The server writes the inbox in the user's language.
       invalidatesTags: (_result, _error, { profileUpdate }) =>
-        profileUpdate.displayName ? ['Timeslot', 'TimeslotList', 'Player'] : ['Notification'],
+        profileUpdate.displayName ? PLAYER_TAGS : ['Notification'],
     },
+    setProfilePhoto: { onQueryStarted: cacheReturnedMe, invalidatesTags: PLAYER_TAGS },
+    deleteProfilePhoto: { onQueryStarted: cacheReturnedMe, invalidatesTags: PLAYER_TAGS },
     changeEmail: { onQueryStarted: cacheReturnedMe },
     verifyEmail: { onQueryStarted: cacheReturnedMe, invalidatesTags: ['PayoutAccount'] },
   },

@@ -62,6 +62,24 @@ const injectedRtkApi = api.injectEndpoints({
     updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
       query: (queryArg) => ({ url: `/api/v1/me`, method: 'PATCH', body: queryArg.profileUpdate }),
     }),
+    listBlockedPlayers: build.query<ListBlockedPlayersApiResponse, ListBlockedPlayersApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/me/blocks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getBlockStatus: build.query<GetBlockStatusApiResponse, GetBlockStatusApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/me/blocks/${queryArg.userId}` }),
+    }),
+    blockPlayer: build.mutation<BlockPlayerApiResponse, BlockPlayerApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/me/blocks/${queryArg.userId}`, method: 'PUT' }),
+    }),
+    unblockPlayer: build.mutation<UnblockPlayerApiResponse, UnblockPlayerApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/me/blocks/${queryArg.userId}`, method: 'DELETE' }),
+    }),
     changeEmail: build.mutation<ChangeEmailApiResponse, ChangeEmailApiArg>({
       query: (queryArg) => ({ url: `/api/v1/me/email`, method: 'PUT', body: queryArg.emailChange }),
     }),
@@ -168,6 +186,13 @@ const injectedRtkApi = api.injectEndpoints({
     deleteMessage: build.mutation<DeleteMessageApiResponse, DeleteMessageApiArg>({
       query: (queryArg) => ({ url: `/api/v1/messages/${queryArg.messageId}`, method: 'DELETE' }),
     }),
+    reportMessage: build.mutation<ReportMessageApiResponse, ReportMessageApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/messages/${queryArg.messageId}/reports`,
+        method: 'POST',
+        body: queryArg.safetyReportCreation,
+      }),
+    }),
     getModerationCounts: build.query<GetModerationCountsApiResponse, GetModerationCountsApiArg>({
       query: () => ({ url: `/api/v1/moderation/counts` }),
     }),
@@ -268,6 +293,37 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/api/v1/moderation/refunds/${queryArg.refundId}/retry`,
         method: 'POST',
+      }),
+    }),
+    listSafetyReports: build.query<ListSafetyReportsApiResponse, ListSafetyReportsApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/safety-reports`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    resolveSafetyReport: build.mutation<ResolveSafetyReportApiResponse, ResolveSafetyReportApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/safety-reports/${queryArg.reportId}/resolve`,
+        method: 'POST',
+        body: queryArg.safetyDecision,
+      }),
+    }),
+    listSuspendedPlayers: build.query<ListSuspendedPlayersApiResponse, ListSuspendedPlayersApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/suspensions`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    liftSuspension: build.mutation<LiftSuspensionApiResponse, LiftSuspensionApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/moderation/suspensions/${queryArg.userId}`,
+        method: 'DELETE',
       }),
     }),
     listVenueClaims: build.query<ListVenueClaimsApiResponse, ListVenueClaimsApiArg>({
@@ -432,6 +488,13 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getPlayer: build.query<GetPlayerApiResponse, GetPlayerApiArg>({
       query: (queryArg) => ({ url: `/api/v1/players/${queryArg.userId}` }),
+    }),
+    reportPlayer: build.mutation<ReportPlayerApiResponse, ReportPlayerApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/players/${queryArg.userId}/reports`,
+        method: 'POST',
+        body: queryArg.safetyReportCreation,
+      }),
     }),
     searchTimeslots: build.query<SearchTimeslotsApiResponse, SearchTimeslotsApiArg>({
       query: (queryArg) => ({
@@ -643,6 +706,23 @@ export type UpdateMeApiResponse = /** status 200 OK */ Me;
 export type UpdateMeApiArg = {
   profileUpdate: ProfileUpdate;
 };
+export type ListBlockedPlayersApiResponse = /** status 200 OK */ RestrictedPlayerPage;
+export type ListBlockedPlayersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetBlockStatusApiResponse = /** status 200 OK */ BlockStatus;
+export type GetBlockStatusApiArg = {
+  userId: string;
+};
+export type BlockPlayerApiResponse = unknown;
+export type BlockPlayerApiArg = {
+  userId: string;
+};
+export type UnblockPlayerApiResponse = unknown;
+export type UnblockPlayerApiArg = {
+  userId: string;
+};
 export type ChangeEmailApiResponse = /** status 200 OK */ Me;
 export type ChangeEmailApiArg = {
   emailChange: EmailChange;
@@ -702,6 +782,11 @@ export type ListUnreadChatsApiArg = void;
 export type DeleteMessageApiResponse = unknown;
 export type DeleteMessageApiArg = {
   messageId: string;
+};
+export type ReportMessageApiResponse = unknown;
+export type ReportMessageApiArg = {
+  messageId: string;
+  safetyReportCreation: SafetyReportCreation;
 };
 export type GetModerationCountsApiResponse = /** status 200 OK */ ModerationCounts;
 export type GetModerationCountsApiArg = void;
@@ -768,6 +853,25 @@ export type ListFailingRefundsApiArg = {
 export type RetryRefundApiResponse = /** status 200 OK */ RefundRetry;
 export type RetryRefundApiArg = {
   refundId: string;
+};
+export type ListSafetyReportsApiResponse = /** status 200 OK */ SafetyReportPage;
+export type ListSafetyReportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ResolveSafetyReportApiResponse = unknown;
+export type ResolveSafetyReportApiArg = {
+  reportId: string;
+  safetyDecision: SafetyDecision;
+};
+export type ListSuspendedPlayersApiResponse = /** status 200 OK */ RestrictedPlayerPage;
+export type ListSuspendedPlayersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type LiftSuspensionApiResponse = unknown;
+export type LiftSuspensionApiArg = {
+  userId: string;
 };
 export type ListVenueClaimsApiResponse = /** status 200 OK */ OpenVenueClaimPage;
 export type ListVenueClaimsApiArg = {
@@ -877,6 +981,11 @@ export type UploadPhotoApiArg = {
 export type GetPlayerApiResponse = /** status 200 OK */ PlayerProfile;
 export type GetPlayerApiArg = {
   userId: string;
+};
+export type ReportPlayerApiResponse = unknown;
+export type ReportPlayerApiArg = {
+  userId: string;
+  safetyReportCreation: SafetyReportCreation;
 };
 export type SearchTimeslotsApiResponse = /** status 200 OK */ TimeslotPage;
 export type SearchTimeslotsApiArg = {
@@ -1112,6 +1221,21 @@ export type ProfileUpdate = {
   language?: Language | null;
   deviceLocale?: string | null;
 };
+export type RestrictedPlayer = {
+  id: string;
+  displayName: string;
+  photoUrl: string | null;
+  position: Position;
+  skill: number;
+  restrictedAt: string;
+};
+export type RestrictedPlayerPage = {
+  items: RestrictedPlayer[];
+  nextCursor: string | null;
+};
+export type BlockStatus = {
+  isBlocked: boolean;
+};
 export type EmailChange = {
   email: string;
   password: string;
@@ -1339,6 +1463,12 @@ export type UnreadChat = {
 export type UnreadChatList = {
   items: UnreadChat[];
 };
+export type SafetyReportReason =
+  'harassment' | 'offensive_content' | 'dangerous_behavior' | 'spam' | 'other';
+export type SafetyReportCreation = {
+  reason: SafetyReportReason;
+  note?: string | null;
+};
 export type ModerationCounts = {
   pendingVenueCount: number;
   openReportCount: number;
@@ -1449,6 +1579,34 @@ export type FailingRefundPage = {
 };
 export type RefundRetry = {
   isConfirmed: boolean;
+};
+export type PlayerSummary = {
+  id: string;
+  displayName: string;
+  photoUrl: string | null;
+  position: Position;
+  skill: number;
+};
+export type SafetyReportItem = {
+  id: string;
+  player: PlayerSummary;
+  reporterName: string;
+  reason: SafetyReportReason;
+  note: string | null;
+  /** Null when the report is about the player. */
+  messageText: string | null;
+  createdAt: string;
+  /** Reports of this player that were not dismissed. */
+  reportCount: number;
+  canSuspend: boolean;
+};
+export type SafetyReportPage = {
+  items: SafetyReportItem[];
+  nextCursor: string | null;
+};
+export type SafetyResolution = 'dismiss' | 'remove_content' | 'suspend';
+export type SafetyDecision = {
+  resolution: SafetyResolution;
 };
 export type ContactablePlayer = {
   id: string;
@@ -2122,6 +2280,12 @@ export const {
   useLazyGetMeQuery,
   useDeleteMeMutation,
   useUpdateMeMutation,
+  useListBlockedPlayersQuery,
+  useLazyListBlockedPlayersQuery,
+  useGetBlockStatusQuery,
+  useLazyGetBlockStatusQuery,
+  useBlockPlayerMutation,
+  useUnblockPlayerMutation,
   useChangeEmailMutation,
   useVerifyEmailMutation,
   useSendEmailVerificationCodeMutation,
@@ -2146,6 +2310,7 @@ export const {
   useListUnreadChatsQuery,
   useLazyListUnreadChatsQuery,
   useDeleteMessageMutation,
+  useReportMessageMutation,
   useGetModerationCountsQuery,
   useLazyGetModerationCountsQuery,
   useListFeedsQuery,
@@ -2166,6 +2331,12 @@ export const {
   useListFailingRefundsQuery,
   useLazyListFailingRefundsQuery,
   useRetryRefundMutation,
+  useListSafetyReportsQuery,
+  useLazyListSafetyReportsQuery,
+  useResolveSafetyReportMutation,
+  useListSuspendedPlayersQuery,
+  useLazyListSuspendedPlayersQuery,
+  useLiftSuspensionMutation,
   useListVenueClaimsQuery,
   useLazyListVenueClaimsQuery,
   useApproveVenueClaimMutation,
@@ -2200,6 +2371,7 @@ export const {
   useUploadPhotoMutation,
   useGetPlayerQuery,
   useLazyGetPlayerQuery,
+  useReportPlayerMutation,
   useSearchTimeslotsQuery,
   useLazySearchTimeslotsQuery,
   useCreateTimeslotMutation,

@@ -17,6 +17,7 @@ import { useFormatters } from '@/shared/format';
 
 import type { ProfileValues } from '../hooks/useProfileForm';
 import { PositionPitch } from './PositionPitch';
+import { ProfilePhotoButton } from './ProfilePhotoButton';
 
 type ProfileFieldProps = { control: Control<ProfileValues> };
 
@@ -85,6 +86,7 @@ export function ProfileFields({ control }: ProfileFieldProps) {
   return (
     <View className="gap-4">
       <View className="flex-row items-start gap-4">
+        <ProfilePhotoButton />
         <FormTextField
           control={control}
           name="displayName"
