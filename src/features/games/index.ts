@@ -1,5 +1,6 @@
 import type { Feature } from '@/shared/navigation';
 
+import { MyGamesCache } from './MyGamesCache';
 import { GamesScreen } from './screens/GamesScreen';
 import { MyGamesScreen } from './screens/MyGamesScreen';
 
@@ -8,4 +9,7 @@ export { GameRow } from './components/GameRow';
 export { KindBadge } from './components/KindBadge';
 export { useGameTitle } from './useGameTitle';
 
-export const gamesFeature: Feature = { tabs: { Games: GamesScreen, MyGames: MyGamesScreen } };
+export const gamesFeature: Feature = {
+  tabs: { Games: GamesScreen, MyGames: MyGamesScreen },
+  Background: MyGamesCache,
+};

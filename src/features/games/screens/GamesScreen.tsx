@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { SearchOriginSheet } from '@/features/map';
+import { NotificationBell } from '@/features/notifications';
 import { EmptyState, LargeHeader, Screen, SearchField, StaleDataNotice } from '@/shared/components';
 import { useAppDispatch, useAppSelector, useIsOnline } from '@/state';
 
@@ -41,6 +42,7 @@ export function GamesScreen() {
       header={
         <LargeHeader
           title={t('title')}
+          trailing={<NotificationBell />}
           subtitle={<AreaButton area={area} onPress={() => openSheet('origin')} />}
         />
       }

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LiveChallengeCard, useLiveChallengeIds } from '@/features/challenge';
+import { NotificationBell } from '@/features/notifications';
 import { useRefetchOnScreenFocus } from '@/shared/api';
 import type { MyGamesScope } from '@/shared/api/generated';
 import {
@@ -32,6 +34,8 @@ function MyGameList({ scope }: { scope: MyGamesScope }) {
   const isOnline = useIsOnline();
   const query = useMyGamePages({ scope });
   useRefetchOnScreenFocus(query.refetch);
+  const liveChallengeIds = useLiveChallengeIds();
+  const hasLiveCards = scope !== 'past' && liveChallengeIds.length > 0;
   const startGameAction = useStartGameAction();
   const findGameAction: ButtonProps = {
     label: t('myGames.findGame'),
@@ -46,6 +50,10 @@ function MyGameList({ scope }: { scope: MyGamesScope }) {
       </View>
       <GameList
         games={query.items}
+        header={
+          hasLiveCards &&
+          liveChallengeIds.map((id) => <LiveChallengeCard key={id} timeslotId={id} />)
+        }
         query={query}
         emptyState={
           <EmptyState
@@ -64,7 +72,10 @@ export function MyGamesScreen() {
   const { t } = useTranslation('games');
   const [scope, setScope] = useState<MyGamesScope>('upcoming');
   return (
-    <Screen isScrollable={false} header={<LargeHeader title={t('myGames.title')} />}>
+    <Screen
+      isScrollable={false}
+      header={<LargeHeader title={t('myGames.title')} trailing={<NotificationBell />} />}
+    >
       <View className="px-gutter pb-3 pt-1">
         <SegmentedControl
           options={SCOPES.map((value) => ({ value, label: t(`myGames.${value}.tab`) }))}
