@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useDevicePosition } from '@/features/map';
 import type { VenueDetail } from '@/shared/api/generated';
@@ -6,30 +8,42 @@ import { Badge, BadgeGroup, Hero, Text } from '@/shared/components';
 import { joinDetails, useFormatters } from '@/shared/format';
 import { getDistanceMeters } from '@/shared/geography';
 
+import { PageDots, PhotoPager } from '../photos/PhotoPager';
 import { VenueStatusBadge } from './VenueStatusBadge';
 
 export function VenueHero({ venue }: { venue: VenueDetail }) {
   const { t } = useTranslation('venues');
   const { formatDistance } = useFormatters();
   const position = useDevicePosition();
+  const [photoIndex, setPhotoIndex] = useState(0);
+  const { photos } = venue;
   const details = joinDetails(
     venue.cityName,
     position && t('distanceAway', { distance: formatDistance(getDistanceMeters(position, venue)) }),
   );
   return (
-    <Hero surface={venue.surface} photoUrl={venue.photos[0]?.url} height={260}>
-      <BadgeGroup>
-        <VenueStatusBadge status={venue.status} />
-        {venue.isImported && <Badge label={t('imported')} color="violet" />}
-      </BadgeGroup>
-      <Text role="heading" variant="display">
-        {venue.name}
-      </Text>
-      {details !== '' && (
-        <Text variant="small" color="secondary">
-          {details}
+    <Hero
+      surface={venue.surface}
+      height={photos.length > 0 ? 340 : 260}
+      backdrop={photos.length > 0 && <PhotoPager photos={photos} onIndexChange={setPhotoIndex} />}
+    >
+      <View pointerEvents="none" className="gap-2">
+        <View className="flex-row items-center justify-between">
+          <BadgeGroup>
+            <VenueStatusBadge status={venue.status} />
+            {venue.isImported && <Badge label={t('imported')} color="violet" />}
+          </BadgeGroup>
+          {photos.length > 1 && <PageDots count={photos.length} index={photoIndex} />}
+        </View>
+        <Text role="heading" variant="display">
+          {venue.name}
         </Text>
-      )}
+        {details !== '' && (
+          <Text variant="small" color="secondary">
+            {details}
+          </Text>
+        )}
+      </View>
     </Hero>
   );
 }

@@ -1,23 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { useAdapters } from '@/adapters';
 import { useGameSearchPages } from '@/features/games';
 import { hasErrorCode, useRefetchOnScreenFocus } from '@/shared/api';
 import { Button, Footer, Header, Screen, StaleDataNotice, Text } from '@/shared/components';
-import { getDirectionsUrl } from '@/shared/directions';
 import type { ScreenProps } from '@/shared/navigation';
 import { useIsOnline } from '@/state';
 
 import { venuesApi } from '../api';
+import { FollowVenueButton } from '../components/FollowVenueButton';
+import { ShareVenueButton } from '../components/ShareVenueButton';
+import { VenueActions } from '../components/VenueActions';
 import { VenueFacts } from '../components/VenueFacts';
 import { VenueGames } from '../components/VenueGames';
 import { VenueHero } from '../components/VenueHero';
+import { VenueManagementRows } from '../components/VenueManagementRows';
+import { VenueMapSnapshot } from '../components/VenueMapSnapshot';
 import { VenuePlaceholderScreen } from '../components/VenuePlaceholderScreen';
+import { VenueReviewNotice } from '../components/VenueReviewNotice';
 
 export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetail'>) {
   const { t } = useTranslation(['venues', 'common']);
-  const { linking } = useAdapters();
   const isOnline = useIsOnline();
   const venueQuery = venuesApi.useGetVenueQuery({ venueId: route.params.venueId });
   const venue = venueQuery.currentData;
@@ -39,7 +41,19 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
 
   return (
     <Screen
-      header={<Header isOverlay />}
+      header={
+        <Header
+          isOverlay
+          trailing={
+            canCreateTimeslot && (
+              <>
+                <FollowVenueButton venue={venue} />
+                <ShareVenueButton venue={venue} />
+              </>
+            )
+          }
+        />
+      }
       hero={<VenueHero venue={venue} />}
       onRefresh={refetchAll}
       footer={
@@ -55,18 +69,11 @@ export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetai
       }
     >
       <StaleDataNotice query={{ ...venueQuery, refetch: refetchAll }} isOnline={isOnline} />
+      <VenueReviewNotice venue={venue} />
       <VenueFacts venue={venue} />
-      <View className="flex-row gap-2">
-        <Button
-          label={t('directions')}
-          icon="navigate-outline"
-          variant="secondary"
-          size="small"
-          className="flex-1"
-          onPress={() => linking.openUrl(getDirectionsUrl(venue))}
-        />
-      </View>
-      {canCreateTimeslot && <VenueGames query={gamesQuery} />}
+      <VenueActions venue={venue} />
+      {canCreateTimeslot ? <VenueGames query={gamesQuery} /> : <VenueMapSnapshot venue={venue} />}
+      <VenueManagementRows venue={venue} />
       {venue.credit && (
         <Text variant="caption" color="secondary" className="text-center">
           {t('credit', { credit: venue.credit })}

@@ -1,0 +1,35 @@
+import { Pressable, View } from 'react-native';
+
+import { VenueStatusBadge } from '@/features/venues';
+import type { VenueSummary } from '@/shared/api/generated';
+import { Icon, Text, VenueImage } from '@/shared/components';
+
+type VenueHeadingProps = { venue: VenueSummary; details: string; onPress: () => void };
+
+export function VenueHeading({ venue, details, onPress }: VenueHeadingProps) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="flex-row items-center gap-3 active:opacity-70"
+    >
+      <VenueImage
+        surface={venue.surface}
+        photoUrl={venue.thumbnailUrl}
+        className="h-14 w-14 rounded-control"
+      />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text weight="semibold" numberOfLines={2} className="shrink">
+            {venue.name}
+          </Text>
+          <VenueStatusBadge status={venue.status} />
+        </View>
+        <Text variant="small" color="secondary">
+          {details}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} color="secondary" />
+    </Pressable>
+  );
+}
