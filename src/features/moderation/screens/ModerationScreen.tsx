@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { ImportTab } from '@/features/imports';
 import { useSearchOrigin } from '@/features/map';
+import { PayoutsTab } from '@/features/payouts';
 import { VenueSearchSheet } from '@/features/venues';
 import { hasErrorCode, useRefetchOnScreenFocus } from '@/shared/api';
 import { EmptyState, Header, IconButton, Screen, SegmentedControl } from '@/shared/components';
@@ -16,6 +18,8 @@ const TABS = {
   new: PendingVenuesTab,
   reports: VenueReportsTab,
   verify: VenueClaimsTab,
+  import: ImportTab,
+  payouts: PayoutsTab,
 };
 const MAX_SHOWN_COUNT = 99;
 
