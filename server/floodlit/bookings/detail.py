@@ -14,18 +14,14 @@ from floodlit.bookings.viewer import build_viewer_fields, get_viewer_refund_dead
 from floodlit.core.clock import get_current_time
 from floodlit.core.errors import NotFoundError
 from floodlit.core.settings import get_settings
+from floodlit.core.sql import VIEWER_ID, AnyRow, AnySelect, aggregate_as_json_array, fetch_rows
 from floodlit.payments.models import Payment, PaymentStatus
 from floodlit.timeslots.models import Attendance, AttendanceState, Timeslot
 from floodlit.timeslots.permissions import build_manager_condition
 from floodlit.timeslots.queries import (
     SUMMARY_QUERY,
-    VIEWER_ID,
-    AnyRow,
-    AnySelect,
     ViewerAttendance,
-    aggregate_as_json,
     build_summary_fields,
-    fetch_rows,
     select_players,
 )
 from floodlit.timeslots.rules import to_local_time
@@ -76,8 +72,8 @@ _DETAIL_QUERY = (
         Venue.cover_thumbnail_url,
         _Organizer.display_name.label("organizer_name"),
         _Organizer.photo_url.label("organizer_photo_url"),
-        aggregate_as_json(_select_attendees(AttendanceState.GOING)).label("attendees"),
-        aggregate_as_json(
+        aggregate_as_json_array(_select_attendees(AttendanceState.GOING)).label("attendees"),
+        aggregate_as_json_array(
             _select_attendees(AttendanceState.WAITLISTED).limit(VISIBLE_WAITLIST_LENGTH)
         ).label("waitlist"),
         ViewerAttendance.guests,
@@ -114,8 +110,6 @@ def get_timeslot_detail(timeslot_id: UUID, viewer_id: UUID) -> TimeslotDetail:
     minimum_deadline = row.min_players_deadline
     fields.update(
         organizer=_build_organizer_fields(row),
-        attendees=row.attendees or [],
-        waitlist=row.waitlist or [],
         min_players_deadline=minimum_deadline and to_local_time(minimum_deadline, row.time_zone),
         refund_deadline=refund_deadline and to_local_time(refund_deadline, row.time_zone),
         share_url=f"{get_settings().public_url}/games/{timeslot_id}",

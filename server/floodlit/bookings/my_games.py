@@ -7,15 +7,9 @@ from sqlalchemy import ColumnElement, Integer, bindparam, or_, select, tuple_, u
 from floodlit.bookings.schemas import MyGamesQuery, MyGamesScope
 from floodlit.core.clock import get_current_time
 from floodlit.core.pagination import decode_cursor
+from floodlit.core.sql import NOW, VIEWER_ID, AnySelect, fetch_rows
 from floodlit.timeslots.models import Attendance, AttendanceState, Interest, Timeslot
-from floodlit.timeslots.queries import (
-    CARD_QUERY,
-    NOW,
-    VIEWER_ID,
-    AnySelect,
-    build_card_page,
-    fetch_rows,
-)
+from floodlit.timeslots.queries import CARD_QUERY, build_card_page
 from floodlit.timeslots.schemas import TimeslotPage
 
 _ATTENDED_IDS = select(Attendance.timeslot_id).where(Attendance.user_id == VIEWER_ID)

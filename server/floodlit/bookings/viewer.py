@@ -5,10 +5,10 @@ from typing import Any
 
 from floodlit.adapters import get_adapters
 from floodlit.bookings.schemas import JoinAction
+from floodlit.core.sql import AnyRow
 from floodlit.payments.rules import get_refund_deadline
 from floodlit.timeslots import rules
 from floodlit.timeslots.models import ACTIVE_STATES, AttendanceState
-from floodlit.timeslots.queries import AnyRow
 from floodlit.timeslots.rules import JoinRefusal
 
 

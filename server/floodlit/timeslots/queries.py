@@ -1,7 +1,6 @@
 """The columns that cards and the detail share, and their conversion to response fields.
 
-Statements are built once and take `viewer_id` and `now` as parameters, because building one costs
-more than running it.
+The statements take the parameters `viewer_id` and `now`.
 """
 
 from collections.abc import Sequence
@@ -11,12 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    DateTime,
-    Row,
-    Select,
     SQLColumnExpression,
-    Uuid,
-    bindparam,
     case,
     exists,
     func,
@@ -25,9 +19,10 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from floodlit.accounts.models import User
-from floodlit.core.database import db
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, split_page
+from floodlit.core.sql import NOW, VIEWER_ID, AnyRow, AnySelect, aggregate_as_json_array
+from floodlit.core.sql import fetch_rows as fetch_rows
 from floodlit.timeslots import rules
 from floodlit.timeslots.models import (
     Attendance,
@@ -41,11 +36,6 @@ from floodlit.venues.models import Venue, VenueStatus
 
 AVATAR_COUNT = 3
 
-AnyRow = Row[*tuple[Any, ...]]
-AnySelect = Select[*tuple[Any, ...]]
-
-NOW = bindparam("now", type_=DateTime(timezone=True))
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 ViewerAttendance = aliased(Attendance, name="viewer_attendance")
 
 
@@ -79,11 +69,6 @@ def select_players(state: AttendanceState, *columns: SQLColumnExpression[Any]) -
         .order_by(Attendance.sequence_number)
         .correlate(Timeslot)
     )
-
-
-def aggregate_as_json(statement: AnySelect) -> ColumnElement[Any]:
-    """Return the statement's rows as a JSON array of objects; null if there are none."""
-    return select(func.json_agg(statement.subquery().table_valued())).scalar_subquery()
 
 
 def _select_waitlist_position() -> ColumnElement[int]:
@@ -146,14 +131,10 @@ SUMMARY_QUERY: AnySelect = (
 )
 
 CARD_QUERY = SUMMARY_QUERY.add_columns(
-    aggregate_as_json(select_players(AttendanceState.GOING).limit(AVATAR_COUNT)).label("avatars")
+    aggregate_as_json_array(select_players(AttendanceState.GOING).limit(AVATAR_COUNT)).label(
+        "avatars"
+    )
 )
-
-
-def fetch_rows(statement: AnySelect, parameters: dict[str, Any]) -> Sequence[AnyRow]:
-    """Run on the session's connection, which skips the ORM's set-up of each column."""
-    db.session.flush()
-    return db.session.connection().execute(statement, parameters).all()
 
 
 def build_summary_fields(row: AnyRow, now: datetime) -> dict[str, Any]:
@@ -204,7 +185,6 @@ def build_card_page(rows: Sequence[AnyRow], query: PageQuery, now: datetime) -> 
     page_rows, next_cursor = split_page(rows, query, _get_sort_key)
     cards = [build_summary_fields(row, now) for row in page_rows]
     for card in cards:
-        card["avatars"] = card["avatars"] or []
         card.setdefault("distance_meters", None)
     return TimeslotPage.model_validate({"items": cards, "next_cursor": next_cursor})
 

@@ -1,10 +1,10 @@
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from floodlit.accounts.models import Position
+from floodlit.accounts.schemas import Skill
 from floodlit.core.geography import Latitude, Longitude
 from floodlit.core.pagination import PageQuery
 from floodlit.core.schemas import Instant, RequestSchema, Schema
@@ -14,7 +14,7 @@ from floodlit.venues.models import Surface
 
 MAX_RADIUS_KM = 100
 
-SkillLevel = Annotated[int, Field(ge=1, le=5)]
+SkillLevel = Skill
 
 
 class TimeslotSearchQuery(PageQuery):
@@ -29,13 +29,13 @@ class TimeslotSearchQuery(PageQuery):
     kind: list[TimeslotKind] = Field(default=[], max_length=len(TimeslotKind))
     query: str = Field(default="", max_length=100)
     has_spots: bool = False
-    skill: SkillLevel | None = None
+    skill: Skill | None = None
 
 
 class GuestInput(RequestSchema):
     name: str = Field(min_length=1, max_length=40)
     position: Position = Position.ANY
-    skill: SkillLevel = 3
+    skill: Skill = 3
 
 
 class BookingRequest(RequestSchema):

@@ -24,17 +24,11 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.errors import InvalidFieldError
 from floodlit.core.geography import make_point
 from floodlit.core.pagination import decode_cursor
+from floodlit.core.sql import NOW, AnySelect, fetch_rows
 from floodlit.core.text import normalize_search_text
 from floodlit.timeslots.grid import get_bounds, list_covering_cells
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.queries import (
-    CARD_QUERY,
-    NOW,
-    AnySelect,
-    build_card_page,
-    fetch_rows,
-    select_spots_left,
-)
+from floodlit.timeslots.queries import CARD_QUERY, build_card_page, select_spots_left
 from floodlit.timeslots.schemas import TimeslotPage, TimeslotSearchQuery
 from floodlit.venues.models import Venue
 
