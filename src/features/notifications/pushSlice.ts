@@ -14,7 +14,13 @@ interface PushState {
 const isNotifiableAction = isAnyOf(
   api.endpoints.joinTimeslot.matchFulfilled,
   api.endpoints.createTimeslot.matchFulfilled,
+  api.endpoints.createVenue.matchFulfilled,
+  api.endpoints.followVenue.matchFulfilled,
 );
+
+function schedulePrompt(state: PushState): void {
+  if (state.prompt === 'notNeeded') state.prompt = 'due';
+}
 
 const pushSlice = createSlice({
   name: 'push',
@@ -28,8 +34,10 @@ const pushSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addMatcher(isNotifiableAction, (state) => {
-      if (state.prompt === 'notNeeded') state.prompt = 'due';
+    builder.addMatcher(isNotifiableAction, schedulePrompt);
+    // Not at the start of checkout, where the prompt would cover the card form.
+    builder.addMatcher(api.endpoints.getPayment.matchFulfilled, (state, { payload }) => {
+      if (payload.status === 'settled') schedulePrompt(state);
     });
   },
 });

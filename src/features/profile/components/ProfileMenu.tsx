@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { PayoutAccountRow } from '@/features/payouts';
 import { Card, ListRow } from '@/shared/components';
 import { languageNames, type Language } from '@/shared/i18n';
 
@@ -8,6 +9,15 @@ export function ProfileMenu() {
   const { t, i18n } = useTranslation(['profile', 'notifications']);
   const navigation = useNavigation();
   return (
+    <>
+    <Card padding="rows">
+      <ListRow
+        icon="receipt-outline"
+        title={t('menu.payments')}
+        onPress={() => navigation.navigate('Payments')}
+      />
+      <PayoutAccountRow />
+    </Card>
     <Card padding="rows">
       <ListRow
         icon="notifications-outline"
@@ -25,6 +35,6 @@ export function ProfileMenu() {
         title={t('account.title')}
         onPress={() => navigation.navigate('Account')}
       />
-    </Card>
+    </Card></>
   );
 }

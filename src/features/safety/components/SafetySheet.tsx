@@ -2,15 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  ListRow,
-  Notice,
-  Sheet,
-  showError,
-  showSuccess,
-  Text,
-} from '@/shared/components';
+import { Button, ListRow, Notice, Sheet, showError, showSuccess, Text } from '@/shared/components';
 import { useIsOnline } from '@/state';
 
 import { useBlockPlayerMutation, useGetBlockStatusQuery, useUnblockPlayerMutation } from '../api';

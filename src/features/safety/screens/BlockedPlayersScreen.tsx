@@ -4,5 +4,7 @@ import { RestrictedPlayerList } from '../components/RestrictedPlayerList';
 export function BlockedPlayersScreen() {
   const query = useBlockedPlayerPages({});
   const [unblockPlayer] = useUnblockPlayerMutation();
-  return <RestrictedPlayerList restriction="blocked" query={query} liftRestriction={unblockPlayer} />;
+  return (
+    <RestrictedPlayerList restriction="blocked" query={query} liftRestriction={unblockPlayer} />
+  );
 }
