@@ -53,6 +53,20 @@ const injectedRtkApi = api.injectEndpoints({
     getServerConfig: build.query<GetServerConfigApiResponse, GetServerConfigApiArg>({
       query: () => ({ url: `/api/v1/config` }),
     }),
+    listManagedVenues: build.query<ListManagedVenuesApiResponse, ListManagedVenuesApiArg>({
+      query: () => ({ url: `/api/v1/manager/venues` }),
+    }),
+    getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/manager/venues/${queryArg.venueId}/dashboard`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    listManagedSeries: build.query<ListManagedSeriesApiResponse, ListManagedSeriesApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/manager/venues/${queryArg.venueId}/series` }),
+    }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/api/v1/me` }),
     }),
@@ -496,6 +510,30 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.safetyReportCreation,
       }),
     }),
+    createSeries: build.mutation<CreateSeriesApiResponse, CreateSeriesApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/timeslot-series`,
+        method: 'POST',
+        body: queryArg.seriesCreation,
+      }),
+    }),
+    getSeries: build.query<GetSeriesApiResponse, GetSeriesApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/timeslot-series/${queryArg.seriesId}` }),
+    }),
+    updateSeries: build.mutation<UpdateSeriesApiResponse, UpdateSeriesApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/timeslot-series/${queryArg.seriesId}`,
+        method: 'PATCH',
+        body: queryArg.seriesUpdate,
+      }),
+    }),
+    cancelSeries: build.mutation<CancelSeriesApiResponse, CancelSeriesApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/timeslot-series/${queryArg.seriesId}/cancel`,
+        method: 'POST',
+        body: queryArg.seriesScope,
+      }),
+    }),
     searchTimeslots: build.query<SearchTimeslotsApiResponse, SearchTimeslotsApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/timeslots`,
@@ -525,6 +563,13 @@ const injectedRtkApi = api.injectEndpoints({
     getTimeslot: build.query<GetTimeslotApiResponse, GetTimeslotApiArg>({
       query: (queryArg) => ({ url: `/api/v1/timeslots/${queryArg.timeslotId}` }),
     }),
+    updateTimeslot: build.mutation<UpdateTimeslotApiResponse, UpdateTimeslotApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/timeslots/${queryArg.timeslotId}`,
+        method: 'PATCH',
+        body: queryArg.timeslotUpdate,
+      }),
+    }),
     joinTimeslot: build.mutation<JoinTimeslotApiResponse, JoinTimeslotApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/timeslots/${queryArg.timeslotId}/attendance`,
@@ -536,6 +581,21 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/api/v1/timeslots/${queryArg.timeslotId}/attendance`,
         method: 'DELETE',
+      }),
+    }),
+    listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/timeslots/${queryArg.timeslotId}/attendees` }),
+    }),
+    removeAttendee: build.mutation<RemoveAttendeeApiResponse, RemoveAttendeeApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/timeslots/${queryArg.timeslotId}/attendees/${queryArg.userId}`,
+        method: 'DELETE',
+      }),
+    }),
+    cancelTimeslot: build.mutation<CancelTimeslotApiResponse, CancelTimeslotApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/timeslots/${queryArg.timeslotId}/cancel`,
+        method: 'POST',
       }),
     }),
     getChallenge: build.query<GetChallengeApiResponse, GetChallengeApiArg>({
@@ -559,6 +619,12 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/api/v1/timeslots/${queryArg.timeslotId}/interest`,
         method: 'DELETE',
       }),
+    }),
+    getTimeslotManagement: build.query<
+      GetTimeslotManagementApiResponse,
+      GetTimeslotManagementApiArg
+    >({
+      query: (queryArg) => ({ url: `/api/v1/timeslots/${queryArg.timeslotId}/management` }),
     }),
     listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
       query: (queryArg) => ({
@@ -636,6 +702,17 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.venueReportCreation,
       }),
     }),
+    getVenueSchedule: build.query<GetVenueScheduleApiResponse, GetVenueScheduleApiArg>({
+      query: (queryArg) => ({
+        url: `/api/v1/venues/${queryArg.venueId}/schedule`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    getTimeslotOptions: build.query<GetTimeslotOptionsApiResponse, GetTimeslotOptionsApiArg>({
+      query: (queryArg) => ({ url: `/api/v1/venues/${queryArg.venueId}/timeslot-options` }),
+    }),
     listNearbyVenues: build.query<ListNearbyVenuesApiResponse, ListNearbyVenuesApiArg>({
       query: (queryArg) => ({
         url: `/api/v1/venues/nearby`,
@@ -698,6 +775,18 @@ export type SearchCitiesApiArg = {
 };
 export type GetServerConfigApiResponse = /** status 200 OK */ ServerConfig;
 export type GetServerConfigApiArg = void;
+export type ListManagedVenuesApiResponse = /** status 200 OK */ ManagedVenueList;
+export type ListManagedVenuesApiArg = void;
+export type GetDashboardApiResponse = /** status 200 OK */ Dashboard;
+export type GetDashboardApiArg = {
+  venueId: string;
+  /** Any date of the week. */
+  date?: string | null;
+};
+export type ListManagedSeriesApiResponse = /** status 200 OK */ SeriesList;
+export type ListManagedSeriesApiArg = {
+  venueId: string;
+};
 export type GetMeApiResponse = /** status 200 OK */ Me;
 export type GetMeApiArg = void;
 export type DeleteMeApiResponse = unknown;
@@ -987,6 +1076,24 @@ export type ReportPlayerApiArg = {
   userId: string;
   safetyReportCreation: SafetyReportCreation;
 };
+export type CreateSeriesApiResponse = /** status 201 Created */ SeriesDetail;
+export type CreateSeriesApiArg = {
+  seriesCreation: SeriesCreation;
+};
+export type GetSeriesApiResponse = /** status 200 OK */ SeriesDetail;
+export type GetSeriesApiArg = {
+  seriesId: string;
+};
+export type UpdateSeriesApiResponse = /** status 200 OK */ SeriesDetail;
+export type UpdateSeriesApiArg = {
+  seriesId: string;
+  seriesUpdate: SeriesUpdate;
+};
+export type CancelSeriesApiResponse = /** status 200 OK */ SeriesDetail;
+export type CancelSeriesApiArg = {
+  seriesId: string;
+  seriesScope: SeriesScope;
+};
 export type SearchTimeslotsApiResponse = /** status 200 OK */ TimeslotPage;
 export type SearchTimeslotsApiArg = {
   cursor?: string | null;
@@ -1010,6 +1117,11 @@ export type GetTimeslotApiResponse = /** status 200 OK */ TimeslotDetail;
 export type GetTimeslotApiArg = {
   timeslotId: string;
 };
+export type UpdateTimeslotApiResponse = /** status 200 OK */ TimeslotDetail;
+export type UpdateTimeslotApiArg = {
+  timeslotId: string;
+  timeslotUpdate: TimeslotUpdate;
+};
 export type JoinTimeslotApiResponse = /** status 200 OK */ TimeslotDetail;
 export type JoinTimeslotApiArg = {
   timeslotId: string;
@@ -1017,6 +1129,19 @@ export type JoinTimeslotApiArg = {
 };
 export type LeaveTimeslotApiResponse = /** status 200 OK */ TimeslotDetail;
 export type LeaveTimeslotApiArg = {
+  timeslotId: string;
+};
+export type ListBookingsApiResponse = /** status 200 OK */ BookingList;
+export type ListBookingsApiArg = {
+  timeslotId: string;
+};
+export type RemoveAttendeeApiResponse = /** status 200 OK */ TimeslotDetail;
+export type RemoveAttendeeApiArg = {
+  timeslotId: string;
+  userId: string;
+};
+export type CancelTimeslotApiResponse = /** status 200 OK */ TimeslotDetail;
+export type CancelTimeslotApiArg = {
   timeslotId: string;
 };
 export type GetChallengeApiResponse = /** status 200 OK */ ChallengeView;
@@ -1034,6 +1159,10 @@ export type AddInterestApiArg = {
 };
 export type RemoveInterestApiResponse = /** status 200 OK */ TimeslotDetail;
 export type RemoveInterestApiArg = {
+  timeslotId: string;
+};
+export type GetTimeslotManagementApiResponse = /** status 200 OK */ TimeslotManagement;
+export type GetTimeslotManagementApiArg = {
   timeslotId: string;
 };
 export type ListMessagesApiResponse = /** status 200 OK */ ChatMessagePage;
@@ -1093,6 +1222,15 @@ export type ReportVenueApiResponse = unknown;
 export type ReportVenueApiArg = {
   venueId: string;
   venueReportCreation: VenueReportCreation;
+};
+export type GetVenueScheduleApiResponse = /** status 200 OK */ TimeslotRowList;
+export type GetVenueScheduleApiArg = {
+  venueId: string;
+  date: string;
+};
+export type GetTimeslotOptionsApiResponse = /** status 200 OK */ TimeslotOptions;
+export type GetTimeslotOptionsApiArg = {
+  venueId: string;
 };
 export type ListNearbyVenuesApiResponse = /** status 200 OK */ NearbyVenues;
 export type ListNearbyVenuesApiArg = {
@@ -1212,6 +1350,75 @@ export type ServerConfig = {
   contactEmail: string | null;
   termsUrl: string | null;
   privacyUrl: string | null;
+};
+export type ManagedVenue = {
+  id: string;
+  name: string;
+};
+export type ManagedVenueList = {
+  items: ManagedVenue[];
+  nextCursor: string | null;
+};
+export type DashboardDay = {
+  date: string;
+  goingCount: number;
+  capacity: number;
+};
+export type DashboardTakings = {
+  amountMinor: number;
+  currency: string;
+  currencyDecimals: number;
+};
+export type TimeslotKind = 'pickup' | 'tournament' | 'sub_needed';
+export type TimeslotSource = 'native' | 'imported';
+export type TimeslotStatus = 'open' | 'full' | 'cancelled' | 'finished';
+export type DashboardTimeslot = {
+  id: string;
+  title: string | null;
+  kind: TimeslotKind;
+  source: TimeslotSource;
+  status: TimeslotStatus;
+  start: string;
+  end: string;
+  capacity: number | null;
+  goingCount: number;
+  spotsLeft: number | null;
+  waitlistCount: number;
+  interestedCount: number;
+  priceMinor: number | null;
+  currency: string;
+  currencyDecimals: number;
+  /** Settled and not owed back. */
+  takingsMinor: number;
+  isRepeating: boolean;
+};
+export type Dashboard = {
+  today: string;
+  days: DashboardDay[];
+  goingCount: number;
+  capacity: number;
+  /** One entry per currency; at least one. */
+  takings: DashboardTakings[];
+  timeslots: DashboardTimeslot[];
+};
+export type SeriesSummary = {
+  id: string;
+  venueId: string;
+  kind: TimeslotKind;
+  title: string | null;
+  weekdays: number[];
+  localStartTime: string;
+  durationMinutes: number;
+  firstDate: string;
+  lastDate: string | null;
+  capacity: number;
+  priceMinor: number;
+  currency: string;
+  currencyDecimals: number;
+};
+export type SeriesList = {
+  items: SeriesSummary[];
+  nextCursor: string | null;
 };
 export type ProfileUpdate = {
   displayName?: string | null;
@@ -1393,9 +1600,6 @@ export type ProfilePhotoUpdate = {
 export type PushTokenRegistration = {
   token: string;
 };
-export type TimeslotKind = 'pickup' | 'tournament' | 'sub_needed';
-export type TimeslotSource = 'native' | 'imported';
-export type TimeslotStatus = 'open' | 'full' | 'cancelled' | 'finished';
 export type TimeslotVenue = {
   id: string;
   name: string;
@@ -1883,6 +2087,103 @@ export type PlayerProfile = {
   /** By the viewer. */
   isBlocked: boolean;
 };
+export type TimeslotRow = {
+  id: string;
+  title: string | null;
+  kind: TimeslotKind;
+  source: TimeslotSource;
+  status: TimeslotStatus;
+  start: string;
+  end: string;
+  capacity: number | null;
+  goingCount: number;
+  spotsLeft: number | null;
+  waitlistCount: number;
+  interestedCount: number;
+  priceMinor: number | null;
+  currency: string;
+  currencyDecimals: number;
+};
+export type SeriesDetail = {
+  id: string;
+  venueId: string;
+  kind: TimeslotKind;
+  title: string | null;
+  weekdays: number[];
+  localStartTime: string;
+  durationMinutes: number;
+  firstDate: string;
+  lastDate: string | null;
+  capacity: number;
+  priceMinor: number;
+  currency: string;
+  currencyDecimals: number;
+  venueName: string;
+  notes: string | null;
+  skillMin: number;
+  skillMax: number;
+  isLinkOnly: boolean;
+  allowsGuests: boolean;
+  minPlayers: number | null;
+  minPlayersLeadMinutes: number | null;
+  isOrganizerPlaying: boolean;
+  /** No timeslot is upcoming and none will be added. */
+  isEnded: boolean;
+  /** None is added while the organizer may not charge. */
+  isPaused: boolean;
+  /** The upcoming ones, cancelled ones included. */
+  timeslots: TimeslotRow[];
+};
+export type SeriesCreation = {
+  kind?: TimeslotKind;
+  title?: string | null;
+  notes?: string | null;
+  capacity: number;
+  priceMinor?: number;
+  /** Defaults to the venue's. */
+  currency?: string | null;
+  skillMin?: number;
+  skillMax?: number;
+  isLinkOnly?: boolean;
+  allowsGuests?: boolean;
+  minPlayers?: number | null;
+  venueId: string;
+  isOrganizerPlaying?: boolean;
+  minPlayersLeadMinutes?: number | null;
+  /** ISO numbers: Monday is 1. */
+  weekdays: number[];
+  /** HH:mm at the venue. */
+  localStartTime: string;
+  durationMinutes: number;
+  firstDate: string;
+  lastDate?: string | null;
+};
+export type SeriesUpdate = {
+  /** The first timeslot to affect. Defaults to the next one. */
+  fromTimeslotId?: string | null;
+  venueId?: string | null;
+  kind?: TimeslotKind | null;
+  title?: string | null;
+  notes?: string | null;
+  capacity?: number | null;
+  priceMinor?: number | null;
+  currency?: string | null;
+  skillMin?: number | null;
+  skillMax?: number | null;
+  isLinkOnly?: boolean | null;
+  allowsGuests?: boolean | null;
+  minPlayers?: number | null;
+  minPlayersLeadMinutes?: number | null;
+  weekdays?: number[] | null;
+  localStartTime?: string | null;
+  durationMinutes?: number | null;
+  lastDate?: string | null;
+  isOrganizerPlaying?: boolean | null;
+};
+export type SeriesScope = {
+  /** The first timeslot to affect. Defaults to the next one. */
+  fromTimeslotId?: string | null;
+};
 export type TimeslotDetailVenue = {
   id: string;
   name: string;
@@ -1992,21 +2293,44 @@ export type TimeslotDetail = {
   serverTime: string;
 };
 export type TimeslotCreation = {
-  venueId: string;
+  start?: string | null;
+  end?: string | null;
+  localStart?: string | null;
+  localEnd?: string | null;
   kind?: TimeslotKind;
-  start: string;
-  end: string;
+  title?: string | null;
+  notes?: string | null;
   capacity: number;
   priceMinor?: number;
   /** Defaults to the venue's. */
   currency?: string | null;
   skillMin?: number;
   skillMax?: number;
-  isOrganizerPlaying?: boolean;
-  title?: string | null;
-  notes?: string | null;
   isLinkOnly?: boolean;
   allowsGuests?: boolean;
+  minPlayers?: number | null;
+  venueId: string;
+  isOrganizerPlaying?: boolean;
+  minPlayersLeadMinutes?: number | null;
+};
+export type TimeslotUpdate = {
+  start?: string | null;
+  end?: string | null;
+  localStart?: string | null;
+  localEnd?: string | null;
+  venueId?: string | null;
+  kind?: TimeslotKind | null;
+  title?: string | null;
+  notes?: string | null;
+  capacity?: number | null;
+  priceMinor?: number | null;
+  currency?: string | null;
+  skillMin?: number | null;
+  skillMax?: number | null;
+  isLinkOnly?: boolean | null;
+  allowsGuests?: boolean | null;
+  minPlayers?: number | null;
+  minPlayersLeadMinutes?: number | null;
 };
 export type GuestInput = {
   name: string;
@@ -2017,6 +2341,26 @@ export type BookingRequest = {
   /** Omit it to keep the guests of a current booking. */
   guests?: GuestInput[] | null;
 };
+export type Booking = {
+  userId: string;
+  displayName: string;
+  photoUrl: string | null;
+  position: Position;
+  skill: number;
+  state: AttendanceState;
+  guestCount: number;
+  isOrganizer: boolean;
+  /** Settled and not owed back. */
+  paidMinor: number;
+  canRemove: boolean;
+};
+export type BookingList = {
+  /** Going, held, waitlisted, then players who left without a refund. */
+  items: Booking[];
+  nextCursor: string | null;
+  currency: string;
+  currencyDecimals: number;
+};
 export type Checkout = {
   paymentId: string;
   formUrl: string;
@@ -2026,6 +2370,13 @@ export type Checkout = {
   currencyDecimals: number;
   spotCount: number;
   serverTime: string;
+};
+export type TimeslotManagement = {
+  series: SeriesSummary | null;
+  /** Free or paid, and the currency, cannot change. */
+  isPricingLocked: boolean;
+  /** What cancelling refunds. */
+  takingsMinor: number;
 };
 export type ChatMessage = {
   id: string;
@@ -2082,6 +2433,30 @@ export type VenuePhotoAddition = {
 export type VenueReportCreation = {
   category?: ReportCategory;
   reason?: string;
+};
+export type TimeslotRowList = {
+  items: TimeslotRow[];
+  nextCursor: string | null;
+};
+export type PriceRefusal =
+  | 'subs_always_free'
+  | 'priced_games_unavailable'
+  | 'price_needs_manager'
+  | 'price_needs_payout_account';
+export type PriceRefusals = {
+  pickup: PriceRefusal | null;
+  tournament: PriceRefusal | null;
+  sub_needed: PriceRefusal | null;
+};
+export type TimeslotOptions = {
+  venue: VenueSummary;
+  isVenuePaid: boolean;
+  isManager: boolean;
+  timeZone: string;
+  localNow: string;
+  currency: string;
+  currencyDecimals: number;
+  priceRefusals: PriceRefusals;
 };
 export type NearbyVenues = {
   items: NearbyVenue[];
@@ -2276,6 +2651,12 @@ export const {
   useLazySearchCitiesQuery,
   useGetServerConfigQuery,
   useLazyGetServerConfigQuery,
+  useListManagedVenuesQuery,
+  useLazyListManagedVenuesQuery,
+  useGetDashboardQuery,
+  useLazyGetDashboardQuery,
+  useListManagedSeriesQuery,
+  useLazyListManagedSeriesQuery,
   useGetMeQuery,
   useLazyGetMeQuery,
   useDeleteMeMutation,
@@ -2372,18 +2753,30 @@ export const {
   useGetPlayerQuery,
   useLazyGetPlayerQuery,
   useReportPlayerMutation,
+  useCreateSeriesMutation,
+  useGetSeriesQuery,
+  useLazyGetSeriesQuery,
+  useUpdateSeriesMutation,
+  useCancelSeriesMutation,
   useSearchTimeslotsQuery,
   useLazySearchTimeslotsQuery,
   useCreateTimeslotMutation,
   useGetTimeslotQuery,
   useLazyGetTimeslotQuery,
+  useUpdateTimeslotMutation,
   useJoinTimeslotMutation,
   useLeaveTimeslotMutation,
+  useListBookingsQuery,
+  useLazyListBookingsQuery,
+  useRemoveAttendeeMutation,
+  useCancelTimeslotMutation,
   useGetChallengeQuery,
   useLazyGetChallengeQuery,
   useStartCheckoutMutation,
   useAddInterestMutation,
   useRemoveInterestMutation,
+  useGetTimeslotManagementQuery,
+  useLazyGetTimeslotManagementQuery,
   useListMessagesQuery,
   useLazyListMessagesQuery,
   useCreateMessageMutation,
@@ -2399,6 +2792,10 @@ export const {
   useAddVenuePhotosMutation,
   useRemoveVenuePhotoMutation,
   useReportVenueMutation,
+  useGetVenueScheduleQuery,
+  useLazyGetVenueScheduleQuery,
+  useGetTimeslotOptionsQuery,
+  useLazyGetTimeslotOptionsQuery,
   useListNearbyVenuesQuery,
   useLazyListNearbyVenuesQuery,
   useGetVenuePinsQuery,

@@ -11,5 +11,6 @@ export {
   type Instant,
 } from './instant';
 export { joinDetails } from './joinDetails';
+export { formatMoneyInput, parseMoneyInput } from './moneyInput';
 export type { CurrencyFields } from './numberFormatters';
 export { getFormatters, useFormatters, type Formatters } from './useFormatters';

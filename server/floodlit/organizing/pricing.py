@@ -1,0 +1,70 @@
+"""Who may charge for a timeslot, and when its pricing is locked."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from floodlit.adapters import get_adapters
+from floodlit.core.database import db
+from floodlit.core.errors import ForbiddenError, InvalidFieldError
+from floodlit.organizing.schemas import PriceRefusal
+from floodlit.payments.models import Payment, PaymentStatus
+from floodlit.payments.refunds import IS_TAKING
+from floodlit.payouts.queries import has_active_payout_account
+from floodlit.timeslots.models import ACTIVE_STATES, Attendance, Timeslot, TimeslotKind
+from floodlit.venues.models import Venue, VenueStatus
+from floodlit.venues.queries import is_venue_manager
+
+
+def is_verified_manager(venue: Venue, user_id: UUID) -> bool:
+    return venue.status is VenueStatus.VERIFIED and is_venue_manager(venue.id, user_id)
+
+
+def get_price_refusal(kind: TimeslotKind, venue: Venue, organizer_id: UUID) -> PriceRefusal | None:
+    if kind is TimeslotKind.SUB_NEEDED:
+        return PriceRefusal.ALWAYS_FREE
+    if get_adapters().payment_gateway is None:
+        return PriceRefusal.NO_GATEWAY
+    if is_verified_manager(venue, organizer_id):
+        return None
+    if kind is TimeslotKind.TOURNAMENT:
+        return PriceRefusal.MANAGER_REQUIRED
+    if not has_active_payout_account(organizer_id):
+        return PriceRefusal.PAYOUT_ACCOUNT_REQUIRED
+    return None
+
+
+def require_price_allowed(
+    price_minor: int, kind: TimeslotKind, venue: Venue, organizer_id: UUID
+) -> None:
+    refusal = get_price_refusal(kind, venue, organizer_id) if price_minor else None
+    if refusal is None:
+        return
+    message = f"price_minor={price_minor} is not allowed for kind={kind}: {refusal}"
+    if refusal in (PriceRefusal.ALWAYS_FREE, PriceRefusal.NO_GATEWAY):
+        raise InvalidFieldError("priceMinor", refusal, message)
+    raise ForbiddenError(refusal, message)
+
+
+def is_pricing_locked(timeslot: Timeslot) -> bool:
+    """Whether another player has a booking, or money that is kept or still in flight."""
+    has_booking = exists().where(
+        Attendance.timeslot_id == timeslot.id,
+        Attendance.state.in_(ACTIVE_STATES),
+        Attendance.user_id != timeslot.organizer_id,
+    )
+    has_payment = exists().where(
+        Payment.timeslot_id == timeslot.id, IS_TAKING | (Payment.status == PaymentStatus.PENDING)
+    )
+    return bool(db.session.scalar(select(has_booking | has_payment)))
+
+
+def require_pricing_unlocked(timeslot: Timeslot, price_minor: int, currency: str) -> None:
+    """Refuse a change between free and paid, or of currency, once the pricing is locked."""
+    is_free_changed = bool(price_minor) != bool(timeslot.price_minor)
+    if (is_free_changed or currency != timeslot.currency) and is_pricing_locked(timeslot):
+        raise InvalidFieldError(
+            "priceMinor" if is_free_changed else "currency",
+            "pricing_locked",
+            f"price_minor={price_minor}, currency={currency} changes locked pricing",
+        )

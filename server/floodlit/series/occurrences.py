@@ -1,0 +1,100 @@
+"""Changes to the timeslots that a series already has. The caller holds the series' lock."""
+
+from collections.abc import Mapping
+from datetime import date, datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from floodlit.accounts.models import User
+from floodlit.bookings.operations import join_timeslot, leave_timeslot
+from floodlit.bookings.workflows import cancel_timeslot
+from floodlit.core.clock import get_current_time
+from floodlit.core.database import db
+from floodlit.core.errors import ApiError, NotFoundError
+from floodlit.organizing.editing import apply_changes
+from floodlit.series import schedule
+from floodlit.series.generation import get_local_today
+from floodlit.series.models import Occurrence, Series
+from floodlit.timeslots.models import CancellationReason, Timeslot
+from floodlit.timeslots.rules import get_closure, to_local_time
+from floodlit.timeslots.spots import lock_timeslot
+
+
+def get_from_date(series: Series, from_timeslot_id: UUID | None) -> date:
+    """Return the first date of the series that a change from that timeslot affects."""
+    if from_timeslot_id is None:
+        return get_local_today(series)
+    query = select(Occurrence.local_date).filter_by(
+        series_id=series.id, timeslot_id=from_timeslot_id
+    )
+    from_date = db.session.scalar(query)
+    if from_date is None:
+        raise NotFoundError(
+            "timeslot_not_found", f"timeslot_id={from_timeslot_id} is not in series_id={series.id}"
+        )
+    return from_date
+
+
+def lock_open_timeslots(series: Series, from_date: date | None) -> dict[date, Timeslot]:
+    """Lock the uncancelled, unstarted timeslots from `from_date`, or all; return them by date."""
+    now = get_current_time()
+    query = (
+        select(Occurrence.local_date, Timeslot.id)
+        .join(Timeslot)
+        .where(
+            Occurrence.series_id == series.id,
+            Occurrence.local_date >= (from_date or date.min),
+            Timeslot.starts_at > now,
+            Timeslot.cancelled_at.is_(None),
+        )
+        .order_by(Timeslot.id)
+    )
+    rows = db.session.execute(query).all()
+    timeslots = {day: lock_timeslot(timeslot_id) for day, timeslot_id in rows}
+    return {
+        day: timeslots[day] for day in sorted(timeslots) if not get_closure(timeslots[day], now)
+    }
+
+
+def drop_occurrence(timeslot: Timeslot) -> None:
+    """Cancel a timeslot whose date has left the schedule. A later schedule may reuse the date."""
+    cancel_timeslot(timeslot, CancellationReason.ORGANIZER)
+    db.session.execute(delete(Occurrence).filter_by(timeslot_id=timeslot.id))
+
+
+def update_occurrence(series: Series, timeslot: Timeslot, changes: Mapping[str, Any]) -> None:
+    """Apply only `changes`, so that the timeslot keeps its own edits of other fields."""
+    local_start = to_local_time(timeslot.starts_at, timeslot.venue.time_zone)
+    venue = series.venue if "venue_id" in changes else timeslot.venue
+    duration = timeslot.ends_at - timeslot.starts_at
+    if "duration_minutes" in changes:
+        duration = timedelta(minutes=series.duration_minutes)
+    local_start_time = changes.get("local_start_time", local_start.time())
+    start, end = schedule.get_times(local_start.date(), local_start_time, duration, venue.time_zone)
+    timeslot_changes = _get_timeslot_changes(series, changes, start)
+    try:
+        apply_changes(timeslot, timeslot_changes, venue=venue, start=start, end=end)
+    except ApiError as error:
+        error.params = {**error.params, "date": local_start.date().isoformat()}
+        raise
+    if "is_organizer_playing" in changes:
+        set_attendance = join_timeslot if series.is_organizer_playing else leave_timeslot
+        set_attendance(timeslot.id, db.session.get_one(User, series.organizer_id))
+
+
+def _get_timeslot_changes(
+    series: Series, changes: Mapping[str, Any], start: datetime
+) -> dict[str, Any]:
+    """Return `changes` with the series' whole minimum, or without it past its deadline."""
+    minimum = {
+        "min_players": series.min_players,
+        "min_players_lead_minutes": series.min_players_lead_minutes,
+    }
+    other_changes = {name: value for name, value in changes.items() if name not in minimum}
+    if minimum.keys().isdisjoint(changes):
+        return other_changes
+    deadline = start - timedelta(minutes=series.min_players_lead_minutes or 0)
+    is_too_late = series.min_players and deadline <= get_current_time()
+    return other_changes if is_too_late else other_changes | minimum

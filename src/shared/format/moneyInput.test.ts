@@ -1,0 +1,44 @@
+import { formatMoneyInput, parseMoneyInput } from './moneyInput';
+
+it.each([
+  ['6,50', 2, 650],
+  ['6.50', 2, 650],
+  ['6.5', 2, 650],
+  ['6', 2, 600],
+  ['6.', 2, 600],
+  ['.5', 2, 50],
+  [' £6.50 ', 2, 650],
+  ['6,50 €', 2, 650],
+  ['1,234.50', 2, 123450],
+  ['1.234,50', 2, 123450],
+  ['1 234,50', 2, 123450],
+  ['1.234.567', 2, 123456700],
+  ['1500', 0, 1500],
+  ['1,500', 0, 1500],
+  ['1.500', 3, 1500],
+  ['', 2, 0],
+])('reads %j with %i decimals as %i', (text, decimals, expected) => {
+  expect(parseMoneyInput(text, decimals)).toBe(expected);
+});
+
+it.each([
+  ['6.505', 2],
+  ['1,500', 2],
+  ['15.5', 0],
+  ['-5', 2],
+  ['1e3', 2],
+  ['1.2.3', 2],
+  ['six', 2],
+])('refuses %j with %i decimals', (text, decimals) => {
+  expect(parseMoneyInput(text, decimals)).toBeNull();
+});
+
+it.each([0, 2, 3])('reads back every amount that it formats with %i decimals', (decimals) => {
+  const amounts = Array.from({ length: 2000 }, (_, index) => index * 499_979);
+
+  const parsedAmounts = amounts.map((amount) =>
+    parseMoneyInput(formatMoneyInput(amount, decimals), decimals),
+  );
+
+  expect(parsedAmounts).toEqual(amounts);
+});
