@@ -11,7 +11,6 @@ from sqlalchemy import (
     FetchedValue,
     ForeignKey,
     Index,
-    Sequence,
     UniqueConstraint,
     text,
 )
@@ -177,9 +176,6 @@ class GuestRecord(TypedDict):
     skill: int
 
 
-ATTENDANCE_SEQUENCE = Sequence("attendance_sequence", metadata=Base.metadata)
-
-
 class Attendance(Base):
     """A player's booking, with their guests: one row per player and timeslot, reused on rejoin."""
 
@@ -188,7 +184,13 @@ class Attendance(Base):
         UniqueConstraint("user_id", "timeslot_id"),
         CheckConstraint("spot_count = 1 + jsonb_array_length(guests)", name="spot_count"),
         CheckConstraint("(state = 'held') = (hold_expires_at IS NOT NULL)", name="hold_expiry"),
-        Index("ix_attendances_order", "timeslot_id", "state", "sequence_number"),
+        Index(
+            "ix_attendances_order",
+            "timeslot_id",
+            "state",
+            "sequence_number",
+            postgresql_include=["user_id"],
+        ),
         Index(
             "ix_attendances_hold_expires_at",
             "hold_expires_at",
@@ -200,8 +202,10 @@ class Attendance(Base):
     timeslot_id: Mapped[UUID] = mapped_column(ForeignKey("timeslots.id"))
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     state: Mapped[AttendanceState]
-    # Drawn again at each change of state. It orders the waitlist without depending on a clock.
-    sequence_number: Mapped[int] = mapped_column(BigInteger, ATTENDANCE_SEQUENCE)
+    # A trigger draws it again at each change of state. It orders the waitlist without a clock.
+    sequence_number: Mapped[int] = mapped_column(
+        BigInteger, server_default=text("nextval('attendance_sequence')"), deferred=True
+    )
     guests: Mapped[list[GuestRecord]] = mapped_column(JSONB, default=list)
     spot_count: Mapped[int] = mapped_column(default=1)
 

@@ -1,14 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, exists, select
 
-from floodlit.blocks.queries import has_blocked
+from floodlit.blocks.queries import build_block_condition
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, ForbiddenError
 from floodlit.timeslots import rules
 from floodlit.timeslots.models import Attendance, Timeslot
 from floodlit.venues.models import VenueManager
+
+_BLOCK_QUERY = select(build_block_condition(bindparam("organizer_id"), bindparam("user_id")))
 
 
 def build_manager_condition(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
@@ -40,7 +42,8 @@ def is_excluded(timeslot: Timeslot, attendance: Attendance) -> bool:
     """Whether the organizer has removed or blocked the player."""
     if attendance.is_removed:
         return True
-    return bool(timeslot.organizer_id and has_blocked(timeslot.organizer_id, attendance.user_id))
+    parameters = {"organizer_id": timeslot.organizer_id, "user_id": attendance.user_id}
+    return bool(db.session.connection().scalar(_BLOCK_QUERY, parameters))
 
 
 def require_bookable(timeslot: Timeslot, attendance: Attendance) -> None:

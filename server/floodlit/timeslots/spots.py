@@ -22,7 +22,6 @@ from floodlit.core.errors import (
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.timeslots import rules
 from floodlit.timeslots.models import (
-    ATTENDANCE_SEQUENCE,
     Attendance,
     AttendanceState,
     GuestRecord,
@@ -67,7 +66,6 @@ _COUNTS_UPDATE = (
             for name in _COUNT_NAMES.values()
         }
     )
-    .execution_options(dml_strategy="core_only")
 )
 
 
@@ -251,7 +249,6 @@ def _change_state(
         return
     is_hold = state is AttendanceState.HELD
     attendance.state = state
-    attendance.sequence_number = ATTENDANCE_SEQUENCE.next_value()
     attendance.hold_expires_at = hold_expires_at
     attendance.hold_price_minor = timeslot.price_minor if is_hold else None
     attendance.is_offer = is_hold and previous_state is AttendanceState.WAITLISTED
@@ -266,4 +263,4 @@ def _add_to_counts(timeslot: Timeslot, spot_deltas: dict[AttendanceState, int]) 
         delta = spot_deltas.get(state, 0)
         parameters[f"{name}_delta"] = delta
         set_committed_value(timeslot, name, getattr(timeslot, name) + delta)
-    db.session.execute(_COUNTS_UPDATE, parameters)
+    db.session.connection().execute(_COUNTS_UPDATE, parameters)

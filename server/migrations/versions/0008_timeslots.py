@@ -13,6 +13,21 @@ def upgrade() -> None:
     op.execute("CREATE SEQUENCE attendance_sequence")
     create_tables()
     create_venue_copy_triggers()
+    create_sequence_number_trigger()
+
+
+def create_sequence_number_trigger() -> None:
+    op.execute("""
+        CREATE FUNCTION renumber_attendance() RETURNS trigger LANGUAGE plpgsql AS $$
+        BEGIN
+            NEW.sequence_number = nextval('attendance_sequence');
+            RETURN NEW;
+        END $$
+    """)
+    op.execute("""
+        CREATE TRIGGER renumber_attendance BEFORE UPDATE OF state ON attendances
+        FOR EACH ROW WHEN (OLD.state <> NEW.state) EXECUTE FUNCTION renumber_attendance()
+    """)
 
 
 def create_venue_copy_triggers() -> None:
@@ -201,7 +216,12 @@ def create_tables() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("sequence_number", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "sequence_number",
+            sa.BigInteger(),
+            server_default=sa.text("nextval('attendance_sequence')"),
+            nullable=False,
+        ),
         sa.Column("guests", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("spot_count", sa.Integer(), nullable=False),
         sa.Column("hold_expires_at", sa.DateTime(timezone=True), nullable=True),
@@ -240,6 +260,7 @@ def create_tables() -> None:
         "attendances",
         ["timeslot_id", "state", "sequence_number"],
         unique=False,
+        postgresql_include=["user_id"],
     )
     op.create_table(
         "interests",
