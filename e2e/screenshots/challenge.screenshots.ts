@@ -23,9 +23,9 @@ test('challenge set-up', async ({ page }) => {
   await captureScreen(page, 'challenge-setup');
 
   await pressButton(page, 'walkIn.open');
-  await page.getByRole('textbox').fill('Sofia Lind');
   await captureScreen(page, 'challenge-walk-in');
 
+  await page.getByRole('textbox').fill('Sofia Lind');
   await pressButton(page.getByRole('dialog'), 'walkIn.add');
   await pressButton(page, 'setup.balance');
   await captureScreen(page, 'challenge-teams');

@@ -51,10 +51,10 @@ export function Score({
       role="img"
       aria-live="polite"
       aria-label={t('tracker.score', { home, homeGoals, away, awayGoals })}
-      className="flex-row items-center gap-1"
+      className="flex-row items-center gap-1.5"
     >
       <GoalCount count={homeGoals} variant={variant} />
-      <Text variant={variant} color="disabled">
+      <Text variant={variant} weight="medium" color="disabled">
         –
       </Text>
       <GoalCount count={awayGoals} variant={variant} />

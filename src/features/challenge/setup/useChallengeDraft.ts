@@ -38,6 +38,15 @@ function shufflePlayers(players: ChallengePlayer[]): ChallengePlayer[] {
     .map(({ player }) => player);
 }
 
+/** Return the ids of `team` with one goalkeeper first, so that they do not start as a substitute. */
+function createLineup(team: ChallengePlayer[]): string[] {
+  const goalkeeper = team.find(({ position }) => position === 'GK');
+  const players = goalkeeper
+    ? [goalkeeper, ...team.filter((player) => player !== goalkeeper)]
+    : team;
+  return players.map(({ id }) => id);
+}
+
 /** Return the stored set-up of the game's challenge, resolved against its current roster. */
 export function useChallengeDraft(timeslot: TimeslotDetail) {
   const dispatch = useAppDispatch();
@@ -59,7 +68,7 @@ export function useChallengeDraft(timeslot: TimeslotDetail) {
   function balanceDraft() {
     const balancedTeams = balanceTeams(shufflePlayers(players), draft.teamCount);
     updateDraft({
-      lineups: balancedTeams.map((team) => team.map(({ id }) => id)),
+      lineups: balancedTeams.map(createLineup),
       balancedSpread: getSkillSpread(balancedTeams),
     });
   }

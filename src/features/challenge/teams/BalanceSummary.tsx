@@ -17,8 +17,10 @@ type BalanceSummaryProps = {
 export function BalanceSummary({ teams, balancedSpread }: BalanceSummaryProps) {
   const { t } = useTranslation('challenge');
   const spread = getSkillSpread(teams);
-  const isBalanced = spread <= MAX_BALANCED_SPREAD;
-  const isClosest = !isBalanced && spread <= balancedSpread;
+  const sizes = teams.map((team) => team.length);
+  const hasEvenSizes = Math.max(...sizes) - Math.min(...sizes) <= 1;
+  const isBalanced = hasEvenSizes && spread <= MAX_BALANCED_SPREAD;
+  const isClosest = hasEvenSizes && !isBalanced && spread <= balancedSpread;
   return (
     <View className="gap-3">
       <View className="min-h-10 flex-row items-center gap-3">

@@ -15,6 +15,9 @@ import { ViewerBadge } from './ViewerBadge';
 function GameBadges({ game }: { game: TimeslotCard }) {
   const { t } = useTranslation(['games', 'common']);
   const { formatSkillRange } = useFormatters();
+  // The viewer's own badge takes the room of "Verified", which matters when choosing a game.
+  const isViewerInvolved =
+    game.viewer.state !== null || game.viewer.isOrganizer || game.viewer.isInterested;
   return (
     <BadgeGroup>
       <ViewerBadge game={game} />
@@ -25,7 +28,7 @@ function GameBadges({ game }: { game: TimeslotCard }) {
       {game.skillMin !== null && game.skillMax !== null && (
         <Badge label={formatSkillRange(game.skillMin, game.skillMax)} />
       )}
-      {game.venue.isVerified && (
+      {game.venue.isVerified && !isViewerInvolved && (
         <Badge label={t('common:verified')} color="cyan" icon="checkmark-circle" />
       )}
       {game.isLinkOnly && <Badge label={t('card.linkOnly')} icon="link" />}
