@@ -58,10 +58,11 @@ def find_payments(user_id: UUID, query: PageQuery) -> PaymentPage:
 def build_payment_detail(payment: Payment) -> PaymentDetail:
     now = get_current_time()
     state = _get_checkout_state(payment, now)
+    is_undecided = state in (CheckoutState.AWAITING_CARD, CheckoutState.PROCESSING)
     return PaymentDetail(
         **dict(_build_summary(payment)),
         checkout_state=state,
-        form_url=payment.form_url if state is CheckoutState.AWAITING_CARD else None,
+        form_url=payment.form_url if is_undecided else None,
         hold_expires_at=payment.hold_expires_at if payment.has_hold(now) else None,
         server_time=now,
     )

@@ -57,7 +57,7 @@ class PaymentDetail(PaymentSummary):
         description="`declined` keeps the hold: a new checkout gives a new form. "
         "`refunded` includes a refund that is not yet confirmed."
     )
-    form_url: str | None = Field(description="Only while a card is awaited.")
+    form_url: str | None = Field(description="While a card or the bank's answer is awaited.")
     hold_expires_at: datetime | None = Field(description="Null once the hold has ended.")
     server_time: datetime
 

@@ -14,8 +14,6 @@ from floodlit.venues.models import Surface
 
 MAX_RADIUS_KM = 100
 
-SkillLevel = Skill
-
 
 class TimeslotSearchQuery(PageQuery):
     """Takes either `lat` and `lng`, or `venueId`."""

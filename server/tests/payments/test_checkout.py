@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+import requests
 import responses
 import time_machine
 
@@ -191,3 +192,15 @@ def test_list_has_own_submitted_payments(create_timeslot, check_out, create_paym
     items = create_client(payment.attendance.user).get("/api/v1/payments").json["items"]
 
     assert [item["id"] for item in items] == [str(payment.id)]
+
+
+def test_card_form_charges_card_and_returns(timeslot, check_out, processor):
+    payment = check_out(timeslot)
+    card = {"cardNumber": "4242 4242 4242 4242"}
+
+    with requests.Session() as session:
+        session.trust_env = False
+        response = session.post(payment.form_url, data=card, allow_redirects=False)
+
+    assert response.headers["Location"] == "https://floodlit.example/checkout/return"
+    assert processor.get_payment(str(payment.id)).charged_minor == 650

@@ -2060,7 +2060,7 @@ export type PaymentDetail = {
   refundedAt: string | null;
   /** `declined` keeps the hold: a new checkout gives a new form. `refunded` includes a refund that is not yet confirmed. */
   checkoutState: CheckoutState;
-  /** Only while a card is awaited. */
+  /** While a card or the bank's answer is awaited. */
   formUrl: string | null;
   /** Null once the hold has ended. */
   holdExpiresAt: string | null;

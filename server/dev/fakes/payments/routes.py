@@ -1,9 +1,10 @@
 """The fake processor's HTTP API and card form."""
 
 from datetime import timedelta
+from pathlib import Path
 from typing import Any, Literal
 
-from flask import Blueprint, Flask, redirect, render_template, request, url_for
+from flask import Blueprint, Flask, redirect, render_template, request, send_from_directory, url_for
 from flask.typing import ResponseReturnValue
 from pydantic import BaseModel, ConfigDict, Field, ValidationError
 
@@ -21,6 +22,7 @@ from dev.fakes.payments.processor import (
 from floodlit.core.clock import get_current_time
 from floodlit.core.money import format_money
 
+FONT_DIRECTORY = Path(__file__).parents[4] / "node_modules" / "@expo-google-fonts" / "inter"
 TEST_CARDS = {"Settles": SETTLING_CARD, "Declines": DECLINED_CARD, "Times out": TIMEOUT_CARD}
 
 blueprint = Blueprint(
@@ -119,6 +121,11 @@ def get_refund(refund_id: str) -> ResponseReturnValue:
 def is_form_open(payment: FakePayment) -> bool:
     is_expired = payment.expires_on is not None and payment.expires_on <= get_current_time()
     return payment.status == "requires_payment_method" and not is_expired
+
+
+@blueprint.get("/form/fonts/<style>")
+def get_font(style: str) -> ResponseReturnValue:
+    return send_from_directory(FONT_DIRECTORY, f"{style}/Inter_{style}.ttf", max_age=86400)
 
 
 @blueprint.get("/form/<payment_id>")

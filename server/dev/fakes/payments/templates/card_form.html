@@ -5,6 +5,9 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Test card processor</title>
     <style>
+      @font-face { font-family: Inter; font-weight: 400; src: url(fonts/400Regular); }
+      @font-face { font-family: Inter; font-weight: 500; src: url(fonts/500Medium); }
+      @font-face { font-family: Inter; font-weight: 700; src: url(fonts/700Bold); }
       * { box-sizing: border-box; }
       body { margin: 0; padding: 16px; background: #1c1c22; color: #fff; font: 500 14px/20px Inter, system-ui, sans-serif; }
       form { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
@@ -24,6 +27,9 @@
       .cards span { margin-right: auto; overflow: hidden; text-overflow: ellipsis; }
       .cards button { height: 32px; padding: 0 10px; border: 0; border-radius: 16px; background: #2a2a35; color: inherit; font: inherit; cursor: pointer; }
       .notice { margin: 0; padding: 12px 14px; border-radius: 12px; background: #2a2a35; color: #a1a1aa; font-weight: 400; }
+      .waiting { display: grid; place-content: center; justify-items: center; gap: 16px; height: calc(100vh - 32px); margin: 0; color: #a1a1aa; }
+      .waiting::before { content: ''; width: 32px; height: 32px; border: 3px solid #2a2a35; border-top-color: #c4f135; border-radius: 50%; animation: spin 1s linear infinite; }
+      @keyframes spin { to { rotate: 1turn; } }
       .declined { background: #ff453a21; color: #ff6b62; }
     </style>
   </head>
@@ -76,7 +82,7 @@
     {% elif status == 'failed' %}
     <p class="notice declined" role="alert">The bank declined this card.</p>
     {% elif status == 'processing' %}
-    <p class="notice" role="status">Waiting for the bank…</p>
+    <p class="waiting" role="status">Waiting for the bank…</p>
     {% elif status == 'succeeded' %}
     <p class="notice" role="status">Paid {{ amount }}.</p>
     {% else %}
