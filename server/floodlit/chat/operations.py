@@ -29,7 +29,7 @@ def _emit_to_users(event_name: str, payload: Schema, user_ids: list[UUID]) -> No
     data = payload.model_dump(mode="json")
     # An empty `to` would broadcast to every socket.
     if socket_ids := list(db.session.scalars(socket_query)):
-        run_after_commit(lambda: socketio.emit(event_name, data, to=socket_ids))
+        run_after_commit(lambda: socketio.emit(event_name, data, to=socket_ids))  # type: ignore[arg-type]
 
 
 def post_message(timeslot_id: UUID, sender: User, text: str) -> ChatMessage:

@@ -3,7 +3,6 @@ from enum import StrEnum
 from pydantic import Field
 
 from floodlit.accounts.schemas import PlayerSummary
-from floodlit.core.schemas import Schema
 
 
 class MatchOutcome(StrEnum):
