@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import { authFeature, type AuthRoutes } from '@/features/auth';
 import { challengeFeature, type ChallengeRoutes } from '@/features/challenge';
-import { chatFeature } from '@/features/chat';
+import { chatFeature, type ChatRoutes } from '@/features/chat';
 import { checkoutFeature, type CheckoutRoutes } from '@/features/checkout';
 import { gamesFeature } from '@/features/games';
 import { importsFeature, type ImportsRoutes } from '@/features/imports';
@@ -28,6 +28,7 @@ declare global {
       extends
         AuthRoutes,
         ChallengeRoutes,
+        ChatRoutes,
         CheckoutRoutes,
         ImportsRoutes,
         ManagerRoutes,

@@ -21,9 +21,9 @@ from floodlit.challenges.schemas import (
 from floodlit.challenges.state_schemas import ChallengePhase, ChallengeState
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, ForbiddenError, UnprocessableError
+from floodlit.core.sql import VIEWER_ID, AnyRow, fetch_rows
 from floodlit.timeslots.models import Timeslot
 from floodlit.timeslots.permissions import build_manager_condition
-from floodlit.timeslots.queries import VIEWER_ID, AnyRow, fetch_rows
 from floodlit.timeslots.rules import JoinRefusal
 
 MAX_DEVICE_COUNT = 200

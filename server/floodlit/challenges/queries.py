@@ -9,9 +9,9 @@ from floodlit.challenges.schemas import ChallengeSnapshot, ChallengeView
 from floodlit.challenges.state_schemas import ChallengePhase
 from floodlit.core.clock import get_current_time
 from floodlit.core.errors import ForbiddenError, NotFoundError
+from floodlit.core.sql import VIEWER_ID, AnyRow, fetch_rows
 from floodlit.timeslots.models import Attendance, AttendanceState, Timeslot
 from floodlit.timeslots.permissions import build_manager_condition
-from floodlit.timeslots.queries import VIEWER_ID, AnyRow, fetch_rows
 
 # An unfinished challenge stops counting as live this long after its last event.
 LIVE_TIMEOUT = timedelta(hours=3)

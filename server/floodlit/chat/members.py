@@ -7,8 +7,8 @@ from sqlalchemy import bindparam, exists, select, union
 from floodlit.blocks.queries import build_block_condition
 from floodlit.core.database import db
 from floodlit.core.errors import ForbiddenError, NotFoundError
+from floodlit.core.sql import VIEWER_ID, fetch_rows
 from floodlit.timeslots.models import Attendance, AttendanceState, Timeslot
-from floodlit.timeslots.queries import VIEWER_ID, fetch_rows
 
 TIMESLOT_ID = bindparam("timeslot_id", type_=Timeslot.id.type)
 

@@ -12,8 +12,8 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import ForbiddenError, NotFoundError
 from floodlit.core.pagination import PageQuery, limit_to_page, split_page
+from floodlit.core.sql import VIEWER_ID, fetch_rows
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.queries import VIEWER_ID, fetch_rows
 
 # Older messages no longer count as unread.
 UNREAD_TIMEOUT = timedelta(days=30)

@@ -12,9 +12,9 @@ from floodlit.challenges.models import Challenge, Match, Team, TeamPlayer
 from floodlit.challenges.state_schemas import ChallengePhase, MatchStatus
 from floodlit.core.clock import get_current_time
 from floodlit.core.errors import NotFoundError
+from floodlit.core.sql import NOW, VIEWER_ID, fetch_rows
 from floodlit.players.schemas import MatchOutcome, PlayerProfile
 from floodlit.timeslots.models import Attendance, AttendanceState, Timeslot
-from floodlit.timeslots.queries import NOW, VIEWER_ID, fetch_rows
 
 FORM_LENGTH = 5
 

@@ -128,4 +128,5 @@ def build_random_vector(seed):
 
 
 if __name__ == "__main__":
-    RANDOM_VECTORS_PATH.write_text(json.dumps([build_random_vector(seed) for seed in range(40)]))
+    lines = [json.dumps(build_random_vector(seed)) for seed in range(40)]
+    RANDOM_VECTORS_PATH.write_text("[\n" + ",\n".join(lines) + "\n]\n")

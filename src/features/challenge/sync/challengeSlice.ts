@@ -57,7 +57,7 @@ function evictChallenges(items: StoredChallenge[]): StoredChallenge[] {
 }
 
 function storeSnapshot(challenge: StoredChallenge, snapshot: ChallengeSnapshot): void {
-  if (snapshot.version > challenge.snapshot.version) challenge.snapshot = snapshot;
+  if (snapshot.version >= challenge.snapshot.version) challenge.snapshot = snapshot;
 }
 
 function isSameEvent(first: ChallengeEvent, second: ChallengeEvent): boolean {
@@ -107,14 +107,17 @@ const challengeSlice = createSlice({
         (event) => !isSameEvent(event, payload.event),
       );
     },
-    /** After a gap, none of the device's queued events is applied, so they can start again. */
+    /** A gap means that the server went back to a backup, and has applied no queued event. */
     eventsRenumbered(
       state,
       { payload }: UserAction<{ event: ChallengeEvent; newDeviceId: string }>,
     ) {
       const { challengeId, deviceId } = payload.event;
-      findChallenge(state, payload.userId, challengeId)
-        ?.pendingEvents.filter((event) => event.deviceId === deviceId)
+      const challenge = findChallenge(state, payload.userId, challengeId);
+      if (!challenge) return;
+      challenge.snapshot.version = 0;
+      challenge.pendingEvents
+        .filter((event) => event.deviceId === deviceId)
         .forEach((event, index) => {
           event.deviceId = payload.newDeviceId;
           event.sequenceNumber = index + 1;

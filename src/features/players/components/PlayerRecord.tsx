@@ -11,7 +11,11 @@ export function PlayerRecord({ userId }: { userId: string }) {
   const query = useGetPlayerQuery({ userId });
   useRefetchOnScreenFocus(query.refetch);
   return (
-    <QueryBoundary query={query} skeleton={<SkeletonCards count={1} />} errorTitle={t('loadFailed')}>
+    <QueryBoundary
+      query={query}
+      skeleton={<SkeletonCards count={1} />}
+      errorTitle={t('loadFailed')}
+    >
       {(player) => <RecordSummary player={player} />}
     </QueryBoundary>
   );
