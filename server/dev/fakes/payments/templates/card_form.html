@@ -56,7 +56,7 @@
         Pay {{ amount }}
       </button>
       <div class="cards wide">
-        <span>Test cards</span>
+        <span>Test</span>
         {% for outcome, number in test_cards.items() %}
         <button type="button" data-number="{{ number }}">{{ outcome }}</button>
         {% endfor %}
