@@ -11,6 +11,19 @@ test('an edit shows on the profile', async ({ page }) => {
   await expect(page.getByText('Samuel Rivera')).toBeVisible();
 });
 
+test('a picked photo becomes the profile photo', async ({ page }) => {
+  const player = await createPlayer();
+  await signIn(page, player, '/profile/edit');
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /library/ }).click();
+
+  await (await fileChooser).setFiles('assets/icon.png');
+
+  await expect.poll(async () => (await player.api.getMe()).photoUrl).toMatch(/^http/);
+  await expect(page.getByRole('button', { name: 'Change photo' })).toBeEnabled();
+});
+
 test('the language override survives a restart', async ({ page }) => {
   await signIn(page, await createPlayer(), '/profile/language');
   await page.getByRole('radio', { name: 'Español' }).click();

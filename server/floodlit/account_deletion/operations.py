@@ -15,7 +15,6 @@ from floodlit.safety.operations import erase_safety_data
 from floodlit.safety.withdrawal import withdraw_from_timeslots
 from floodlit.timeslots.models import Timeslot
 from floodlit.timeslots.parties import erase_guest_names
-from floodlit.venues.models import VenueManager
 from floodlit.venues.operations import delete_claims
 
 
@@ -34,7 +33,6 @@ def delete_account(user: User) -> None:
     """Delete the locked user. Payments, refunds, the payout account and its balance are kept."""
     _delete_unsent_chat_pushes(user)
     withdraw_from_timeslots(user)
-    db.session.execute(delete(VenueManager).filter_by(user_id=user.id))
     delete_claims(user.id)
     delete_follows(user.id)
 

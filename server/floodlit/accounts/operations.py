@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.exc import IntegrityError
 
 from floodlit.accounts.codes import consume_code, delete_codes
-from floodlit.accounts.models import CodePurpose, Role, User
+from floodlit.accounts.models import CodePurpose, User
 from floodlit.accounts.passwords import hash_password
 from floodlit.accounts.revocation import revoke_all_sessions, revoke_other_sessions
 from floodlit.accounts.schemas import EmailChange, HomeCity, PasswordChange, ProfileUpdate
@@ -77,5 +77,4 @@ def erase_user(user: User) -> None:
     user.display_name = ""
     user.photo_url = None
     user.home_city = None
-    user.role = Role.PLAYER
     user.deleted_at = get_current_time()

@@ -48,6 +48,7 @@ class NotificationDestination(StrEnum):
     """The screen that a tap opens."""
 
     TIMESLOT = "timeslot"
+    CHAT = "chat"
     VENUE = "venue"
     PAYMENTS = "payments"
     PAYOUT_ACCOUNT = "payout_account"
@@ -92,7 +93,7 @@ KIND_DEFINITIONS = {
     _Kind.GAME_CHANGED: _GAME_CHANGE,
     _Kind.GAME_CONFIRMED: KindDefinition(_Category.GAME_CHANGES, _Destination.TIMESLOT),
     _Kind.GAME_REMINDER: KindDefinition(_Category.REMINDERS, _Destination.TIMESLOT),
-    _Kind.CHAT_MESSAGE: KindDefinition(_Category.CHAT, _Destination.TIMESLOT, is_in_inbox=False),
+    _Kind.CHAT_MESSAGE: KindDefinition(_Category.CHAT, _Destination.CHAT, is_in_inbox=False),
     _Kind.PAYMENT_RECEIPT: KindDefinition(None, _Destination.TIMESLOT, (Channel.MAIL,)),
     _Kind.REFUND_ISSUED: KindDefinition(_Category.PAYMENTS, _Destination.PAYMENTS, _ALL_CHANNELS),
     _Kind.PAYOUT_ACCOUNT_ACTIVATED: _PAYOUT,

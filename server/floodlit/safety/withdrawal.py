@@ -1,38 +1,33 @@
-"""Takes a user who is being suspended or deleted out of every upcoming timeslot."""
+"""Takes a user who is being suspended or deleted out of venue management and upcoming games."""
 
-from functools import cache, partial
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
-from floodlit.accounts.models import User
+from floodlit.accounts.models import Role, User
 from floodlit.bookings.workflows import cancel_timeslot, leave_future_timeslots
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.notifications.operations import create_notifications
+from floodlit.series.lifecycle import release_organizer_series
 from floodlit.timeslots.models import ACTIVE_STATES, Attendance, CancellationReason, Timeslot
 from floodlit.timeslots.spots import lock_timeslot
 from floodlit.venues.models import Venue, VenueManager
+from floodlit.venues.queries import list_manager_ids
 
 
-def _appoint_successor(user: User, venue: Venue) -> UUID | None:
-    """Notify and return the venue's longest-serving other manager, if it has an active one."""
-    successor_id = db.session.scalar(
-        select(VenueManager.user_id)
-        .join(User, User.id == VenueManager.user_id)
-        .where(VenueManager.venue_id == venue.id, User.id != user.id, User.suspended_at.is_(None))
-        .order_by(VenueManager.created_at)
-        .limit(1)
+def _appoint_successor(venue: Venue) -> UUID | None:
+    """Notify and return the venue's longest-serving manager, if one is left."""
+    successor_ids = list_manager_ids(venue.id)[:1]
+    create_notifications(
+        successor_ids,
+        NotificationKind.VENUE_GAMES_TRANSFERRED,
+        venue_id=venue.id,
+        venue_name=venue.name,
     )
-    if successor_id:
-        create_notifications(
-            [successor_id],
-            NotificationKind.VENUE_GAMES_TRANSFERRED,
-            venue_id=venue.id,
-            venue_name=venue.name,
-        )
-    return successor_id
+    return next(iter(successor_ids), None)
 
 
 def _lock_upcoming_timeslots(user: User) -> list[Timeslot]:
@@ -52,7 +47,10 @@ def _lock_upcoming_timeslots(user: User) -> list[Timeslot]:
 
 def withdraw_from_timeslots(user: User) -> None:
     """Pass the user's venue games to another manager, cancel their others, and leave the rest."""
-    get_successor_id = cache(partial(_appoint_successor, user))
+    db.session.execute(delete(VenueManager).filter_by(user_id=user.id))
+    user.role = Role.PLAYER
+    release_organizer_series(user.id)
+    get_successor_id = cache(_appoint_successor)
     for timeslot in _lock_upcoming_timeslots(user):
         if timeslot.organizer_id != user.id:
             continue

@@ -6,6 +6,7 @@ from sqlalchemy import text
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import Base, db
 from floodlit.photos.models import Photo
+from floodlit.series.models import Series
 from floodlit.timeslots.models import AttendanceState
 from floodlit.venues.queries import list_manager_ids
 
@@ -166,10 +167,10 @@ def test_venue_games_pass_to_other_manager_with_one_notice(
     assert get_notification_kinds(other_manager) == ["venue_games_transferred"]
 
 
-def test_venue_game_is_cancelled_without_active_manager(
-    delete_account, user, create_user, create_venue, create_timeslot
+def test_venue_game_is_cancelled_without_other_manager(
+    delete_account, user, create_venue, create_timeslot
 ):
-    venue = create_venue(managers=[user, create_user(suspended_at=get_current_time())])
+    venue = create_venue(managers=[user])
     timeslot = create_timeslot(venue=venue, organizer=user, is_venue_game=True)
 
     delete_account()
@@ -183,3 +184,11 @@ def test_user_stops_managing_venue(delete_account, user, create_venue):
     delete_account()
 
     assert list_manager_ids(venue.id) == []
+
+
+def test_series_ends(delete_account, user, post_series):
+    series_id = post_series(user).json["id"]
+
+    delete_account()
+
+    assert db.session.get(Series, series_id).next_date is None

@@ -4,15 +4,16 @@ import type { InboxItem } from '@/shared/api/generated';
 
 export type NotificationLink = Pick<InboxItem, 'id' | 'destination' | 'timeslotId' | 'venueId'>;
 
+/** A destination that the server added after this build opens the inbox. */
 export function useOpenNotification(): (link: Partial<NotificationLink>) => void {
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   return ({ destination, timeslotId, venueId }) => {
-    if (destination === 'timeslot' && timeslotId) {
-      navigation.navigate('TimeslotDetail', { timeslotId });
-    } else if (destination === 'venue' && venueId) navigation.navigate('VenueDetail', { venueId });
-    else if (destination === 'payments') navigation.navigate('Payments');
-    else if (destination === 'payout_account') navigation.navigate('PayoutAccount');
-    else if (destination === 'manager_dashboard') navigation.navigate('ManagerDashboard');
-    else navigation.navigate('Inbox');
+    if (destination === 'timeslot' && timeslotId) navigate('TimeslotDetail', { timeslotId });
+    else if (destination === 'chat' && timeslotId) navigate('GameChat', { timeslotId });
+    else if (destination === 'venue' && venueId) navigate('VenueDetail', { venueId });
+    else if (destination === 'payments') navigate('Payments');
+    else if (destination === 'payout_account') navigate('PayoutAccount');
+    else if (destination === 'manager_dashboard') navigate('ManagerDashboard');
+    else navigate('Inbox');
   };
 }

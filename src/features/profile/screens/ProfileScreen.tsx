@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { PlayerRecord } from '@/features/players';
 import { useRefetchOnScreenFocus } from '@/shared/api';
 import { useGetMeQuery } from '@/shared/api/generated';
 import {
@@ -43,7 +44,7 @@ export function ProfileScreen() {
         skeleton={<SkeletonCards count={1} />}
         errorTitle={t('loadFailed')}
       >
-        {(me) => <ProfileSummary me={me} />}
+        {(me) => (<><ProfileSummary me={me} /><PlayerRecord userId={me.id} /></>)}
       </QueryBoundary>
       <ProfileMenu />
     </Screen>

@@ -18,12 +18,13 @@ export function SafetyReportCard({ report, onDecide }: SafetyReportCardProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { player, messageText, note, reportCount } = report;
+  const name = player.displayName || t('common:formerPlayer');
   const buttonProps = { size: 'small', isDisabled: !isOnline, className: 'grow' } as const;
 
   return (
-    <Card className="gap-3">
+    <Card className="gap-3" accessibilityLabel={t('queue.cardLabel', { name })}>
       <PlayerRow
-        name={player.displayName || t('common:formerPlayer')}
+        name={name}
         photoUrl={player.photoUrl}
         subtitle={joinDetails(
           t('queue.reportedBy', { name: report.reporterName || t('common:formerPlayer') }),
