@@ -1,7 +1,13 @@
 import type { Feature } from '@/shared/navigation';
 
+import { ManagerDashboardScreen } from './screens/ManagerDashboardScreen';
+
+export { ManageVenuesRow } from './components/ManageVenuesRow';
+
 export type ManagerRoutes = {
-  ManagerDashboard: undefined;
+  ManagerDashboard: { venueId?: string } | undefined;
 };
 
-export const managerFeature: Feature = {};
+export const managerFeature: Feature = {
+  screens: { ManagerDashboard: { component: ManagerDashboardScreen, path: 'manage' } },
+};

@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Booking } from '@/shared/api/generated';
+import {
+  ConfirmSheet,
+  IconButton,
+  PlayerRow,
+  QueryBoundary,
+  showError,
+  showInfo,
+  Skeleton,
+  Text,
+} from '@/shared/components';
+import { joinDetails, useFormatters, type CurrencyFields } from '@/shared/format';
+import { useIsOnline } from '@/state';
+
+import { organizeApi } from '../api';
+
+const LISTED_STATES = ['going', 'held', 'waitlisted', 'left'] as const;
+
+type BookingRowProps = {
+  booking: Booking;
+  currencyFields: CurrencyFields;
+  onRemove: () => void;
+};
+
+function BookingRow({ booking, currencyFields, onRemove }: BookingRowProps) {
+  const { t } = useTranslation(['organize', 'common']);
+  const { formatMoney } = useFormatters();
+  const isOnline = useIsOnline();
+  const { guestCount, paidMinor } = booking;
+  const name = booking.displayName || t('common:formerPlayer');
+  return (
+    <View role="listitem">
+      <PlayerRow
+        name={name}
+        photoUrl={booking.photoUrl}
+        position={booking.position}
+        subtitle={joinDetails(
+          booking.isOrganizer && t('bookings.organizer'),
+          guestCount > 0 && t('bookings.guests', { count: guestCount }),
+          paidMinor > 0 && t('bookings.paid', { amount: formatMoney(paidMinor, currencyFields) }),
+        )}
+        trailing={
+          <View className="-ml-2 -mr-3 w-touch">
+            {booking.canRemove && (
+              <IconButton
+                icon="person-remove-outline"
+                variant="plain"
+                color="secondary"
+                label={t('remove.action', { name })}
+                isDisabled={!isOnline}
+                onPress={onRemove}
+              />
+            )}
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+/** A game's bookings by state, with removal. Put it in a `Card` with `padding="rows"`. */
+export function BookingList({ timeslotId }: { timeslotId: string }) {
+  const { t } = useTranslation(['organize', 'common']);
+  const { formatMoney } = useFormatters();
+  const query = organizeApi.useListBookingsQuery({ timeslotId });
+  const [removeAttendee] = organizeApi.useRemoveAttendeeMutation();
+  // The booking outlives `isOpen`, so that the sheet keeps its text while it closes.
+  const [removal, setRemoval] = useState<{ booking: Booking; isOpen: boolean }>();
+  const closeSheet = () => setRemoval(removal && { ...removal, isOpen: false });
+
+  async function confirmRemoval({ userId, displayName }: Booking): Promise<void> {
+    const { error } = await removeAttendee({ timeslotId, userId });
+    if (error) return showError(error);
+    closeSheet();
+    showInfo(t('remove.done', { name: displayName || t('common:formerPlayer') }));
+  }
+
+  function describeRemoval({ guestCount, paidMinor }: Booking, currencyFields: CurrencyFields) {
+    return [
+      t('remove.message'),
+      guestCount > 0 && t('remove.guests', { count: guestCount }),
+      paidMinor > 0 && t('remove.refund', { amount: formatMoney(paidMinor, currencyFields) }),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
+  return (
+    <QueryBoundary query={query} skeleton={<Skeleton className="my-2 h-24 rounded-control" />}>
+      {({ items, ...currencyFields }) => (
+        <>
+          {items.length === 0 && (
+            <Text variant="small" color="secondary" className="py-4 text-center">
+              {t('bookings.empty')}
+            </Text>
+          )}
+          {LISTED_STATES.filter((state) => items.some((item) => item.state === state)).map(
+            (state) => (
+              <View key={state} role="list" aria-label={t(`bookings.states.${state}`)}>
+                <Text variant="caption" weight="semibold" color="secondary" className="pb-1 pt-2">
+                  {t(`bookings.states.${state}`)}
+                </Text>
+                {items
+                  .filter((booking) => booking.state === state)
+                  .map((booking) => (
+                    <BookingRow
+                      key={booking.userId}
+                      booking={booking}
+                      currencyFields={currencyFields}
+                      onRemove={() => setRemoval({ booking, isOpen: true })}
+                    />
+                  ))}
+              </View>
+            ),
+          )}
+          {removal && (
+            <ConfirmSheet
+              isOpen={removal.isOpen}
+              onClose={closeSheet}
+              title={t('remove.title', {
+                name: removal.booking.displayName || t('common:formerPlayer'),
+              })}
+              message={describeRemoval(removal.booking, currencyFields)}
+              confirmLabel={t('remove.confirm')}
+              onConfirm={() => confirmRemoval(removal.booking)}
+              isDestructive
+            />
+          )}
+        </>
+      )}
+    </QueryBoundary>
+  );
+}
