@@ -1,2 +1,3 @@
 export { useDebouncedValue } from './useDebouncedValue';
+export { useIsCompact } from './useIsCompact';
 export { useNow } from './useNow';

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ChallengeState, ChallengeTeam } from '@/shared/api/generated';
 import { Card, LiveDot, Text } from '@/shared/components';
+import { useIsCompact } from '@/shared/hooks';
 
 import { findLiveMatch, getCurrentMatchNumber, getCurrentPairing, getTeam } from '../selectors';
 import { Score } from './Score';
@@ -12,8 +13,9 @@ import { useTurnText } from './useTurnText';
 
 function TeamLabel({ team, className }: { team: ChallengeTeam; className: string }) {
   const { t } = useTranslation('challenge');
+  const isCompact = useIsCompact();
   return (
-    <View className={`flex-1 items-center gap-2 ${className}`}>
+    <View className={`flex-1 items-center ${isCompact ? 'gap-1' : `gap-2 ${className}`}`}>
       <TeamShirt color={team.color} />
       <Text weight="semibold" numberOfLines={1} className="shrink">
         {t(`team.${team.color}`)}

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ChallengeState, TeamStanding } from '@/shared/api/generated';
 import { Card, Icon, Text } from '@/shared/components';
+import { useIsCompact } from '@/shared/hooks';
 
 import { getStandings } from '../engine';
 import { getTeam } from '../selectors';
 
 const ALL_COLUMNS = ['played', 'wins', 'draws', 'losses', 'goalDifference', 'points'] as const;
 const NARROW_COLUMNS = ['played', 'wins', 'goalDifference', 'points'] as const;
-const MIN_FULL_TABLE_WIDTH = 350;
 
 type Column = (typeof ALL_COLUMNS)[number];
 
@@ -27,8 +27,7 @@ function getCellClass(column: Column): string {
 
 export function StandingsTable({ state }: { state: ChallengeState }) {
   const { t } = useTranslation('challenge');
-  const { width, fontScale } = useWindowDimensions();
-  const columns = width / fontScale >= MIN_FULL_TABLE_WIDTH ? ALL_COLUMNS : NARROW_COLUMNS;
+  const columns = useIsCompact() ? NARROW_COLUMNS : ALL_COLUMNS;
 
   return (
     <Card padding="none" className="py-1.5 pl-4 pr-2.5">

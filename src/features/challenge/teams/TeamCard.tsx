@@ -1,15 +1,14 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ChallengePlayer, ChallengeTeam } from '@/shared/api/generated';
 import { Text } from '@/shared/components';
+import { useIsCompact } from '@/shared/hooks';
 import { colors } from '@/shared/theme';
 
 import { getSkillSum } from '../balance/costs';
 import { TeamShirt } from '../components/TeamShirt';
-
-const MIN_TWO_COLUMN_WIDTH = 340;
 
 type PlayerGridProps = {
   players: ChallengePlayer[];
@@ -17,8 +16,7 @@ type PlayerGridProps = {
 };
 
 function PlayerGrid({ players, renderPlayer }: PlayerGridProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const cellClass = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 'w-1/2' : 'w-full';
+  const cellClass = useIsCompact() ? 'w-full' : 'w-1/2';
   return (
     <View className="-m-[3px] flex-row flex-wrap">
       {players.map((player) => (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ChallengeState, ChallengeTeam } from '@/shared/api/generated';
 import { Card, Text } from '@/shared/components';
+import { useIsCompact } from '@/shared/hooks';
 
 import { Score } from '../components/Score';
 import { TeamShirt } from '../components/TeamShirt';
@@ -48,6 +49,7 @@ type ScoreboardProps = {
 /** The live match, or between matches the next pairing. */
 export function Scoreboard({ state, actions, intervalControls }: ScoreboardProps) {
   const { t } = useTranslation('challenge');
+  const isCompact = useIsCompact();
   const match = findLiveMatch(state);
   const pairing = getCurrentPairing(state);
   const homeTeam = getTeam(state, pairing.homeTeamId);
@@ -64,7 +66,11 @@ export function Scoreboard({ state, actions, intervalControls }: ScoreboardProps
       <View className="flex-row items-center">
         <TeamColumn team={homeTeam} />
         {match ? (
-          <Score state={state} match={match} variant={hasDoubleDigits ? 'hero' : 'score'} />
+          <Score
+            state={state}
+            match={match}
+            variant={isCompact || hasDoubleDigits ? 'hero' : 'score'}
+          />
         ) : (
           <Text variant="display" color="secondary" className="min-w-28 text-center">
             {t('tracker.versus')}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { TimeslotCard } from '@/shared/api/generated';
 import { AvatarStack, FillBar, getFillColor, Icon, Text } from '@/shared/components';
+import { useIsCompact } from '@/shared/hooks';
 
 type GameProps = { game: TimeslotCard };
 
@@ -36,6 +37,7 @@ function SpotsText({ game: { status, goingCount, capacity, spotsLeft, sourceName
 export function GameCardFooter({ game }: GameProps) {
   const { t } = useTranslation('games');
   const { capacity, spotsLeft, status, interestedCount, viewer } = game;
+  const isCompact = useIsCompact();
   const isClosed = status === 'finished' || status === 'cancelled';
   return (
     <>
@@ -49,7 +51,7 @@ export function GameCardFooter({ game }: GameProps) {
         />
       )}
       <View className="flex-row items-center gap-2">
-        <AvatarStack players={game.avatars} />
+        {!isCompact && <AvatarStack players={game.avatars} />}
         <View className="flex-1">
           <SpotsText game={game} />
         </View>

@@ -41,7 +41,7 @@ export function PlayerRow({
       <Avatar name={name} photoUrl={photoUrl} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text weight="medium" numberOfLines={1} className="max-w-full">
+          <Text weight="medium" numberOfLines={2} className="max-w-full">
             {name}
           </Text>
           {accessory}
