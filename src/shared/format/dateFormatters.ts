@@ -52,6 +52,8 @@ export function createDateFormatters(language: Language, locale: FormatLocale) {
     formatFullDate: createFormatter({ day: 'numeric', month: 'short', year: 'numeric' }),
     /** `12 Jan` */
     formatDayAndMonth: createFormatter({ day: 'numeric', month: 'short' }),
+    /** `January 2027` */
+    formatMonth: createFormatter({ month: 'long', year: 'numeric' }),
     /** `Tue` */
     formatWeekday: createFormatter({ weekday: 'short' }),
     /** `12` */

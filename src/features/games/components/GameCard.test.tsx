@@ -6,7 +6,9 @@ import { buildTimeslotCard, buildViewerSummary } from '../../../../test/builders
 import { GameCard } from './GameCard';
 
 function renderCard(overrides = {}) {
-  return renderWithProviders(<GameCard game={buildTimeslotCard(overrides)} />);
+  return renderWithProviders(
+    <GameCard variant="searchResult" game={buildTimeslotCard(overrides)} />,
+  );
 }
 
 it('shows the time, venue, spots, interest, price and source', () => {

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { UnreadMessagesBadge } from '@/features/chat';
 import type { TimeslotCard } from '@/shared/api/generated';
 import { Badge, BadgeGroup, Card, Text } from '@/shared/components';
 import { getForeignZoneLabel, useFormatters } from '@/shared/format';
@@ -12,7 +13,13 @@ import { GameCardFooter } from './GameCardFooter';
 import { KindBadge } from './KindBadge';
 import { ViewerBadge } from './ViewerBadge';
 
-function GameBadges({ game }: { game: TimeslotCard }) {
+export type GameCardProps = {
+  game: TimeslotCard;
+  /** A search result names its source; one of the viewer's own games shows unread messages. */
+  variant: 'searchResult' | 'own';
+};
+
+function GameBadges({ game, variant }: GameCardProps) {
   const { t } = useTranslation(['games', 'common']);
   const { formatSkillRange } = useFormatters();
   // The viewer's own badge takes the room of "Verified", which matters when choosing a game.
@@ -21,6 +28,7 @@ function GameBadges({ game }: { game: TimeslotCard }) {
   return (
     <BadgeGroup>
       <ViewerBadge game={game} />
+      {variant === 'own' && <UnreadMessagesBadge game={game} />}
       <KindBadge game={game} />
       {game.playersNeeded ? (
         <Badge label={t('card.playersNeeded', { count: game.playersNeeded })} color="warning" />
@@ -36,7 +44,7 @@ function GameBadges({ game }: { game: TimeslotCard }) {
   );
 }
 
-export const GameCard = memo(function GameCard({ game }: { game: TimeslotCard }) {
+export const GameCard = memo(function GameCard({ game, variant }: GameCardProps) {
   const navigation = useNavigation();
   const { formatTime, formatPrice, formatDistance } = useFormatters();
   const title = useGameTitle(game);
@@ -82,8 +90,8 @@ export const GameCard = memo(function GameCard({ game }: { game: TimeslotCard })
           )}
         </View>
       </View>
-      <GameBadges game={game} />
-      <GameCardFooter game={game} />
+      <GameBadges game={game} variant={variant} />
+      <GameCardFooter game={game} hasSource={variant === 'searchResult'} />
     </Card>
   );
 });

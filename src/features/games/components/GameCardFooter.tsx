@@ -34,7 +34,7 @@ function SpotsText({ game: { status, goingCount, capacity, spotsLeft, sourceName
 }
 
 /** The fill bar, who is going, and the interest count. */
-export function GameCardFooter({ game }: GameProps) {
+export function GameCardFooter({ game, hasSource }: GameProps & { hasSource: boolean }) {
   const { t } = useTranslation('games');
   const { capacity, spotsLeft, status, interestedCount, viewer } = game;
   const isCompact = useIsCompact();
@@ -55,8 +55,7 @@ export function GameCardFooter({ game }: GameProps) {
         <View className="flex-1">
           <SpotsText game={game} />
         </View>
-        {/* Only search results mix sources, and only they have a distance. */}
-        {game.source === 'native' && game.distanceMeters !== null && (
+        {hasSource && game.source === 'native' && (
           <Text variant="caption" color="secondary" className="mr-1">
             {t('card.native')}
           </Text>

@@ -7,13 +7,17 @@ import type { TimeslotCard } from '@/shared/api/generated';
 import { PagedList, Text } from '@/shared/components';
 import { getLocalDate, useFormatters } from '@/shared/format';
 
-import { GameCard } from './GameCard';
+import { GameCard, type GameCardProps } from './GameCard';
 
-type GameListItem = { game: TimeslotCard; isFirstOfDay: boolean };
+type GameListItem = GameCardProps & { isFirstOfDay: boolean };
 
-function buildItems(games: TimeslotCard[]): GameListItem[] {
+function buildItems(games: TimeslotCard[], variant: GameCardProps['variant']): GameListItem[] {
   const dates = games.map((game) => getLocalDate(game.start));
-  return games.map((game, index) => ({ game, isFirstOfDay: dates[index] !== dates[index - 1] }));
+  return games.map((game, index) => ({
+    game,
+    variant,
+    isFirstOfDay: dates[index] !== dates[index - 1],
+  }));
 }
 
 function DayHeading({ start }: { start: string }) {
@@ -27,11 +31,11 @@ function DayHeading({ start }: { start: string }) {
   );
 }
 
-function renderItem({ item: { game, isFirstOfDay } }: ListRenderItemInfo<GameListItem>) {
+function renderItem({ item: { game, variant, isFirstOfDay } }: ListRenderItemInfo<GameListItem>) {
   return (
     <View>
       {isFirstOfDay && <DayHeading start={game.start} />}
-      <GameCard game={game} />
+      <GameCard game={game} variant={variant} />
     </View>
   );
 }
@@ -42,14 +46,15 @@ function getItemKey({ game }: GameListItem): string {
 
 type GameListProps = Pick<ComponentProps<typeof PagedList>, 'query' | 'emptyState' | 'header'> & {
   games: TimeslotCard[] | undefined;
+  variant: GameCardProps['variant'];
 };
 
 /** Game cards under a heading for each day. */
-export function GameList({ games, ...listProps }: GameListProps) {
+export function GameList({ games, variant, ...listProps }: GameListProps) {
   const { t } = useTranslation('games');
   return (
     <PagedList
-      items={games && buildItems(games)}
+      items={games && buildItems(games, variant)}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       errorTitle={t('loadFailed')}

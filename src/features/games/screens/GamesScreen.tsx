@@ -70,6 +70,7 @@ export function GamesScreen() {
           // A new search starts at the top of its results.
           key={JSON.stringify([{ ...filters, text: undefined }, area?.origin.name])}
           games={games}
+          variant="searchResult"
           query={query}
           emptyState={
             <SearchEmptyState

@@ -50,6 +50,7 @@ function MyGameList({ scope }: { scope: MyGamesScope }) {
       </View>
       <GameList
         games={query.items}
+        variant="own"
         header={
           hasLiveCards &&
           liveChallengeIds.map((id) => <LiveChallengeCard key={id} timeslotId={id} />)
