@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
 import type { MapPoint } from '@/adapters/map';
+import { CityPickerSheet } from '@/features/map';
 import {
   LocationField,
   VenueFeatureFields,
@@ -22,6 +23,7 @@ import {
   Header,
   QueryPlaceholder,
   Screen,
+  SelectField,
   showSubmitError,
   showSuccess,
 } from '@/shared/components';
@@ -52,6 +54,8 @@ function EditVenueForm({ venue }: { venue: VenueDetail }) {
     defaultValues: { name, surface, lit, paid, timeZone, currency },
   });
   const { isDirty, dirtyFields } = form.formState;
+  const selectedTimeZone = useWatch({ control: form.control, name: 'timeZone' });
+  const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
   const isMoved = point !== initialPoint;
   const [editVenue] = moderationApi.useEditVenueMutation();
 
@@ -91,13 +95,11 @@ function EditVenueForm({ venue }: { venue: VenueDetail }) {
         <VenueNameField />
         <VenueFeatureFields />
         <View className="flex-row gap-2">
-          <FormTextField
-            control={form.control}
-            name="timeZone"
+          <SelectField
             label={t('edit.timeZone')}
-            autoCapitalize="none"
-            autoCorrect={false}
+            value={selectedTimeZone}
             className="flex-[2]"
+            onPress={() => setIsCitySheetOpen(true)}
           />
           <FormTextField
             control={form.control}
@@ -109,6 +111,11 @@ function EditVenueForm({ venue }: { venue: VenueDetail }) {
             className="flex-1"
           />
         </View>
+        <CityPickerSheet
+          isOpen={isCitySheetOpen}
+          onClose={() => setIsCitySheetOpen(false)}
+          onSelect={(city) => form.setValue('timeZone', city.timeZone, { shouldDirty: true })}
+        />
         <DiscardChangesGuard hasChanges={isDirty || isMoved} />
       </Screen>
     </FormProvider>
