@@ -61,3 +61,33 @@ it('explains a venue that does not exist', async () => {
 
   expect(await screen.findByText('This venue isn’t on the map')).toBeOnTheScreen();
 });
+
+it('shows the venue as followed after a press on the heart', async () => {
+  renderVenueDetail();
+  const followButton = await screen.findByRole('button', { name: 'Follow this venue' });
+  stubEndpoint('followVenue', null);
+  stubEndpoint('getVenue', buildVenueDetail({ viewer: { isFollowing: true } }));
+
+  fireEvent.press(followButton);
+
+  expect(await screen.findByRole('button', { name: 'Stop following this venue' })).toBeOnTheScreen();
+});
+
+it('sends a report with its category and details', async () => {
+  const request = stubEndpoint('reportVenue', null);
+  renderVenueDetail();
+  fireEvent.press(await screen.findByRole('button', { name: 'Report a problem' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Wrong location' }));
+  fireEvent.changeText(screen.getByLabelText('Details'), 'One street north');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
+
+  await screen.findByText('Thanks. A moderator will take a look.');
+  expect(request.mock.lastCall?.[0].body).toEqual({ category: 'wrong_location', reason: 'One street north' });
+});
+
+it('credits the data of an imported venue', async () => {
+  renderVenueDetail(buildVenueDetail({ credit: '© OpenStreetMap contributors' }));
+
+  expect(await screen.findByText(/OpenStreetMap contributors/)).toBeOnTheScreen();
+});
