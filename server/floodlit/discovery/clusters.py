@@ -8,6 +8,7 @@ from sqlalchemy import Float, Integer, any_, bindparam, cast, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from floodlit.core.database import db
+from floodlit.core.sql import AnyRow, AnySelect
 from floodlit.discovery.grid import BoundingBox, choose_level, get_row_range, list_columns
 from floodlit.discovery.map_filters import (
     BOXES,
@@ -17,7 +18,6 @@ from floodlit.discovery.map_filters import (
     get_box_parameters,
 )
 from floodlit.discovery.models import COORDINATE_SCALE, MAX_STORED_LEVEL, VenueCell
-from floodlit.timeslots.queries import AnyRow, AnySelect
 from floodlit.venues.models import IS_LIVE, Venue
 
 

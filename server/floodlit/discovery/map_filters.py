@@ -6,9 +6,9 @@ from typing import Any
 from sqlalchemy import ColumnElement, Float, bindparam, exists, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 
+from floodlit.core.sql import NOW
 from floodlit.discovery.grid import BoundingBox
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.queries import NOW
 from floodlit.venues.models import IS_VERIFIED, Venue
 
 _BOX_EDGES = ("west", "south", "east", "north")

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, Float, bindparam, or_, select, true, union
 from floodlit.accounts.models import Role, User
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
+from floodlit.core.sql import NOW, AnySelect
 from floodlit.discovery.clusters import count_venues_per_cell
 from floodlit.discovery.grid import BoundingBox
 from floodlit.discovery.map_filters import (
@@ -19,7 +20,7 @@ from floodlit.discovery.map_filters import (
 from floodlit.discovery.models import COORDINATE_SCALE
 from floodlit.discovery.schemas import VenuePins, VenuePinsQuery
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.queries import NOW, AnySelect, select_spots_left
+from floodlit.timeslots.queries import select_spots_left
 from floodlit.timeslots.rules import to_local_time
 from floodlit.venues.models import IS_LIVE, IS_PENDING, Venue
 

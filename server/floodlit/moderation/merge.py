@@ -24,6 +24,7 @@ from floodlit.moderation.models import VenueAction, VenueActionKind
 from floodlit.moderation.queries import list_future_timeslot_ids
 from floodlit.moderation.schemas import VenueMerge
 from floodlit.notifications.kinds import NotificationKind
+from floodlit.series.lifecycle import move_venue_series
 from floodlit.timeslots.models import Timeslot
 from floodlit.timeslots.spots import lock_timeslot
 from floodlit.venues import gallery
@@ -90,6 +91,7 @@ def _is_far_apart(source: Venue, target: Venue) -> bool:
 def merge_venue(source_id: UUID, merge: VenueMerge, moderator: User) -> None:
     """Move everything that points at the source to the target, which its id then resolves to."""
     source, target = _lock_venues(source_id, merge)
+    move_venue_series(source.id, target.id)
     future_timeslots = [lock_timeslot(each) for each in list_future_timeslot_ids(source.id)]
 
     if merge.transfer_managers and source.status is VenueStatus.VERIFIED:

@@ -10,6 +10,7 @@ from floodlit.accounts.models import User
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.pagination import PageQuery, limit_to_page, split_page
+from floodlit.core.sql import AnySelect, aggregate_as_json_array
 from floodlit.moderation.models import VenueAction
 from floodlit.moderation.schemas import (
     ModerationCounts,
@@ -19,7 +20,6 @@ from floodlit.moderation.schemas import (
     VenueModeration,
 )
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.queries import AnySelect
 from floodlit.venues.duplicates import SUGGESTION_RADIUS_METERS, build_duplicate_condition
 from floodlit.venues.models import (
     IS_PENDING,
@@ -29,12 +29,7 @@ from floodlit.venues.models import (
     VenueManager,
     VenueReport,
 )
-from floodlit.venues.queries import (
-    SUMMARY_COLUMNS,
-    aggregate_as_json_array,
-    get_visible_venue,
-    select_photos_as_json,
-)
+from floodlit.venues.queries import SUMMARY_COLUMNS, get_visible_venue, select_photos_as_json
 
 MAX_COUNT = 100
 NEARBY_VENUE_COUNT = 3

@@ -17,6 +17,7 @@ from floodlit.moderation.models import VenueActionKind
 from floodlit.moderation.queries import list_future_timeslot_ids
 from floodlit.moderation.schemas import VenueEdit, VenueRejection
 from floodlit.notifications.kinds import NotificationKind
+from floodlit.series.lifecycle import end_venue_series
 from floodlit.timeslots.models import CancellationReason
 from floodlit.timeslots.spots import lock_timeslot
 from floodlit.venues import gallery
@@ -58,6 +59,7 @@ def approve_venue(venue_id: UUID, moderator: User) -> None:
 def reject_venue(venue_id: UUID, rejection: VenueRejection, moderator: User) -> None:
     """Take the venue off the map, and cancel and refund its future games."""
     venue = lock_undecided_venue(venue_id, rejection.expected_status)
+    end_venue_series(venue.id)
     for timeslot_id in list_future_timeslot_ids(venue.id):
         cancel_timeslot(lock_timeslot(timeslot_id), CancellationReason.VENUE_REMOVED)
 

@@ -1,16 +1,17 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, func, select
+from sqlalchemy import ColumnElement, select
 
 from floodlit.accounts.models import Role, User
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, NotFoundError
+from floodlit.core.sql import AnyRow, aggregate_as_json_array
 from floodlit.photos.models import Photo
 from floodlit.venues.models import LIVE_STATUSES, Venue, VenueManager, VenuePhoto, VenueStatus
 
 # A Venue, or a row with its `status` and `created_by_id`.
-VenueOwnership = Venue | Row[*tuple[Any, ...]]
+VenueOwnership = Venue | AnyRow
 
 # The fields of VenueSummary.
 SUMMARY_COLUMNS = (
@@ -28,12 +29,6 @@ SUMMARY_COLUMNS = (
 class VenueNotFoundError(NotFoundError):
     def __init__(self, venue_id: UUID) -> None:
         super().__init__("venue_not_found", f"venue_id={venue_id} does not exist")
-
-
-def aggregate_as_json_array(statement: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
-    """Return the statement's rows as a JSON array of objects, which may be empty."""
-    rows = func.json_agg(statement.subquery().table_valued())
-    return select(func.coalesce(rows, func.json_build_array())).scalar_subquery()
 
 
 def select_photos_as_json() -> ColumnElement[Any]:

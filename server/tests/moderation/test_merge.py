@@ -6,11 +6,14 @@ from floodlit.follows.models import VenueFollow
 from floodlit.follows.operations import follow_venue
 from floodlit.moderation.merge import VENUE_REFERENCES
 from floodlit.notifications.kinds import NotificationKind
-from floodlit.venues.models import VenueExternalId, VenueStatus
+from floodlit.series.models import Series
+from floodlit.venues.models import VenueExternalId, VenueManager, VenuePhoto, VenueStatus
 from floodlit.venues.queries import list_manager_ids
 
 # `merge_venue` moves these through functions of their own.
-SEPARATELY_MOVED_COLUMNS = {"venue_managers.venue_id", "venue_photos.venue_id"}
+SEPARATELY_MOVED_COLUMNS = {
+    str(model.venue_id.expression) for model in (Series, VenueManager, VenuePhoto)
+}
 
 
 @pytest.fixture
@@ -55,6 +58,14 @@ def test_games_move_to_target(source, target, merge, create_timeslot):
     merge(source, target)
 
     assert [game.venue_id for game in games] == [target.id, target.id]
+
+
+def test_series_moves_to_target(source, target, merge, post_series):
+    post_series(venue=source)
+
+    merge(source, target)
+
+    assert db.session.scalars(select(Series.venue_id)).all() == [target.id]
 
 
 def test_old_id_resolves_through_two_merges(source, target, merge, create_venue, get_venue):

@@ -1,10 +1,13 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
 from floodlit.accounts.models import Role
 from floodlit.core.clock import get_current_time
+from floodlit.core.database import db
 from floodlit.notifications.kinds import NotificationKind
+from floodlit.series.models import Series
 from floodlit.timeslots.models import CancellationReason
 from floodlit.venues.models import VenueStatus
 
@@ -129,6 +132,26 @@ def test_rejecting_live_venue_cancels_only_future_games(
 
     assert future_game.cancellation_reason is CancellationReason.VENUE_REMOVED
     assert past_game.cancelled_at is None
+
+
+def test_rejecting_live_venue_refunds_payers(
+    create_timeslot, create_payment, moderate_venue, get_refunded_minor
+):
+    timeslot = create_timeslot(price_minor=650)
+    payment = create_payment(timeslot)
+
+    moderate_venue(timeslot.venue, "reject", reason="Built over")
+
+    assert get_refunded_minor(payment) == 650
+
+
+def test_rejecting_live_venue_ends_its_series(create_venue, post_series, moderate_venue):
+    venue = create_venue()
+    post_series(venue=venue)
+
+    moderate_venue(venue, "reject", reason="Built over")
+
+    assert db.session.scalars(select(Series.next_date)).all() == [None]
 
 
 def test_edit_corrects_zone_and_currency_as_typed(pending_venue, venue_moderator_client):

@@ -14,7 +14,13 @@ const MARKER_PROPS = { lat: 51.5, lng: -0.1, width: 44, height: 44, accessibilit
 
 function renderMap() {
   const onRegionChange = jest.fn();
-  render(<NativeMapView accessibilityLabel="Map" initialRegion={REGION} onRegionChange={onRegionChange} />);
+  render(
+    <NativeMapView
+      accessibilityLabel="Map"
+      initialRegion={REGION}
+      onRegionChange={onRegionChange}
+    />,
+  );
   return { onRegionChange, map: screen.getByLabelText('Map') };
 }
 
@@ -29,7 +35,12 @@ it('reports the initial region once the map is ready', () => {
 it('reports a positive span across the antimeridian', () => {
   const { map, onRegionChange } = renderMap();
 
-  fireEvent(map, 'regionChangeComplete', { latitude: -17, longitude: 180, latitudeDelta: 4, longitudeDelta: -356 });
+  fireEvent(map, 'regionChangeComplete', {
+    latitude: -17,
+    longitude: 180,
+    latitudeDelta: 4,
+    longitudeDelta: -356,
+  });
 
   expect(onRegionChange).toHaveBeenCalledWith({ lat: -17, lng: 180, latSpan: 4, lngSpan: 4 });
 });
@@ -42,7 +53,11 @@ it('never tracks an image marker', () => {
 
 it('stops tracking a view marker after its layout', () => {
   jest.useFakeTimers();
-  render(<NativeMarker {...MARKER_PROPS}><Text>19:00</Text></NativeMarker>);
+  render(
+    <NativeMarker {...MARKER_PROPS}>
+      <Text>19:00</Text>
+    </NativeMarker>,
+  );
   expect(screen.getByLabelText('Pin')).toHaveProp('tracksViewChanges', true);
 
   fireEvent(screen.getByText('19:00'), 'layout');

@@ -17,6 +17,8 @@ export function PendingVenueCard({ venue }: { venue: PendingVenue }) {
   const details = joinDetails(
     venue.surface && t(`common:surface.${venue.surface}`),
     venue.cityName,
+  );
+  const byline = joinDetails(
     t('byPlayer', { name: venue.creatorName || t('common:formerPlayer') }),
     formatRelativeTime(venue.createdAt),
   );
@@ -26,6 +28,7 @@ export function PendingVenueCard({ venue }: { venue: PendingVenue }) {
       <VenueHeading
         venue={venue}
         details={details}
+        byline={byline}
         onPress={() => navigation.navigate('ModerateVenue', { venueId: venue.id })}
       />
       {venue.photos.length > 0 && (

@@ -4,9 +4,14 @@ import { VenueStatusBadge } from '@/features/venues';
 import type { VenueSummary } from '@/shared/api/generated';
 import { Icon, Text, VenueImage } from '@/shared/components';
 
-type VenueHeadingProps = { venue: VenueSummary; details: string; onPress: () => void };
+type VenueHeadingProps = {
+  venue: VenueSummary;
+  details: string;
+  byline?: string;
+  onPress: () => void;
+};
 
-export function VenueHeading({ venue, details, onPress }: VenueHeadingProps) {
+export function VenueHeading({ venue, details, byline, onPress }: VenueHeadingProps) {
   return (
     <Pressable
       role="button"
@@ -25,9 +30,11 @@ export function VenueHeading({ venue, details, onPress }: VenueHeadingProps) {
           </Text>
           <VenueStatusBadge status={venue.status} />
         </View>
-        <Text variant="small" color="secondary">
-          {details}
-        </Text>
+        {[details, byline].filter(Boolean).map((line) => (
+          <Text key={line} variant="small" color="secondary">
+            {line}
+          </Text>
+        ))}
       </View>
       <Icon name="chevron-forward" size={18} color="secondary" />
     </Pressable>

@@ -13,7 +13,11 @@ const PENDING_VENUE = {
 };
 
 function renderQueue() {
-  stubEndpoint('getModerationCounts', { pendingVenueCount: 1, openReportCount: 100, openClaimCount: 0 });
+  stubEndpoint('getModerationCounts', {
+    pendingVenueCount: 1,
+    openReportCount: 100,
+    openClaimCount: 0,
+  });
   stubEndpoint('listPendingVenues', { items: [PENDING_VENUE], nextCursor: null });
   renderWithProviders(ModerationScreen);
 }
@@ -54,7 +58,10 @@ it('rejects with the reason and the status that it showed', async () => {
   await pressButton('Reject venue');
 
   await screen.findByText('Haggerston pitch was rejected.');
-  expect(request.mock.lastCall?.[0].body).toEqual({ reason: 'Private garden', expectedStatus: 'pending' });
+  expect(request.mock.lastCall?.[0].body).toEqual({
+    reason: 'Private garden',
+    expectedStatus: 'pending',
+  });
 });
 
 it('merges into the chosen venue after a confirmation', async () => {

@@ -1,23 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 
 import { ImportTab } from '@/features/imports';
 import { useSearchOrigin } from '@/features/map';
 import { PayoutsTab } from '@/features/payouts';
+import { SafetyTab } from '@/features/safety';
 import { VenueSearchSheet } from '@/features/venues';
 import { hasErrorCode, useRefetchOnScreenFocus } from '@/shared/api';
-import { EmptyState, Header, IconButton, Screen, SegmentedControl } from '@/shared/components';
+import { EmptyState, Header, IconButton, Screen } from '@/shared/components';
 import { joinDetails } from '@/shared/format';
 import type { ScreenProps } from '@/shared/navigation';
 
 import { moderationApi } from '../api';
+import { ScrollingTabs } from '../components/ScrollingTabs';
 import { PendingVenuesTab, VenueClaimsTab, VenueReportsTab } from '../tabs/venueTabs';
 
 const TABS = {
   new: PendingVenuesTab,
   reports: VenueReportsTab,
   verify: VenueClaimsTab,
+  safety: SafetyTab,
   import: ImportTab,
   payouts: PayoutsTab,
 };
@@ -72,16 +74,7 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
         />
       }
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className="mb-1 shrink-0 grow-0"
-        contentContainerClassName="grow px-gutter pt-1"
-      >
-        <View className="grow">
-          <SegmentedControl options={options} value={tabName} onChange={setTabName} />
-        </View>
-      </ScrollView>
+      <ScrollingTabs options={options} value={tabName} onChange={setTabName} />
       <Tab />
       <VenueSearchSheet
         isOpen={isSearchOpen}

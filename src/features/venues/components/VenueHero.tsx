@@ -11,6 +11,8 @@ import { getDistanceMeters } from '@/shared/geography';
 import { PageDots, PhotoPager } from '../photos/PhotoPager';
 import { VenueStatusBadge } from './VenueStatusBadge';
 
+const MAX_DISPLAY_NAME_LENGTH = 36;
+
 export function VenueHero({ venue }: { venue: VenueDetail }) {
   const { t } = useTranslation('venues');
   const { formatDistance } = useFormatters();
@@ -30,12 +32,21 @@ export function VenueHero({ venue }: { venue: VenueDetail }) {
       <View pointerEvents="none" className="gap-2">
         <View className="flex-row items-center justify-between">
           <BadgeGroup>
-            <VenueStatusBadge status={venue.status} />
-            {venue.isImported && <Badge label={t('imported')} color="violet" />}
+            <View className="rounded-badge bg-screen">
+              <VenueStatusBadge status={venue.status} />
+            </View>
+            {venue.isImported && (
+              <View className="rounded-badge bg-screen">
+                <Badge label={t('imported')} color="violet" />
+              </View>
+            )}
           </BadgeGroup>
           {photos.length > 1 && <PageDots count={photos.length} index={photoIndex} />}
         </View>
-        <Text role="heading" variant="display">
+        <Text
+          role="heading"
+          variant={venue.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+        >
           {venue.name}
         </Text>
         {details !== '' && (

@@ -34,7 +34,7 @@ export function VenueManagementRows({ venue }: { venue: VenueDetail }) {
         <ListRow
           icon="stats-chart-outline"
           title={t('manage')}
-          onPress={() => navigation.navigate('ManagerDashboard')}
+          onPress={() => navigation.navigate('ManagerDashboard', { venueId: venue.id })}
         />
       )}
       {canEditPhotos && (

@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/shared/components';
 import { getTint } from '@/shared/theme';
 
-const TILE_CLASSES = 'h-[104px] w-[104px] overflow-hidden rounded-control';
+const TILE_CLASSES = 'aspect-square w-[31.3%] overflow-hidden rounded-control';
 const DIMMED_STYLE = { backgroundColor: getTint('screen', 0.65) };
 
 type PhotoTileProps = {

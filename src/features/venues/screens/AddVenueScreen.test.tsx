@@ -5,14 +5,21 @@ import { buildVenueDetail } from '../../../../test/builders/venue';
 import { AddVenueScreen } from './AddVenueScreen';
 
 const POINT = { lat: 51.5, lng: -0.1 };
-const PHOTO = { id: 'photo-1', url: 'https://photos.example/1.jpg', thumbnailUrl: 'https://photos.example/1-thumbnail.jpg' };
+const PHOTO = {
+  id: 'photo-1',
+  url: 'https://photos.example/1.jpg',
+  thumbnailUrl: 'https://photos.example/1-thumbnail.jpg',
+};
 
 function renderAddVenue(options = {}) {
   const request = stubEndpoint('createVenue', buildVenueDetail({ status: 'pending' }));
   const adapters = createFakeAdapters();
   const images = [{ uri: 'file:///pitch.jpg', filePart: new Blob() }];
   adapters.imagePicker.pickImages.mockResolvedValue({ status: 'picked', images });
-  return { request, ...renderWithProviders(AddVenueScreen, { params: POINT, adapters, ...options }) };
+  return {
+    request,
+    ...renderWithProviders(AddVenueScreen, { params: POINT, adapters, ...options }),
+  };
 }
 
 async function fillForm() {
@@ -43,7 +50,13 @@ it('sends the fields with the point under the pin', async () => {
 
   await waitFor(() => expect(request).toHaveBeenCalledTimes(1));
   expect(request.mock.lastCall?.[0].body).toEqual({
-    name: 'Canal cage', lat: 51.501, lng: -0.102, surface: 'futsal', lit: true, paid: false, photoIds: [],
+    name: 'Canal cage',
+    lat: 51.501,
+    lng: -0.102,
+    surface: 'futsal',
+    lit: true,
+    paid: false,
+    photoIds: [],
   });
 });
 

@@ -70,7 +70,9 @@ it('shows the venue as followed after a press on the heart', async () => {
 
   fireEvent.press(followButton);
 
-  expect(await screen.findByRole('button', { name: 'Stop following this venue' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Stop following this venue' }),
+  ).toBeOnTheScreen();
 });
 
 it('sends a report with its category and details', async () => {
@@ -83,7 +85,10 @@ it('sends a report with its category and details', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
 
   await screen.findByText('Thanks. A moderator will take a look.');
-  expect(request.mock.lastCall?.[0].body).toEqual({ category: 'wrong_location', reason: 'One street north' });
+  expect(request.mock.lastCall?.[0].body).toEqual({
+    category: 'wrong_location',
+    reason: 'One street north',
+  });
 });
 
 it('credits the data of an imported venue', async () => {

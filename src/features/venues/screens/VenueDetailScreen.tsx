@@ -18,13 +18,18 @@ import { VenueMapSnapshot } from '../components/VenueMapSnapshot';
 import { VenuePlaceholderScreen } from '../components/VenuePlaceholderScreen';
 import { VenueReviewNotice } from '../components/VenueReviewNotice';
 
+const GAME_PAGE_SIZE = 6;
+
 export function VenueDetailScreen({ navigation, route }: ScreenProps<'VenueDetail'>) {
   const { t } = useTranslation(['venues', 'common']);
   const isOnline = useIsOnline();
   const venueQuery = venuesApi.useGetVenueQuery({ venueId: route.params.venueId });
   const venue = venueQuery.currentData;
   // After a merge the response carries the surviving venue's id.
-  const gamesQuery = useGameSearchPages({ venueId: venue?.id ?? route.params.venueId });
+  const gamesQuery = useGameSearchPages({
+    venueId: venue?.id ?? route.params.venueId,
+    limit: GAME_PAGE_SIZE,
+  });
 
   const refetchAll = () => Promise.all([venueQuery.refetch(), gamesQuery.refetch()]);
   useRefetchOnScreenFocus(refetchAll);
