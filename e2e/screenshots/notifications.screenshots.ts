@@ -54,7 +54,9 @@ test('inbox error', async ({ page }) => {
 
 test('notification settings', async ({ page }) => {
   await signIn(page, await createPlayer(), '/inbox/settings');
-  await page.getByRole('switch', { name: translate('notifications:categories.chat.label') }).click();
+  await page
+    .getByRole('switch', { name: translate('notifications:categories.chat.label') })
+    .click();
   await captureScreen(page, 'notification-settings');
 
   await denyPushPermission(page);

@@ -44,7 +44,12 @@ export function ProfileScreen() {
         skeleton={<SkeletonCards count={1} />}
         errorTitle={t('loadFailed')}
       >
-        {(me) => (<><ProfileSummary me={me} /><PlayerRecord userId={me.id} /></>)}
+        {(me) => (
+          <>
+            <ProfileSummary me={me} />
+            <PlayerRecord userId={me.id} />
+          </>
+        )}
       </QueryBoundary>
       <ProfileMenu />
     </Screen>
