@@ -1995,7 +1995,7 @@ export type NotificationKind =
   | 'followed_venue_series'
   | 'content_removed';
 export type NotificationDestination =
-  'timeslot' | 'venue' | 'payments' | 'payout_account' | 'manager_dashboard' | 'inbox';
+  'timeslot' | 'chat' | 'venue' | 'payments' | 'payout_account' | 'manager_dashboard' | 'inbox';
 export type InboxItem = {
   id: string;
   kind: NotificationKind;
