@@ -11,6 +11,7 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   recordError: jest.fn(),
 }));
 jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(async () => null) }));
+jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn() }));
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 
 const OPTIONAL_SERVICE_VARIABLES = {
@@ -31,7 +32,7 @@ const STORED_SESSION = JSON.stringify({
 let cleanUpApp;
 
 /** Evaluates app.config.ts with `variables`, then loads index.ts afresh and renders its root. */
-function bootApp(variables, storedSession = null) {
+function bootApp(variables, { storedSession = null, launchUrl = null } = {}) {
   jest.resetModules();
   jest.replaceProperty(process, 'env', {
     NODE_ENV: 'test',
@@ -44,9 +45,10 @@ function bootApp(variables, storedSession = null) {
     __esModule: true,
     default: { expoConfig },
   }));
+  jest.requireMock('expo-linking').getLinkingURL.mockReturnValue(launchUrl);
   jest.requireMock('expo-secure-store').getItemAsync.mockResolvedValue(storedSession);
-  jest.requireActual('@/shared/api/httpClient').httpClient.defaults.adapter = () =>
-    new Promise(() => undefined);
+  const sendRequest = jest.fn(() => new Promise(() => undefined));
+  jest.requireActual('@/shared/api/httpClient').httpClient.defaults.adapter = sendRequest;
   const registerComponent = jest.spyOn(
     jest.requireActual('react-native').AppRegistry,
     'registerComponent',
@@ -57,7 +59,7 @@ function bootApp(variables, storedSession = null) {
   const { render, cleanup } = jest.requireActual('@testing-library/react-native/pure');
   cleanUpApp = cleanup;
   const Root = registerComponent.mock.lastCall[1]();
-  return render(jest.requireActual('react').createElement(Root));
+  return { ...render(jest.requireActual('react').createElement(Root)), sendRequest };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -81,7 +83,7 @@ describe.each([
   });
 
   it('boots to the tabs with a stored session, with Crashlytics only if configured', async () => {
-    const app = bootApp(variables, STORED_SESSION);
+    const app = bootApp(variables, { storedSession: STORED_SESSION });
 
     expect(await app.findByRole('tab', { name: 'My games' })).toBeTruthy();
     expect(
@@ -89,3 +91,16 @@ describe.each([
     ).toHaveBeenCalledTimes(isConfigured ? 1 : 0);
   });
 });
+
+it.each(['floodlit://games/timeslot-id', 'https://floodlit.example/games/timeslot-id'])(
+  'opens the game when %s launches the app',
+  async (launchUrl) => {
+    const app = bootApp({}, { storedSession: STORED_SESSION, launchUrl });
+
+    await app.findByRole('button', { name: 'Back' });
+
+    expect(app.sendRequest).toHaveBeenCalledWith(
+      expect.objectContaining({ url: '/api/v1/timeslots/timeslot-id' }),
+    );
+  },
+);

@@ -3,6 +3,7 @@ import {
   type LinkingOptions,
   type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
 import { useEffect, useRef } from 'react';
 
 import type { RootRoutes } from '@/shared/navigation';
@@ -36,6 +37,8 @@ export function useLinking(
   return {
     prefixes: PREFIXES,
     config: CONFIG,
+    // The default gives up after 150 ms, which loses the link on a slow cold start.
+    getInitialURL: getLinkingURL,
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
       const targetRoute = state?.routes.at(-1);

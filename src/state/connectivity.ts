@@ -16,6 +16,8 @@ export function subscribeToConnectivity(dispatch: Dispatch): () => void {
       wasOnline = isOnline;
     });
     const appStateSubscription = AppState.addEventListener('change', (status) => {
+      // iOS reports no connection change that happened in the background.
+      if (status === 'active') void NetInfo.refresh();
       dispatch(status === 'active' ? onFocus() : onFocusLost());
     });
     return () => {

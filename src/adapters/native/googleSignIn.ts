@@ -9,7 +9,8 @@ export function createGoogleSignIn({
   googleIosClientId: iosClientId,
 }: BuildConfig): GoogleSignInAdapter {
   return {
-    isAvailable: Boolean(Platform.OS === 'ios' ? iosClientId : webClientId),
+    // The web client id is the audience that the server checks, on both platforms.
+    isAvailable: Boolean(webClientId && (Platform.OS === 'android' || iosClientId)),
     async requestIdToken() {
       GoogleSignin.configure({ webClientId, iosClientId });
       await GoogleSignin.hasPlayServices();

@@ -9,12 +9,14 @@ import { colors } from '@/shared/theme';
 interface CardFormProps {
   /** Undefined while the next form is being created. */
   url: string | undefined;
+  /** Makes room for a 3-D Secure challenge, whose smallest window is 400 points high. */
+  isExpanded: boolean;
   /** Called after each page load, including the processor's redirect once it has a result. */
   onPageLoad: () => unknown;
 }
 
 /** The processor's own page. Card numbers never reach this app's code. */
-export function CardForm({ url, onPageLoad }: CardFormProps) {
+export function CardForm({ url, isExpanded, onPageLoad }: CardFormProps) {
   const { t } = useTranslation(['checkout', 'common']);
   const { WebView } = useAdapters();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
@@ -35,7 +37,9 @@ export function CardForm({ url, onPageLoad }: CardFormProps) {
   }
 
   return (
-    <View className="max-h-[460px] min-h-[300px] grow overflow-hidden rounded-card bg-card">
+    <View
+      className={`overflow-hidden rounded-card bg-card ${isExpanded ? 'h-[420px]' : 'h-[320px]'}`}
+    >
       {url !== undefined && (
         <WebView
           url={url}

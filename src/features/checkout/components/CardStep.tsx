@@ -39,7 +39,12 @@ export function CardStep({
           }}
         />
       ) : (
-        <CardForm key={checkout.formUrl} url={checkout.formUrl} onPageLoad={paymentQuery.refetch} />
+        <CardForm
+          key={checkout.formUrl}
+          url={checkout.formUrl}
+          isExpanded={isProcessing}
+          onPageLoad={paymentQuery.refetch}
+        />
       )}
       <RefundTerms payment={payment} />
     </>

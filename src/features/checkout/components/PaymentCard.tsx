@@ -29,20 +29,22 @@ export function PaymentCard({ payment }: { payment: PaymentSummary }) {
       className="gap-2"
       onPress={() => navigation.navigate('TimeslotDetail', { timeslotId: timeslot.id })}
     >
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <Text weight="semibold">{title}</Text>
-          <Text variant="small" color="secondary">
-            {joinDetails(formatDayAndTime(timeslot.start), timeslot.venueName)}
+      <View>
+        <View className="flex-row gap-3">
+          <Text weight="semibold" className="flex-1">
+            {title}
+          </Text>
+          <Text
+            variant="heading"
+            color={isVoid ? 'secondary' : 'primary'}
+            isTabular
+            style={isVoid && { textDecorationLine: 'line-through' }}
+          >
+            {formatMoney(payment.amountMinor, payment)}
           </Text>
         </View>
-        <Text
-          variant="heading"
-          color={isVoid ? 'secondary' : 'primary'}
-          isTabular
-          style={isVoid && { textDecorationLine: 'line-through' }}
-        >
-          {formatMoney(payment.amountMinor, payment)}
+        <Text variant="small" color="secondary">
+          {joinDetails(formatDayAndTime(timeslot.start), timeslot.venueName)}
         </Text>
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -21,7 +21,9 @@ export function TimeslotHero({ timeslot }: { timeslot: TimeslotDetail }) {
         )}
         {priceMinor !== null && <Badge color="primary" label={formatPrice(priceMinor, timeslot)} />}
         {timeslot.isLinkOnly && <Badge color="primary" icon="link" label={t('linkOnly')} />}
-        {timeslot.status === 'full' && <Badge color="error" label={t('full')} />}
+        {timeslot.status === 'full' && timeslot.viewer.state !== 'held' && (
+          <Badge color="error" label={t('full')} />
+        )}
       </BadgeGroup>
       <Text
         role="heading"

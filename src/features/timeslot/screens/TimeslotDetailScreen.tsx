@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ChallengeEntryCard } from '@/features/challenge';
 import { hasErrorCode, useRefetchOnScreenFocus } from '@/shared/api';
 import { EmptyState, Header, QueryPlaceholder, Screen, StaleDataNotice } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation';
@@ -68,6 +69,7 @@ export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'Timeslo
 
   return (
     <Screen
+      key={timeslot.id}
       header={<Header isOverlay trailing={<ShareButton timeslot={timeslot} />} />}
       hero={<TimeslotHero timeslot={timeslot} />}
       footer={<BookingFooter timeslot={timeslot} />}
@@ -81,6 +83,7 @@ export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'Timeslo
       />
       <ScheduleCard timeslot={timeslot} />
       <CountsCard timeslot={timeslot} />
+      <ChallengeEntryCard timeslot={timeslot} />
       <GuestsCard timeslot={timeslot} />
       <TimeslotTabs timeslot={timeslot} />
     </Screen>
