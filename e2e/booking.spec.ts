@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createPlayer, expect, sendRequest, signIn, test } from './support';
 import { addPayer, createPaidTimeslot, submitCard, TEST_CARDS } from './support/payments';
-import { addPlayers, createTimeslot, getSchedule } from './support/timeslots';
+import { addPlayers, createTimeslot } from './support/timeslots';
 
 async function enterGuests(page: Page, names: string[]): Promise<void> {
   await page.getByRole('button', { name: /Bring guests/ }).click();
@@ -110,7 +110,7 @@ async function decideMinimum(page: Page, timeslotId: string): Promise<void> {
 test('a game is confirmed at its deadline once the minimum has joined', async ({ page }) => {
   const { id } = await createTimeslot(await createPlayer(), {
     minPlayers: 2,
-    minPlayersDeadline: getSchedule(24).start,
+    minPlayersLeadMinutes: 24 * 60,
   });
   await addPlayers(id, 1);
   await signIn(page, await createPlayer(), `/games/${id}`);
@@ -128,7 +128,7 @@ test('a game is confirmed at its deadline once the minimum has joined', async ({
 test('a paid game below its minimum is cancelled and refunded', async ({ page }) => {
   const { id } = await createPaidTimeslot({
     minPlayers: 4,
-    minPlayersDeadline: getSchedule(24).start,
+    minPlayersLeadMinutes: 24 * 60,
   });
   const payer = await addPayer(id);
   await signIn(page, payer, `/games/${id}`);

@@ -19,7 +19,7 @@ import {
   submitCard,
   TEST_CARDS,
 } from '../support/payments';
-import { addPlayers, getSchedule, SAMPLE_PROFILES } from '../support/timeslots';
+import { addPlayers, SAMPLE_PROFILES } from '../support/timeslots';
 
 async function captureWhenShown(page: Page, text: string, name: string): Promise<void> {
   await expect(page.getByText(text).last()).toBeVisible({ timeout: 40_000 });
@@ -30,7 +30,7 @@ test('paying', async ({ page }) => {
   const { id } = await createPaidTimeslot({
     isOrganizerPlaying: true,
     minPlayers: 6,
-    minPlayersDeadline: getSchedule(24).start,
+    minPlayersLeadMinutes: 24 * 60,
   });
   await addPayer(id, { profile: SAMPLE_PROFILES[0] });
   await signIn(page, await createPlayer(), `/games/${id}`);

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { useAdapters } from '@/adapters';
 import type { TimeslotDetail } from '@/shared/api/generated';
 import { Icon, showError, Text } from '@/shared/components';
+import { useIsCompact } from '@/shared/hooks';
 import { useIsOnline } from '@/state';
 
 import { useAddInterestMutation, useRemoveInterestMutation } from '../api';
-
-/** On a narrower window the main action needs the label's space. */
-const MIN_LABELLED_WIDTH = 375;
 
 export function InterestButton({ timeslot }: { timeslot: TimeslotDetail }) {
   const { t } = useTranslation('timeslot');
   const { haptics } = useAdapters();
   const isOnline = useIsOnline();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const [addInterest, addition] = useAddInterestMutation();
   const [removeInterest, removal] = useRemoveInterestMutation();
   const isSaving = addition.isLoading || removal.isLoading;
@@ -39,7 +37,7 @@ export function InterestButton({ timeslot }: { timeslot: TimeslotDetail }) {
       className="min-h-control flex-row items-center gap-2 rounded-control bg-control px-3.5 active:opacity-70"
     >
       <Icon name={isInterested ? 'star' : 'star-outline'} size={19} color={color} />
-      {width / fontScale >= MIN_LABELLED_WIDTH && (
+      {!isCompact && (
         <Text weight="semibold" color={color}>
           {t('actions.interested')}
         </Text>

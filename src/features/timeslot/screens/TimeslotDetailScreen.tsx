@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ChallengeEntryCard } from '@/features/challenge';
+import { OrganizerActions } from '@/features/organize';
 import { hasErrorCode, useRefetchOnScreenFocus } from '@/shared/api';
 import { EmptyState, Header, QueryPlaceholder, Screen, StaleDataNotice } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation';
@@ -84,6 +85,7 @@ export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'Timeslo
       <ScheduleCard timeslot={timeslot} />
       <CountsCard timeslot={timeslot} />
       <ChallengeEntryCard timeslot={timeslot} />
+      <OrganizerActions timeslot={timeslot} />
       <GuestsCard timeslot={timeslot} />
       <TimeslotTabs timeslot={timeslot} />
     </Screen>
