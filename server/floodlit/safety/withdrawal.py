@@ -12,7 +12,7 @@ from floodlit.core.database import db
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.notifications.operations import create_notifications
 from floodlit.series.lifecycle import release_organizer_series
-from floodlit.timeslots.models import ACTIVE_STATES, Attendance, CancellationReason, Timeslot
+from floodlit.timeslots.models import Attendance, CancellationReason, Interest, Timeslot
 from floodlit.timeslots.spots import lock_timeslot
 from floodlit.venues.models import Venue, VenueManager
 from floodlit.venues.queries import list_manager_ids
@@ -31,13 +31,12 @@ def _appoint_successor(venue: Venue) -> UUID | None:
 
 
 def _lock_upcoming_timeslots(user: User) -> list[Timeslot]:
-    """Lock what the user organizes and attends in one pass, in id order, to avoid deadlocks."""
+    """Lock every timeslot that will change in one pass, in id order, to avoid deadlocks."""
     organized_ids = select(Timeslot.id).where(Timeslot.organizer_id == user.id)
-    attended_ids = select(Attendance.timeslot_id).where(
-        Attendance.user_id == user.id, Attendance.state.in_(ACTIVE_STATES)
-    )
+    attended_ids = select(Attendance.timeslot_id).where(Attendance.user_id == user.id)
+    starred_ids = select(Interest.timeslot_id).where(Interest.user_id == user.id)
     query = select(Timeslot.id).where(
-        Timeslot.id.in_(organized_ids.union(attended_ids)),
+        Timeslot.id.in_(organized_ids.union(attended_ids, starred_ids)),
         Timeslot.starts_at > get_current_time(),
         Timeslot.cancelled_at.is_(None),
     )

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ManageVenuesRow } from '@/features/manager';
 import { PayoutAccountRow } from '@/features/payouts';
 import { useGetMeQuery } from '@/shared/api/generated';
 import { Card, ListRow } from '@/shared/components';
@@ -13,6 +14,7 @@ export function ProfileMenu() {
   return (
     <>
       <Card padding="rows">
+        <ManageVenuesRow />
         {role === 'moderator' && (
           <ListRow
             icon="shield-checkmark-outline"
