@@ -1,15 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
-from functools import cache
 from typing import Annotated
 from uuid import UUID
-from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from floodlit.adapters.feeds import FeedErrorCode
 from floodlit.core.schemas import RequestSchema, Schema
+from floodlit.core.time_zones import TimeZoneName
 from floodlit.imports.urls import MAX_URL_LENGTH, parse_web_url
 
 
@@ -26,17 +25,6 @@ def validate_typed_url(text: str) -> str:
     return url
 
 
-@cache
-def get_time_zone_names() -> dict[str, str]:
-    return {name.lower(): name for name in available_timezones()}
-
-
-def validate_time_zone(name: str) -> str:
-    if name.lower() not in get_time_zone_names():
-        raise PydanticCustomError("unknown_time_zone", "Input should be an IANA time zone")
-    return get_time_zone_names()[name.lower()]
-
-
 WebUrl = Annotated[str, Field(max_length=MAX_URL_LENGTH), AfterValidator(validate_typed_url)]
 
 
@@ -44,7 +32,7 @@ class FeedSettings(RequestSchema):
     name: str = Field(min_length=1, max_length=40)
     url: WebUrl
     page_url: WebUrl
-    time_zone: Annotated[str, Field(max_length=60), AfterValidator(validate_time_zone)]
+    time_zone: TimeZoneName
     default_venue_id: UUID | None = None
 
 
