@@ -6,17 +6,22 @@ import { defineConfig } from '@playwright/test';
 import { E2E_API_URL, E2E_PREVIEW_URL } from './dev/scripts/environment';
 import { SCREENSHOT_LANGUAGE, SCREENSHOT_WIDTH } from './e2e/support/captureScreen';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference: the headless shell uses the least CPU.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const LOCALES: Record<string, string> = { en: 'en-GB', es: 'es-ES', pt: 'pt-BR' };
 const isCi = Boolean(process.env.CI);
 
 function findChromiumPath(): string {
-  const chromiumPath =
-    process.env.CHROMIUM_PATH ||
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
-      .find(existsSync);
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = CHROMIUM_COMMANDS.flatMap((command) =>
+    directories.map((directory) => path.join(directory, command)),
+  );
+  const chromiumPath = process.env.CHROMIUM_PATH || candidatePaths.find(existsSync);
   if (!chromiumPath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return chromiumPath;
 }

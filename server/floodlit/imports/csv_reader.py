@@ -29,6 +29,7 @@ _HEADER_SPELLINGS = {
 _TAGS_BY_HEADER = {
     spelling: tag for tag, spellings in _HEADER_SPELLINGS.items() for spelling in spellings.split()
 }
+_TOTAL_LABELS = {"total", "totals", "subtotal", "grand total", "sum", "average"}
 _COORDINATE_PATTERN = re.compile(r"([+-]?(?:\d+\.?\d*|\.\d+)(?:E[+-]\d+)?) ?°? ?([NSEW]?)")
 
 
@@ -92,6 +93,9 @@ def _read_row(number: int, cells: list[str], tags: list[str | None]) -> Record |
     if any(cells[len(tags) :]):
         reason = f"{len(cells)} cells under {len(tags)} headers: quote cells that contain a comma"
         return Skip(number, reason)
+    first_cell = next(filter(None, cells))
+    if first_cell.lower().rstrip(":") in _TOTAL_LABELS:
+        return Skip(number, f"a spreadsheet's {first_cell!r} row, not a venue")
     values = {tag: cell for tag, cell in zip(tags, cells, strict=False) if tag}
     lat = _parse_coordinate(values.get("lat", ""), "NS")
     lng = _parse_coordinate(values.get("lng", ""), "EW")

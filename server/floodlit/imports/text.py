@@ -1,5 +1,8 @@
 """Turns text from an outside source into text that the app can show."""
 
+import re
+import unicodedata
+
 from bs4 import BeautifulSoup
 from markdown_it import MarkdownIt
 
@@ -8,6 +11,7 @@ from floodlit.venues.schemas import MAX_NAME_LENGTH
 MIN_NAME_LENGTH = 3
 DEFAULT_VENUE_NAME = "Soccer pitch"
 
+_CONTROL_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1b\x7f]")
 _markdown = MarkdownIt("commonmark", {"html": True})
 
 
@@ -16,7 +20,8 @@ def truncate_text(text: str, max_length: int) -> str:
 
 
 def clean_line(text: str) -> str:
-    return " ".join(text.replace("\x00", "").split())
+    words = _CONTROL_PATTERN.sub("", unicodedata.normalize("NFC", text)).split()
+    return " ".join(words)
 
 
 def convert_to_plain_text(markup: str) -> str:

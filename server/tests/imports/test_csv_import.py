@@ -15,6 +15,7 @@ Campo São João, Norte;-23,5505;-46,6333;sand;no;no
 Haggerston Park;51,533;-0,067;artificial;yes;yes
 """,
     "byte-order mark and CRLF": "\ufeff" + CLEAN_CSV.replace("\n", "\r\n"),
+    "decomposed accents": CLEAN_CSV.replace("ã", "a\u0303"),
     "other header case": CLEAN_CSV.replace("name,lat,lng", " NAME ,Latitude,LON"),
     "empty rows": "\n" + CLEAN_CSV.replace("\n", "\n\n,,,,,\n"),
     "title row": "Pitches of 2030,,,,,\nsep=,\n" + CLEAN_CSV,
@@ -42,6 +43,7 @@ def test_spreadsheet_variant_gives_the_same_venues(import_venue_file, list_venue
         ("Cage,51.533.200,1", "lat='51.533.200' and lng='1' are not both decimal degrees"),
         ("Cage,0.067 W,51.533 N", "lat='0.067 W' and lng='51.533 N' are not both decimal degrees"),
         ("Cage,151.2,-33.8", "lat=151.2 and lng=-33.8 are not WGS 84 degrees"),
+        ("Total,78.7,-47.2", "a spreadsheet's 'Total' row, not a venue"),
         ("Cage,0,0", "lat=0 and lng=0 are a placeholder, not a location"),
         ("Cage,51,533,-0,067", "5 cells under 3 headers: quote cells that contain a comma"),
     ],
