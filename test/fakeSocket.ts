@@ -6,7 +6,7 @@ import { act } from '@testing-library/react-native';
 type EventHandler = (eventName: string, payload: never) => Promise<unknown> | unknown;
 
 class FakeSocket {
-  private readonly listeners = new EventEmitter();
+  private readonly listeners = new EventEmitter().setMaxListeners(0);
   private handleEvent: EventHandler = () => undefined;
   id: string | undefined;
   connected = false;
