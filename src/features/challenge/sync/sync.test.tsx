@@ -23,6 +23,9 @@ import { useQueueSync } from './useQueueSync';
 const CHALLENGE_ID = 'timeslot-id';
 const SETUP = { teams: buildChallengeTeams(3), teamSize: 1, matchMinutes: 7, playoffs: false };
 
+// Retries and flash messages wait on timers.
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+
 /** Deduplicates and reduces events as the server does. */
 function createFakeServer() {
   const server = {

@@ -8,6 +8,9 @@ import { GameChatScreen } from './GameChatScreen';
 
 const TIMESLOT_ID = 'timeslot-id';
 
+// The list and flash messages start timers that would outlive a test.
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+
 function buildMessage(overrides: Partial<ChatMessage> = {}): ChatMessage {
   return {
     id: 'message-id',
@@ -57,7 +60,7 @@ it('shows a sent message once when the socket repeats it', async () => {
 });
 
 it('marks the newest message as read', async () => {
-  const request = stubEndpoint('markChatRead', undefined);
+  const request = stubEndpoint('markChatRead', null);
 
   await renderChat([buildMessage()]);
 
