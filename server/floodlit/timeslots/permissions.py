@@ -18,7 +18,7 @@ def build_manager_condition(user_id: UUID | SQLColumnExpression[UUID]) -> Column
     is_venue_manager = (
         exists()
         .where(VenueManager.venue_id == Timeslot.venue_id, VenueManager.user_id == user_id)
-        .correlate(Timeslot)
+        .correlate_except(VenueManager)
     )
     is_organizer = Timeslot.organizer_id.is_not_distinct_from(user_id)
     return is_organizer | (Timeslot.is_venue_game & is_venue_manager)

@@ -22,7 +22,6 @@ from floodlit.accounts.models import User
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, split_page
 from floodlit.core.sql import NOW, VIEWER_ID, AnyRow, AnySelect, aggregate_as_json_array
-from floodlit.core.sql import fetch_rows as fetch_rows
 from floodlit.timeslots import rules
 from floodlit.timeslots.models import (
     Attendance,

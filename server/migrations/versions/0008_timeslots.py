@@ -56,6 +56,8 @@ def create_venue_copy_triggers() -> None:
     op.execute("""
         CREATE FUNCTION refresh_venue_timeslots() RETURNS trigger LANGUAGE plpgsql AS $$
         BEGIN
+            -- In order of id, as every transaction that locks several timeslots.
+            PERFORM FROM timeslots WHERE venue_id = NEW.id ORDER BY id FOR NO KEY UPDATE;
             UPDATE timeslots SET venue_id = NEW.id WHERE venue_id = NEW.id;
             RETURN NULL;
         END $$
