@@ -62,6 +62,7 @@ test('running, failing and paused feeds, then offline', async ({ page }) => {
   await captureScreen(page, 'imports-states');
 
   await goOffline(page);
+  await expect(page.getByText(translate('common:offline.banner'))).toBeVisible();
   await captureScreen(page, 'imports-offline');
 });
 
