@@ -7,7 +7,10 @@ const NETWORK_LOG_PATTERN =
 // react-native-web delivers onLayout from a timer, so FlashList can get it for a removed row.
 const STALE_LAYOUT_MESSAGE = 'index out of bounds, not enough layouts';
 
-function recordBrowserErrors(context: BrowserContext, errors: string[]): void {
+async function prepareContext(context: BrowserContext, errors: string[]): Promise<void> {
+  // The headless shell fires no change event on navigator.connection. Without that object, NetInfo
+  // listens to the window's online and offline events.
+  await context.addInitScript('delete Navigator.prototype.connection');
   context.on('weberror', (webError) => {
     const { message, stack } = webError.error();
     if (message !== STALE_LAYOUT_MESSAGE) errors.push(stack ?? message);
@@ -30,7 +33,7 @@ export const test = baseTest.extend<Fixtures>({
   browserErrors: [
     async ({ context }, runTest) => {
       const errors: string[] = [];
-      recordBrowserErrors(context, errors);
+      await prepareContext(context, errors);
       await runTest(errors);
       await context.unrouteAll({ behavior: 'ignoreErrors' });
       expect(errors, 'console errors and uncaught exceptions').toEqual([]);
@@ -42,7 +45,7 @@ export const test = baseTest.extend<Fixtures>({
     await runTest(async () => {
       const context = await browser.newContext();
       contexts.push(context);
-      recordBrowserErrors(context, browserErrors);
+      await prepareContext(context, browserErrors);
       return context.newPage();
     });
     for (const context of contexts) {
