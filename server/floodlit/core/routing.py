@@ -65,7 +65,7 @@ class ApiView:
         if schema := self.input_schemas.get("query"):
             arguments["query"] = schema.model_validate(_read_query(schema))
         if schema := self.input_schemas.get("body"):
-            arguments["body"] = schema.model_validate_json(request.get_data() or "{}")
+            arguments["body"] = schema.model_validate_json(_read_body() or "{}")
         if schema := self.input_schemas.get("form"):
             db.session.commit()  # Frees the connection while a slow upload arrives.
             arguments["form"] = schema.model_validate(
@@ -75,6 +75,13 @@ class ApiView:
 
     def build_response(self, response_body: str) -> Response:
         return Response(response_body, self.status, mimetype="application/json")
+
+
+def _read_body() -> bytes:
+    body = request.get_data()
+    # A chunked body is cut at the limit, and only a read beyond it raises the 413.
+    request.stream.read(1)
+    return body
 
 
 def _read_query(schema: type[RequestSchema]) -> dict[str, Any]:
