@@ -4,6 +4,7 @@ import pytest
 from PIL import Image
 
 from dev.fakes.google_identity import FakeGoogleIdentity
+from floodlit.core.rate_limits import limiter
 from tests.access.routes_table import ROUTES
 from tests.access.scenario import ScenarioBuilder
 from tests.fixtures.app import delete_all_rows
@@ -18,6 +19,7 @@ def scenario_builder(request, adapters, processor, mailer, photo_store, feed_cli
 @pytest.fixture
 def build_scenario(scenario_builder, settings, monkeypatch):
     """Return a function that replaces all rows with a new scenario."""
+    monkeypatch.setattr(limiter, "enabled", False)
     for name in ("ios_app_id", "android_package", "android_certificate_fingerprint"):
         monkeypatch.setattr(settings, name, "configured")
 

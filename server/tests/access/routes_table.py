@@ -26,6 +26,8 @@ class Row:
     body: dict | None = None
     query: dict = field(default_factory=dict)
     path: dict = field(default_factory=dict)
+    # The rule that refuses some of the allowed roles after they have passed the access check.
+    refusal_codes: tuple = ()
 
 
 _START = get_current_time() + timedelta(days=4)
@@ -50,9 +52,12 @@ PUBLIC_ROUTES = {
     "sign_in": Row(EVERYONE, _EMAIL | {"password": PASSWORD}),
     "sign_in_with_google": Row(EVERYONE, {"idToken": "new@example.com"}),
     "send_password_reset_code": Row(EVERYONE, _EMAIL),
-    "reset_password": Row(EVERYONE, _EMAIL | {"code": "000000", "password": PASSWORD}),
+    "reset_password": Row(
+        EVERYONE, _EMAIL | {"code": "000000", "password": PASSWORD}, refusal_codes=("invalid_code",)
+    ),
     "show_game": Row(EVERYONE),
     "show_venue": Row(EVERYONE),
+    "static": Row(EVERYONE, path={"filename": "page.css"}),
     "show_checkout_return": Row(EVERYONE),
     "get_apple_association": Row(EVERYONE),
     "get_android_association": Row(EVERYONE),
@@ -68,9 +73,11 @@ ACCOUNT_ROUTES = {
     "change_email": Row(SIGNED_IN, {"email": "new@example.com", "password": PASSWORD}),
     "change_password": Row(SIGNED_IN, {"currentPassword": PASSWORD, "newPassword": "another one"}),
     "send_email_verification_code": Row(SIGNED_IN),
-    "verify_email": Row(SIGNED_IN, {"code": "000000"}),
+    "verify_email": Row(SIGNED_IN, {"code": "000000"}, refusal_codes=("invalid_code",)),
     "upload_photo": Row(SIGNED_IN),
-    "set_profile_photo": Row(SIGNED_IN, {"photoId": "{upload_id}"}),
+    "set_profile_photo": Row(
+        SIGNED_IN, {"photoId": "{upload_id}"}, refusal_codes=("photo_not_found",)
+    ),
     "delete_profile_photo": Row(SIGNED_IN),
     "list_notifications": Row(SIGNED_IN),
     "get_unread_notification_count": Row(SIGNED_IN),
@@ -98,11 +105,15 @@ VENUE_ROUTES = {
     # The attendee added the pending venue.
     "get_venue": Row(ATTENDEE | MODERATOR, path=_PENDING_VENUE),
     "report_venue": Row(SIGNED_IN, _REASON),
-    "claim_venue": Row(SIGNED_IN, {"message": "I run this pitch"}),
+    "claim_venue": Row(
+        SIGNED_IN, {"message": "I run this pitch"}, refusal_codes=("already_manager",)
+    ),
     "follow_venue": Row(SIGNED_IN),
     "unfollow_venue": Row(SIGNED_IN),
     "list_followed_venues": Row(SIGNED_IN),
-    "add_venue_photos": Row(MANAGER | MODERATOR, {"photoIds": ["{upload_id}"]}),
+    "add_venue_photos": Row(
+        MANAGER | MODERATOR, {"photoIds": ["{upload_id}"]}, refusal_codes=("photo_not_found",)
+    ),
     "remove_venue_photo": Row(MANAGER | MODERATOR),
     "list_managed_venues": Row(SIGNED_IN),
     "get_dashboard": Row(MANAGER),
@@ -145,15 +156,17 @@ TIMESLOT_ROUTES = {
     "list_unread_chats": Row(SIGNED_IN),
     # The attendee sent the message.
     "delete_message": Row(ATTENDEE),
-    "report_message": Row(MEMBERS, {"reason": "spam"}),
+    "report_message": Row(MEMBERS, {"reason": "spam"}, refusal_codes=("cannot_report_self",)),
 }
 
 PAYMENT_ROUTES = {
-    "start_checkout": Row(SIGNED_IN),
+    "start_checkout": Row(SIGNED_IN, refusal_codes=("already_going", "payment_not_required")),
     "list_payments": Row(SIGNED_IN),
     "get_payment": Row(ATTENDEE),
     "get_payout_overview": Row(SIGNED_IN),
-    "request_payout_account": Row(SIGNED_IN, {"holderName": "Ana Costa"}),
+    "request_payout_account": Row(
+        SIGNED_IN, {"holderName": "Ana Costa"}, refusal_codes=("payout_account_active",)
+    ),
     "list_ledger_entries": Row(SIGNED_IN),
 }
 
@@ -186,7 +199,9 @@ MODERATION_ROUTES = {
     "list_payout_queue": Row(MODERATOR),
     "activate_payout_account": Row(MODERATOR, {"processorReference": "acct_2"}),
     "reject_payout_account": Row(MODERATOR, _REASON),
-    "record_payout": Row(MODERATOR, {"amountMinor": 100, "currency": "GBP"}),
+    "record_payout": Row(
+        MODERATOR, {"amountMinor": 100, "currency": "GBP"}, path={"user_id": "{organizer_id}"}
+    ),
     "list_failing_refunds": Row(MODERATOR),
     "retry_refund": Row(MODERATOR),
     "list_safety_reports": Row(MODERATOR),

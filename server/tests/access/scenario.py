@@ -5,6 +5,7 @@ from datetime import timedelta
 from functools import cache
 from itertools import count
 
+from dev.fakes.payments.processor import FakePayment
 from floodlit.accounts.models import Role
 from floodlit.accounts.passwords import hash_password
 from floodlit.chat.operations import post_message
@@ -65,6 +66,7 @@ class ScenarioBuilder:
         self.challenge = self.start_challenge(self.timeslot, [self.users["attendee"]])
         db.session.commit()
         ids |= {
+            "organizer_id": self.users["organizer"].id,
             "venue_id": self.venue.id,
             "timeslot_id": self.timeslot.id,
             "payment_id": payment.id,
@@ -79,11 +81,12 @@ class ScenarioBuilder:
             role: self.create_user(
                 email=f"{role}@example.com",
                 email_verified_at=get_current_time(),
-                password_hash=get_password_hash(),
                 role=Role.MODERATOR if role == "moderator" else Role.PLAYER,
             )
             for role in roles
         }
+        for user in self.users.values():
+            user.password_hash = get_password_hash()
 
     def create_game(self, **overrides):
         defaults = {"venue": self.venue, "organizer": self.users["organizer"]}
@@ -165,6 +168,11 @@ class ScenarioBuilder:
         self.create_paid_spot(past_game, self.users["attendee"])
         refunded_payment = self.create_paid_spot(past_game, self.create_user())
         refund = Refund(payment=refunded_payment, reason=RefundReason.LEFT, failure_count=9)
+        self.processor.add_payment(
+            FakePayment(
+                payment_id=str(refunded_payment.id), amount=650, currency="GBP", status="succeeded"
+            )
+        )
         first_date = get_current_time().date() + timedelta(days=1)
         series = SeriesCreation(
             venue_id=self.venue.id,

@@ -5,11 +5,10 @@ from floodlit.core.realtime import socketio
 from tests.access.routes_table import EVERYONE, ROUTES, SIGNED_IN, SOCKET_EVENTS
 
 
-def get_outcome(status, code):
-    """A rule's 409 or 422 counts as allowed, because the request got past the access check."""
+def get_outcome(status, code, refusal_codes=()):
     if status in (401, 403, 404):
         return "denied"
-    if status < 300 or (status in (409, 422) and code != "validation_failed"):
+    if status < 300 or code in refusal_codes:
         return "allowed"
     return f"{status} {code}"
 
@@ -30,16 +29,18 @@ def test_every_socket_event_has_a_row():
 
 @pytest.mark.parametrize("view_name", ROUTES)
 def test_route_admits_only_its_roles(view_name, build_scenario, create_client, send_table_request):
-    scenario, outcomes = None, {}
+    row, scenario, outcomes = ROUTES[view_name], None, {}
 
     for role in sorted(EVERYONE):
         scenario = scenario or build_scenario()
         response = send_table_request(create_client(scenario.users.get(role)), view_name, scenario)
-        outcomes[role] = get_outcome(response.status_code, get_error_code(response))
+        outcomes[role] = get_outcome(
+            response.status_code, get_error_code(response), row.refusal_codes
+        )
         if response.status_code < 300 and response.request.method != "GET":
             scenario = None
 
-    assert outcomes == get_expected_outcomes(ROUTES[view_name].allowed_roles)
+    assert outcomes == get_expected_outcomes(row.allowed_roles)
 
 
 def get_error_code(response):

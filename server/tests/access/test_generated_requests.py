@@ -13,7 +13,6 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from floodlit.core.rate_limits import limiter
 from floodlit.openapi import build_document
 from tests.access.conftest import fill_ids
 from tests.access.routes_table import ROUTES
@@ -31,8 +30,7 @@ schema.config.generation.update(allow_x00=True)
 
 
 @pytest.fixture
-def scenario(build_scenario, monkeypatch):
-    monkeypatch.setattr(limiter, "enabled", False)
+def scenario(build_scenario):
     return build_scenario()
 
 

@@ -4,7 +4,6 @@ import json
 
 import pytest
 
-from floodlit.core.rate_limits import limiter
 from floodlit.core.routing import ApiView
 from tests.access.conftest import fill_ids
 from tests.access.routes_table import ROUTES
@@ -28,9 +27,8 @@ def build_requests(view, row, ids):
 
 @pytest.mark.parametrize("view_name", ROUTES)
 def test_bad_value_is_never_a_server_error(
-    view_name, app, rules_by_view_name, build_scenario, create_client, monkeypatch
+    view_name, app, rules_by_view_name, build_scenario, create_client
 ):
-    monkeypatch.setattr(limiter, "enabled", False)
     rule, row, scenario = rules_by_view_name[view_name], ROUTES[view_name], build_scenario()
     view = app.view_functions[rule.endpoint]
     client = create_client(scenario.users.get(max(row.allowed_roles, default=None)))
