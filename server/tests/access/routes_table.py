@@ -156,7 +156,7 @@ TIMESLOT_ROUTES = {
     "list_unread_chats": Row(SIGNED_IN),
     # The attendee sent the message.
     "delete_message": Row(ATTENDEE),
-    "report_message": Row(MEMBERS, {"reason": "spam"}, refusal_codes=("cannot_report_self",)),
+    "report_message": Row(MEMBERS, {"reason": "spam"}, refusal_codes=("target_is_self",)),
 }
 
 PAYMENT_ROUTES = {
