@@ -62,7 +62,7 @@ test('running, failing and paused feeds, then offline', async ({ page }) => {
   await captureScreen(page, 'imports-states');
 
   await goOffline(page);
-  await expect(page.getByText(translate('common:offline.banner'))).toBeVisible();
+  await expect(page.getByText(translate('common:offline.banner')).last()).toBeVisible();
   await captureScreen(page, 'imports-offline');
 });
 
