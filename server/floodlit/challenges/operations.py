@@ -18,7 +18,7 @@ from floodlit.challenges.schemas import (
     EventAcknowledgement,
     EventEnvelope,
 )
-from floodlit.challenges.state_schemas import ChallengePhase, ChallengeState
+from floodlit.challenges.state_schemas import ChallengePhase
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, ForbiddenError, UnprocessableError
 from floodlit.core.sql import VIEWER_ID, AnyRow, fetch_rows
@@ -113,7 +113,8 @@ def _use_sequence_number(snapshot: ChallengeSnapshot, event: EventEnvelope) -> N
 def _apply_event(event: EventEnvelope, snapshot: ChallengeSnapshot, row: AnyRow) -> None:
     if not isinstance(event, ChallengeEvent):
         raise ActionRejectedError("validation_failed")
-    if isinstance(event.action, KickOffAction) and row.cancelled_at:
+    is_cancelled = row.cancelled_at and row.cancelled_at <= event.action.occurred_at
+    if is_cancelled and isinstance(event.action, KickOffAction):
         raise ActionRejectedError(JoinRefusal.CANCELLED)
     resolve_players(event.challenge_id, event.action)
     snapshot.state = reduce_challenge(snapshot.state, event.action)
@@ -126,7 +127,7 @@ def _apply_event(event: EventEnvelope, snapshot: ChallengeSnapshot, row: AnyRow)
 
 
 def _save_snapshot(snapshot: ChallengeSnapshot) -> None:
-    state: ChallengeState | None = snapshot.state
+    state = snapshot.state
     values = {
         "challenge_id": snapshot.challenge_id,
         "phase": state.phase if state else ChallengePhase.SETUP,

@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from flask_socketio import join_room, leave_room
-from sqlalchemy import delete, func, select
+from flask_socketio import join_room, rooms
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
+from floodlit.accounts.models import SessionSocket
 from floodlit.accounts.sockets import get_socket_id
 from floodlit.challenges.action_schemas import ClockAction, EndMatchAction, ScoreTapAction
 from floodlit.challenges.models import ChallengeViewer
@@ -19,9 +20,10 @@ from floodlit.challenges.schemas import (
     StandingsUpdate,
 )
 from floodlit.challenges.standings import get_standings
-from floodlit.core.database import db, run_after_commit
-from floodlit.core.realtime import socketio
+from floodlit.core.database import db
+from floodlit.core.realtime import emit_after_commit
 from floodlit.core.schemas import Schema
+from floodlit.core.sql import VIEWER_ID
 from floodlit.timeslots.models import Timeslot
 
 # These change the live match and nothing else.
@@ -38,6 +40,18 @@ EXCLUDED_SOCKET_IDS = (
     .scalar_subquery()
 )
 
+# The row stays until the socket closes, so a socket in the room is never without one.
+_VIEWER_INSERT = (
+    insert(ChallengeViewer)
+    .from_select(
+        ["challenge_id", "user_id", "socket_id"],
+        select(CHALLENGE_ID, VIEWER_ID, SessionSocket.socket_id)
+        .where(SessionSocket.socket_id == bindparam("sid"))
+        .with_for_update(read=True, key_share=True),
+    )
+    .on_conflict_do_nothing()
+)
+
 
 def get_room_name(challenge_id: UUID) -> str:
     return f"challenge:{challenge_id}"
@@ -46,24 +60,13 @@ def get_room_name(challenge_id: UUID) -> str:
 def add_viewer(challenge_id: UUID, user_id: UUID) -> ChallengeView:
     """Enter the room and return a snapshot that is read afterwards, so no event falls between."""
     get_challenge_view(challenge_id, user_id)
-    db.session.execute(
-        insert(ChallengeViewer)
-        .values(challenge_id=challenge_id, socket_id=get_socket_id(), user_id=user_id)
-        .on_conflict_do_nothing()
-    )
+    parameters = {"challenge_id": challenge_id, "viewer_id": user_id, "sid": get_socket_id()}
+    db.session.connection().execute(_VIEWER_INSERT, parameters)
     db.session.commit()
-    join_room(get_room_name(challenge_id))
+    # A socket that has closed in the meantime is not even in its own room.
+    if rooms():
+        join_room(get_room_name(challenge_id))
     return get_challenge_view(challenge_id, user_id)
-
-
-def remove_viewer(challenge_id: UUID) -> None:
-    leave_room(get_room_name(challenge_id))
-    db.session.execute(
-        delete(ChallengeViewer).where(
-            ChallengeViewer.challenge_id == challenge_id,
-            ChallengeViewer.socket_id == get_socket_id(),
-        )
-    )
 
 
 def broadcast_event(
@@ -83,10 +86,5 @@ def broadcast_event(
         standings = get_standings(state) if state else []
         payloads["standings:update"] = StandingsUpdate(snapshot=snapshot, standings=standings)
 
-    def emit_payloads() -> None:
-        room = get_room_name(event.challenge_id)
-        for name, payload in payloads.items():
-            data = payload.model_dump(mode="json")
-            socketio.emit(name, data, to=room, skip_sid=excluded_socket_ids)
-
-    run_after_commit(emit_payloads)
+    for name, payload in payloads.items():
+        emit_after_commit(name, payload, get_room_name(event.challenge_id), excluded_socket_ids)

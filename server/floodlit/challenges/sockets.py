@@ -1,9 +1,10 @@
+from flask_socketio import leave_room
 from pydantic import ValidationError
 
 from floodlit.accounts.models import User
 from floodlit.accounts.socket_events import socket_event
 from floodlit.challenges.operations import submit_event
-from floodlit.challenges.rooms import add_viewer, remove_viewer
+from floodlit.challenges.rooms import add_viewer, get_room_name
 from floodlit.challenges.schemas import (
     ChallengeEvent,
     ChallengeReference,
@@ -26,7 +27,7 @@ def join_challenge(user: User, payload: object) -> ChallengeView:
 
 @socket_event("challenge:leave")
 def leave_challenge(_user: User, payload: object) -> None:
-    remove_viewer(ChallengeReference.model_validate(payload).challenge_id)
+    leave_room(get_room_name(ChallengeReference.model_validate(payload).challenge_id))
 
 
 @socket_event("score:tap")

@@ -1,7 +1,6 @@
 """The reducer's state. The table, the rotation and the best team derive from `matches`."""
 
 from enum import StrEnum
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -54,7 +53,7 @@ class ChallengePlayer(RequestSchema):
     user_id: UUID | None = Field(description="Null for a guest or a walk-in.")
     host_id: UUID | None = Field(description="The user who brought this guest.")
     display_name: str = Field(max_length=40, description="Empty after an account deletion.")
-    photo_url: Annotated[str, Field(max_length=300)] | None
+    photo_url: str | None
     position: Position
     skill: Skill
 

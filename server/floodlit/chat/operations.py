@@ -10,9 +10,9 @@ from floodlit.chat.models import ChatReadMarker, Message
 from floodlit.chat.queries import get_visible_message
 from floodlit.chat.schemas import ChatMessage, MessageRemoval
 from floodlit.core.clock import get_current_time
-from floodlit.core.database import db, run_after_commit
+from floodlit.core.database import db
 from floodlit.core.errors import ForbiddenError
-from floodlit.core.realtime import socketio
+from floodlit.core.realtime import emit_after_commit
 from floodlit.core.schemas import Schema
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.timeslots.models import Timeslot
@@ -26,10 +26,7 @@ def _emit_to_users(event_name: str, payload: Schema, user_ids: list[UUID]) -> No
     socket_query = (
         select(SessionSocket.socket_id).join(UserSession).where(UserSession.user_id.in_(user_ids))
     )
-    data = payload.model_dump(mode="json")
-    # An empty `to` would broadcast to every socket.
-    if socket_ids := list(db.session.scalars(socket_query)):
-        run_after_commit(lambda: socketio.emit(event_name, data, to=socket_ids))  # type: ignore[arg-type]
+    emit_after_commit(event_name, payload, list(db.session.scalars(socket_query)))
 
 
 def post_message(timeslot_id: UUID, sender: User, text: str) -> ChatMessage:

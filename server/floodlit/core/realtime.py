@@ -9,9 +9,14 @@ from floodlit.core.settings import Settings
 socketio = SocketIO()
 
 
-def emit_after_commit(event: str, payload: Schema, room: str) -> None:
+def emit_after_commit(
+    event: str, payload: Schema, to: str | list[str], excluded_socket_ids: list[str] | None = None
+) -> None:
+    """Send to a room, or to a list of socket ids."""
     data = payload.model_dump(mode="json")
-    run_after_commit(lambda: socketio.emit(event, data, to=room))
+    # Socket.IO takes an empty `to` for every socket. Its stubs omit the list.
+    if to:
+        run_after_commit(lambda: socketio.emit(event, data, to=to, skip_sid=excluded_socket_ids))  # type: ignore[arg-type]
 
 
 def init_realtime(app: Flask, settings: Settings) -> None:

@@ -137,10 +137,19 @@ def test_queue_syncs_after_the_game_has_finished(create_timeslot, start_challeng
 
 
 def test_cancelled_game_cannot_kick_off(create_timeslot):
-    timeslot = create_timeslot(cancelled_at=get_current_time())
+    timeslot = create_timeslot(cancelled_at=get_current_time() - timedelta(hours=1))
     event = ChallengeSession(timeslot.id).kick_off(build_teams(2))
 
     assert submit_event(event, timeslot.organizer_id).rejection_code == "timeslot_cancelled"
+
+
+def test_kick_off_from_before_the_cancellation_still_syncs(create_timeslot):
+    timeslot = create_timeslot(cancelled_at=get_current_time())
+    session = ChallengeSession(timeslot.id, start_time=get_current_time() - timedelta(hours=1))
+
+    submit_event(session.kick_off(build_teams(2)), timeslot.organizer_id)
+
+    assert read_state(timeslot) == session.state
 
 
 def test_right_to_write_is_checked_on_every_event(timeslot, start_challenge, create_user):
