@@ -43,6 +43,7 @@ test('messages sent during an outage appear on reconnecting', async ({ page }) =
   await signIn(page, tom, `/games/${timeslotId}/chat`);
   await expect(page.getByText('No messages yet')).toBeVisible();
   await goOffline(page);
+  await expect(page.getByText('Reconnect to send')).toBeVisible();
   await postMessage(organizer, 'Pitch 2 tonight');
 
   await goOnline(page);

@@ -33,6 +33,7 @@ test('conversation', async ({ page }) => {
 
   await page.getByRole('textbox').fill('');
   await goOffline(page);
+  await expect(page.getByText(translate('chat:composer.offline'))).toBeVisible();
   await captureScreen(page, 'chat-offline');
 
   await page.getByRole('button', { name: 'Yes, right by the pitch' }).click();

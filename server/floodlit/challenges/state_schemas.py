@@ -1,5 +1,9 @@
-"""The reducer's state. The table, the rotation and the best team derive from `matches`."""
+"""The reducer's state. The table, the rotation and the best team derive from `matches`.
 
+Each event parses the whole state, so these schemas have no validator written in Python.
+"""
+
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -7,7 +11,7 @@ from pydantic import Field
 
 from floodlit.accounts.models import Position
 from floodlit.accounts.schemas import Skill
-from floodlit.core.schemas import Instant, RequestSchema, Schema
+from floodlit.core.schemas import Schema
 
 MAX_PLAYER_COUNT = 80
 
@@ -48,17 +52,19 @@ class UndoType(StrEnum):
     PLAYER_ADDED = "player_added"
 
 
-class ChallengePlayer(RequestSchema):
+class ChallengePlayer(Schema):
     id: UUID
     user_id: UUID | None = Field(description="Null for a guest or a walk-in.")
     host_id: UUID | None = Field(description="The user who brought this guest.")
-    display_name: str = Field(max_length=40, description="Empty after an account deletion.")
+    display_name: str = Field(
+        max_length=40, pattern=r"^[^\x00]*$", description="Empty after an account deletion."
+    )
     photo_url: str | None
     position: Position
     skill: Skill
 
 
-class ChallengeTeam(RequestSchema):
+class ChallengeTeam(Schema):
     """A team is named after its colour, in the reader's language."""
 
     id: UUID
@@ -78,9 +84,9 @@ class ChallengeMatch(MatchPairing):
     home_goals: int
     away_goals: int
     shootout_winner_id: UUID | None
-    started_at: Instant
-    ended_at: Instant | None
-    paused_at: Instant | None
+    started_at: datetime
+    ended_at: datetime | None
+    paused_at: datetime | None
     paused_ms: int = Field(description="The length of the pauses that have ended.")
 
 

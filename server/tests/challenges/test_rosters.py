@@ -61,6 +61,11 @@ def test_player_cannot_be_in_two_teams(timeslot):
         kick_off_with(timeslot, player, player)
 
 
+def test_name_with_nul_is_refused():
+    with pytest.raises(ValidationError, match="pattern"):
+        build_player(display_name="a\x00b")
+
+
 def test_anonymizing_erases_the_user_and_their_guest(timeslot, create_attendance):
     user = create_attendance(timeslot).user
     kick_off_with(timeslot, build_player(user), build_player(), build_player(host_id=user.id))

@@ -6,6 +6,7 @@ import { Button, EmptyState, QueryPlaceholder, SkeletonCards } from '@/shared/co
 
 import { useMessages } from '../hooks/useMessages';
 import { isChatMember, useUnreadMessageCount, type ChatGame } from '../hooks/useUnreadMessageCount';
+import { MembersOnlyState } from './MembersOnlyState';
 import { MessageBubble } from './MessageBubble';
 
 const PREVIEW_MESSAGE_COUNT = 3;
@@ -57,15 +58,4 @@ function LatestMessages({ timeslot }: { timeslot: ChatGame }) {
 /** The Chat tab of a game: its latest messages. Writing has a screen of its own. */
 export function ChatPanel({ timeslot }: { timeslot: ChatGame }) {
   return isChatMember(timeslot) ? <LatestMessages timeslot={timeslot} /> : <MembersOnlyState />;
-}
-
-export function MembersOnlyState() {
-  const { t } = useTranslation('chat');
-  return (
-    <EmptyState
-      icon="lock-closed-outline"
-      title={t('membersOnly.title')}
-      message={t('membersOnly.message')}
-    />
-  );
 }

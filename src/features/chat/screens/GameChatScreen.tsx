@@ -7,13 +7,13 @@ import { EmptyState, Header, QueryPlaceholder, Screen, StaleDataNotice } from '@
 import type { ScreenProps } from '@/shared/navigation';
 import { useIsOnline } from '@/state';
 
-import { MembersOnlyState } from '../components/ChatPanel';
+import { MembersOnlyState } from '../components/MembersOnlyState';
 import { MessageActions } from '../components/MessageActions';
 import { MessageComposer } from '../components/MessageComposer';
 import { MessageList } from '../components/MessageList';
 import { useMessages } from '../hooks/useMessages';
 
-export function GameChatScreen({ route }: ScreenProps<'GameChat'>) {
+export function GameChatScreen({ route, navigation }: ScreenProps<'GameChat'>) {
   const { timeslotId } = route.params;
   const { t } = useTranslation('chat');
   const isOnline = useIsOnline();
@@ -35,7 +35,7 @@ export function GameChatScreen({ route }: ScreenProps<'GameChat'>) {
     return (
       <Screen header={header}>
         {isRefused ? (
-          <MembersOnlyState />
+          <MembersOnlyState onViewGame={() => navigation.popTo('TimeslotDetail', { timeslotId })} />
         ) : (
           <QueryPlaceholder query={query} errorTitle={t('loadFailed')} />
         )}
