@@ -47,6 +47,14 @@ def test_reset_revokes_existing_sessions(create_client, user, reset_code, reset_
     assert client.get("/api/v1/me").status_code == 401
 
 
+def test_reset_unlinks_google_from_unverified_email(user, reset_code, reset_password):
+    user.google_subject = "subject-of-another-person"
+
+    reset_password(reset_code)
+
+    assert user.google_subject is None
+
+
 def test_code_accepts_separators(reset_code, reset_password):
     assert reset_password(f" {reset_code[:3]} - {reset_code[3:]}").status_code == 200
 

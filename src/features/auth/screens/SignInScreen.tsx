@@ -79,6 +79,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           value={mode}
           onChange={(nextMode) => {
             form.clearErrors();
+            signInResult.reset();
             setMode(nextMode);
           }}
         />
