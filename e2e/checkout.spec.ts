@@ -91,7 +91,7 @@ test('acceptance check 12: cancelling a paid game refunds every payer', async ({
   await signIn(page, host, `/games/${id}`);
 
   await page.getByRole('button', { name: /Cancel game/ }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel game' }).click();
+  await page.getByRole('button', { name: 'Cancel the game' }).click();
   await expect(page.getByText('The organizer cancelled this game.')).toBeVisible();
 
   for (const { api, paymentId } of payers) {

@@ -1,4 +1,16 @@
-// jest-expo mocks Expo's native modules. These are the others that the production entry loads.
+import { render, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { getLinkingURL } from 'expo-linking';
+import { getItemAsync } from 'expo-secure-store';
+
+import { httpClient } from '@/shared/api/httpClient';
+
+import createConfig from '../app.config';
+
+const mockGetCrashlytics = jest.fn();
+const mockRegisterRootComponent = jest.fn();
+
+// The native modules that jest-expo does not mock, or mocks without usable results.
 jest.mock('react-native-webview', () => ({ WebView: () => null }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
@@ -7,12 +19,40 @@ jest.mock('react-native-maps', () => ({
 }));
 jest.mock('@react-native-google-signin/google-signin', () => ({ GoogleSignin: {} }));
 jest.mock('@react-native-firebase/crashlytics', () => ({
-  getCrashlytics: jest.fn(),
-  recordError: jest.fn(),
+  getCrashlytics: mockGetCrashlytics,
+  recordError: (_crashlytics, error) => console.error(error),
 }));
-jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(async () => null) }));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {},
+}));
+jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn() }));
-jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: async () => ({ status: 'denied' }),
+  requestForegroundPermissionsAsync: async () => ({ status: 'denied' }),
+}));
+jest.mock('expo-notifications', () => {
+  const addListener = () => ({ remove: () => undefined });
+  return {
+    setNotificationHandler: () => undefined,
+    getPermissionsAsync: async () => ({ status: 'undetermined' }),
+    getLastNotificationResponse: () => null,
+    addPushTokenListener: addListener,
+    addNotificationReceivedListener: addListener,
+    addNotificationResponseReceivedListener: addListener,
+  };
+});
+
+// Each test evaluates index.ts again. Its imports are loaded once, because that takes seconds.
+for (const moduleName of ['react', '@/adapters/native', '@/App']) {
+  const loadedModule = jest.requireActual(moduleName);
+  jest.doMock(moduleName, () => loadedModule);
+}
+
+const expoModule = jest.requireActual('expo');
+jest.doMock('expo', () => ({ ...expoModule, registerRootComponent: mockRegisterRootComponent }));
 
 const OPTIONAL_SERVICE_VARIABLES = {
   EAS_PROJECT_ID: 'project-id',
@@ -29,44 +69,26 @@ const STORED_SESSION = JSON.stringify({
   isProfileComplete: true,
 });
 
-let cleanUpApp;
+const sendRequest = jest.fn(() => new Promise(() => undefined));
+httpClient.defaults.adapter = sendRequest;
 
-/** Evaluates app.config.ts with `variables`, then loads index.ts afresh and renders its root. */
+/** Evaluates app.config.ts with `variables`, then runs index.ts and renders its root. */
 function bootApp(variables, { storedSession = null, launchUrl = null } = {}) {
-  jest.resetModules();
-  jest.replaceProperty(process, 'env', {
-    NODE_ENV: 'test',
-    EXPO_OS: process.env.EXPO_OS,
-    ...variables,
-  });
-  const expoConfig = jest.requireActual('../app.config').default();
-  jest.doMock('expo-constants', () => ({
-    ...jest.requireActual('expo-constants'),
-    __esModule: true,
-    default: { expoConfig },
-  }));
-  jest.requireMock('expo-linking').getLinkingURL.mockReturnValue(launchUrl);
-  jest.requireMock('expo-secure-store').getItemAsync.mockResolvedValue(storedSession);
-  const sendRequest = jest.fn(() => new Promise(() => undefined));
-  jest.requireActual('@/shared/api/httpClient').httpClient.defaults.adapter = sendRequest;
-  const registerComponent = jest.spyOn(
-    jest.requireActual('react-native').AppRegistry,
-    'registerComponent',
-  );
+  const environment = jest.replaceProperty(process, 'env', variables);
+  Constants.expoConfig = createConfig();
+  environment.restore();
+  getItemAsync.mockResolvedValue(storedSession);
+  getLinkingURL.mockReturnValue(launchUrl);
 
-  jest.requireActual('../index');
+  jest.isolateModules(() => jest.requireActual('../index'));
 
-  const { render, cleanup } = jest.requireActual('@testing-library/react-native/pure');
-  cleanUpApp = cleanup;
-  const Root = registerComponent.mock.lastCall[1]();
-  return { ...render(jest.requireActual('react').createElement(Root)), sendRequest };
+  const [Root] = mockRegisterRootComponent.mock.lastCall;
+  render(<Root />);
 }
 
-beforeEach(() => jest.useFakeTimers());
-
-afterEach(() => {
-  cleanUpApp();
-  jest.restoreAllMocks();
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
 });
 
 describe.each([
@@ -76,30 +98,30 @@ describe.each([
   const isConfigured = variables === OPTIONAL_SERVICE_VARIABLES;
 
   it('boots to sign-in, with Google only if configured', async () => {
-    const app = bootApp(variables);
+    bootApp(variables);
 
-    expect(await app.findByRole('button', { name: 'Sign in' })).toBeTruthy();
-    expect(app.queryByRole('button', { name: 'Continue with Google' }) !== null).toBe(isConfigured);
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeTruthy();
+    expect(screen.queryByRole('button', { name: 'Continue with Google' }) !== null).toBe(
+      isConfigured,
+    );
   });
 
   it('boots to the tabs with a stored session, with Crashlytics only if configured', async () => {
-    const app = bootApp(variables, { storedSession: STORED_SESSION });
+    bootApp(variables, { storedSession: STORED_SESSION });
 
-    expect(await app.findByRole('tab', { name: 'My games' })).toBeTruthy();
-    expect(
-      jest.requireMock('@react-native-firebase/crashlytics').getCrashlytics,
-    ).toHaveBeenCalledTimes(isConfigured ? 1 : 0);
+    expect(await screen.findByRole('tab', { name: 'My games' })).toBeTruthy();
+    expect(mockGetCrashlytics).toHaveBeenCalledTimes(isConfigured ? 1 : 0);
   });
 });
 
 it.each(['floodlit://games/timeslot-id', 'https://floodlit.example/games/timeslot-id'])(
   'opens the game when %s launches the app',
   async (launchUrl) => {
-    const app = bootApp({}, { storedSession: STORED_SESSION, launchUrl });
+    bootApp({}, { storedSession: STORED_SESSION, launchUrl });
 
-    await app.findByRole('button', { name: 'Back' });
+    await screen.findByRole('button', { name: 'Back' });
 
-    expect(app.sendRequest).toHaveBeenCalledWith(
+    expect(sendRequest).toHaveBeenCalledWith(
       expect.objectContaining({ url: '/api/v1/timeslots/timeslot-id' }),
     );
   },
