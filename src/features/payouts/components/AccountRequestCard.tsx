@@ -34,7 +34,10 @@ export function AccountRequestCard({ account }: { account: PayoutQueueItem }) {
     <Card className="gap-3" accessibilityLabel={name}>
       <AccountHolder
         account={account}
-        detail={joinDetails(account.displayName, formatRelativeTime(account.requestedAt))}
+        detail={joinDetails(
+          account.displayName !== name && account.displayName,
+          formatRelativeTime(account.requestedAt),
+        )}
       />
       <View className="flex-row gap-2">
         <Button

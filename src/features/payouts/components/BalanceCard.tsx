@@ -1,8 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Balance } from '@/shared/api/generated';
-import { Card, Divider, Text } from '@/shared/components';
+import { Card, Chip, ChipGroup, Divider, Text } from '@/shared/components';
 import { useFormatters } from '@/shared/format';
 
 function Amount({
@@ -15,7 +16,7 @@ function Amount({
   isMain?: boolean;
 }) {
   return (
-    <View accessible aria-label={`${label}: ${value}`} className="shrink grow">
+    <View accessible aria-label={`${label}: ${value}`} className={isMain ? undefined : 'flex-1'}>
       <Text variant="small" color="secondary">
         {label}
       </Text>
@@ -26,11 +27,29 @@ function Amount({
   );
 }
 
-export function BalanceCard({ balance }: { balance: Balance }) {
+/** One currency at a time, since totals never add currencies. */
+export function BalanceCard({ balances }: { balances: Balance[] }) {
   const { t } = useTranslation('payouts');
   const { formatMoney } = useFormatters();
+  const [selectedCurrency, setSelectedCurrency] = useState<string>();
+  const balance = balances.find(({ currency }) => currency === selectedCurrency) ?? balances[0];
+  if (balance === undefined) return null;
+
   return (
     <Card className="gap-3">
+      {balances.length > 1 && (
+        <ChipGroup>
+          {balances.map(({ currency }) => (
+            <Chip
+              key={currency}
+              role="radio"
+              label={currency}
+              isSelected={currency === balance.currency}
+              onPress={() => setSelectedCurrency(currency)}
+            />
+          ))}
+        </ChipGroup>
+      )}
       <Amount isMain label={t('balance.owed')} value={formatMoney(balance.owedMinor, balance)} />
       <Divider />
       <View className="flex-row gap-3">

@@ -15,13 +15,15 @@ function OwedBalanceRow({ account, balance }: { account: PayoutQueueItem; balanc
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const owedAmount = formatMoney(balance.owedMinor, balance);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       <Text variant="title" weight="bold" isTabular>
-        {formatMoney(balance.owedMinor, balance)}
+        {owedAmount}
       </Text>
       <Button
         label={t('record.open')}
+        accessibilityLabel={`${t('record.open')}: ${owedAmount}`}
         size="small"
         isDisabled={!isOnline}
         onPress={() => setIsSheetOpen(true)}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { PayoutQueue } from '@/shared/api/generated';
 import { Chip, ChipScroller, EmptyState, PagedList, StaleDataNotice } from '@/shared/components';
@@ -71,17 +72,19 @@ export function PayoutsTab() {
   const { t } = useTranslation('payouts');
   const [selectedQueue, setSelectedQueue] = useState<Queue>('requested');
   const chips = (
-    <ChipScroller>
-      {QUEUES.map((queue) => (
-        <Chip
-          key={queue}
-          role="radio"
-          label={t(`queue.${queue}.label`)}
-          isSelected={queue === selectedQueue}
-          onPress={() => setSelectedQueue(queue)}
-        />
-      ))}
-    </ChipScroller>
+    <View className="pt-2">
+      <ChipScroller>
+        {QUEUES.map((queue) => (
+          <Chip
+            key={queue}
+            role="radio"
+            label={t(`queue.${queue}.label`)}
+            isSelected={queue === selectedQueue}
+            onPress={() => setSelectedQueue(queue)}
+          />
+        ))}
+      </ChipScroller>
+    </View>
   );
   if (selectedQueue === 'refunds') return <RefundList chips={chips} />;
   return <AccountList key={selectedQueue} queue={selectedQueue} chips={chips} />;

@@ -22,6 +22,7 @@ it('shows each currency’s balance separately', async () => {
   renderOverview({ balances: [BALANCE, { ...BALANCE, currency: 'JPY', currencyDecimals: 0 }] });
 
   expect(await screen.findByLabelText('Owed to you: £13.00')).toBeOnTheScreen();
+  await userEvent.press(screen.getByRole('radio', { name: 'JPY' }));
   expect(screen.getByLabelText('Owed to you: ¥1,300')).toBeOnTheScreen();
 });
 

@@ -48,9 +48,7 @@ export function PayoutAccountScreen() {
           <>
             <StaleDataNotice query={{ ...overviewQuery, refetch }} isOnline={isOnline} />
             <AccountCard account={overview.account} hasBalance={overview.balances.length > 0} />
-            {overview.balances.map((balance) => (
-              <BalanceCard key={balance.currency} balance={balance} />
-            ))}
+            <BalanceCard balances={overview.balances} />
             <Text variant="small" color="secondary">
               {t('explanation')}
             </Text>
