@@ -69,7 +69,7 @@ it('merges into the chosen venue after a confirmation', async () => {
   stubEndpoint('searchVenues', { items: [EXISTING_VENUE], nextCursor: null });
   renderQueue();
   await pressButton('Merge');
-  await pressButton(/^Haggerston Park/);
+  await pressButton(/Haggerston Park/);
 
   await pressButton('Merge venues');
 
