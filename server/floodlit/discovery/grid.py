@@ -34,11 +34,6 @@ class BoundingBox:
             BoundingBox(-180, self.south, self.east, self.north),
         ]
 
-    def contains_point(self, lat: float, lng: float) -> bool:
-        return self.south <= lat <= self.north and any(
-            part.west <= lng <= part.east for part in self.split_at_antimeridian()
-        )
-
 
 def choose_level(box: BoundingBox) -> int:
     """Return the finest level whose cells cover `box` within the column and row limits."""

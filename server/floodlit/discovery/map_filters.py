@@ -1,25 +1,23 @@
-"""The SQL conditions that pins and clusters share. Their values are bound at execution."""
+"""The SQL that pins and clusters share. Its values are bound at execution."""
 
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Float, bindparam, exists, func, text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    SQLColumnExpression,
+    any_,
+    bindparam,
+    case,
+    func,
+    select,
+    union_all,
+)
+from sqlalchemy.types import TypeEngine
 
 from floodlit.core.sql import NOW
-from floodlit.discovery.grid import BoundingBox
-from floodlit.timeslots.models import Timeslot
 from floodlit.venues.models import IS_VERIFIED, Venue
-
-_BOX_EDGES = ("west", "south", "east", "north")
-BOXES = (
-    func.unnest(*(bindparam(f"{edge}_edges", type_=ARRAY(Float)) for edge in _BOX_EDGES))
-    .table_valued(*_BOX_EDGES)
-    .render_derived("boxes")
-)
-IS_IN_BOX = func.point(Venue.lng, Venue.lat).bool_op("<@")(
-    func.box(func.point(BOXES.c.west, BOXES.c.south), func.point(BOXES.c.east, BOXES.c.north))
-)
 
 
 @dataclass(frozen=True)
@@ -31,28 +29,58 @@ class ActiveFilters:
     has_slots_today: bool
 
 
-def get_box_parameters(boxes: list[BoundingBox]) -> dict[str, list[float]]:
-    return {f"{edge}_edges": [float(getattr(box, edge)) for box in boxes] for edge in _BOX_EDGES}
+def bind_opaquely(name: str, value_type: TypeEngine[Any]) -> ColumnElement[Any]:
+    """Hide the value from the planner, so that it reuses one plan for every request."""
+    return select(bindparam(name, type_=value_type)).scalar_subquery()
 
 
-def build_filter_conditions(filters: ActiveFilters) -> list[ColumnElement[Any]]:
-    conditions: list[ColumnElement[Any]] = []
+def make_box(*edges: SQLColumnExpression[Any] | float) -> ColumnElement[Any]:
+    west, south, east, north = edges
+    return func.box(func.point(west, south), func.point(east, north)).label("box")
+
+
+_WEST, _SOUTH, _EAST, _NORTH = (
+    bind_opaquely(edge, Float()) for edge in ("west", "south", "east", "north")
+)
+
+# The requested box: one row, or two when it crosses the antimeridian.
+VIEWPORT = union_all(
+    select(make_box(_WEST, _SOUTH, case((_WEST > _EAST, 180.0), else_=_EAST), _NORTH)),
+    select(make_box(-180.0, _SOUTH, _EAST, _NORTH)).where(_WEST > _EAST),
+).cte("viewport")
+
+
+def build_box_condition(box: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Whether the Venue is in `box`, in the form that the point indexes answer."""
+    return func.point(Venue.lng, Venue.lat).bool_op("<@")(box)
+
+
+def build_viewport_condition(
+    lat: SQLColumnExpression[Any], lng: SQLColumnExpression[Any]
+) -> ColumnElement[bool]:
+    """Whether the point is in the requested box. It filters rows that another index has found."""
+    return func.point(lng, lat).bool_op("<@")(any_(func.array(select(VIEWPORT).scalar_subquery())))
+
+
+def build_range_condition(
+    lat: SQLColumnExpression[Any], lng: SQLColumnExpression[Any]
+) -> ColumnElement[bool]:
+    """Like `build_viewport_condition`, in the form that a B-tree over `lat` and `lng` answers."""
+    is_across_antimeridian = (_WEST > _EAST) & ((lng >= _WEST) | (lng <= _EAST))
+    return lat.between(_SOUTH, _NORTH) & (lng.between(_WEST, _EAST) | is_across_antimeridian)
+
+
+def build_today_condition(
+    start: SQLColumnExpression[Any], time_zone: SQLColumnExpression[str]
+) -> ColumnElement[bool]:
+    return func.date(func.timezone(time_zone, start)) == func.date(func.timezone(time_zone, NOW))
+
+
+def build_venue_conditions(filters: ActiveFilters) -> list[ColumnElement[bool]]:
+    """Return the surface and verified filters."""
+    conditions = []
     if filters.has_surface:
         conditions.append(Venue.surface == bindparam("surface"))
     if filters.verified_only:
         conditions.append(IS_VERIFIED)
-    if filters.has_slots_today:
-        venue_midnight = func.date_trunc("day", func.timezone(Venue.time_zone, NOW)) + text(
-            "interval '1 day'"
-        )
-        conditions.append(
-            exists()
-            .where(
-                Timeslot.venue_id == Venue.id,
-                Timeslot.is_listed,
-                Timeslot.starts_at > NOW,
-                Timeslot.starts_at < func.timezone(Venue.time_zone, venue_midnight),
-            )
-            .correlate(Venue)
-        )
     return conditions

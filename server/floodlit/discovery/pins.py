@@ -1,21 +1,31 @@
-"""What the map shows in a bounding box."""
+"""What the map shows in a bounding box, in one query.
 
+psycopg parses a statement of over 4,096 bytes anew on each call, which costs a fifth of a request.
+"""
+
+from datetime import datetime
 from functools import cache
 
-from sqlalchemy import ColumnElement, Float, bindparam, or_, select, true, union_all
+from sqlalchemy import Subquery, func, select, true, union_all
 
 from floodlit.accounts.models import Role, User
 from floodlit.core.clock import get_current_time
-from floodlit.core.database import db
-from floodlit.core.sql import NOW, AnySelect
-from floodlit.discovery.clusters import count_venues_per_cell
+from floodlit.core.sql import NOW, VIEWER_ID, AnySelect, aggregate_as_json_array, fetch_rows
+from floodlit.discovery.clusters import (
+    MAX_UNCLUSTERED_COUNT,
+    GroupSelector,
+    plan_grouping,
+    select_stored_groups,
+)
 from floodlit.discovery.grid import BoundingBox
 from floodlit.discovery.map_filters import (
-    BOXES,
-    IS_IN_BOX,
+    VIEWPORT,
     ActiveFilters,
-    build_filter_conditions,
-    get_box_parameters,
+    build_box_condition,
+    build_today_condition,
+    build_venue_conditions,
+    build_viewport_condition,
+    make_box,
 )
 from floodlit.discovery.models import COORDINATE_SCALE
 from floodlit.discovery.schemas import VenuePins, VenuePinsQuery
@@ -45,25 +55,26 @@ _PIN_COLUMNS = (
 )
 
 
-def _is_in_viewport() -> ColumnElement[bool]:
-    west, east = bindparam("west", type_=Float), bindparam("east", type_=Float)
-    return Venue.lat.between(bindparam("south"), bindparam("north")) & or_(
-        Venue.lng.between(west, east), (west > east) & or_(Venue.lng >= west, Venue.lng <= east)
+def _select_live_venues(boxes: Subquery, filters: ActiveFilters) -> AnySelect:
+    return (
+        select(*_PIN_COLUMNS)
+        .join_from(boxes, Venue, build_box_condition(boxes.c.box))
+        .where(IS_LIVE, *build_venue_conditions(filters))
     )
 
 
-@cache
-def _select_pins(filters: ActiveFilters, viewer_role: Role) -> AnySelect:
-    conditions = build_filter_conditions(filters)
-    venues_in_box = select(*_PIN_COLUMNS).where(IS_IN_BOX, IS_LIVE, *conditions)
-    live_venues = venues_in_box.limit(MAX_PIN_COUNT).correlate(BOXES).lateral()
-    pending_venues = select(*_PIN_COLUMNS).where(IS_PENDING, _is_in_viewport(), *conditions)
-    if viewer_role is not Role.MODERATOR:
-        pending_venues = pending_venues.where(Venue.created_by_id == bindparam("viewer_id"))
-    venues = union_all(
-        select(live_venues).select_from(BOXES.join(live_venues, true())),
-        pending_venues.limit(MAX_PENDING_PIN_COUNT),
-    ).subquery()
+def _select_pending_venues(filters: ActiveFilters, *, shows_all_pending: bool) -> AnySelect:
+    statement = select(*_PIN_COLUMNS).where(IS_PENDING, *build_venue_conditions(filters))
+    if shows_all_pending:
+        statement = statement.join(VIEWPORT, build_box_condition(VIEWPORT.c.box))
+    else:
+        statement = statement.where(
+            Venue.created_by_id == VIEWER_ID, build_viewport_condition(Venue.lat, Venue.lng)
+        )
+    return statement.limit(MAX_PENDING_PIN_COUNT)
+
+
+def _add_next_game(venues: Subquery, filters: ActiveFilters) -> AnySelect:
     next_game = (
         select(
             Timeslot.starts_at.label("next_game_start"),
@@ -74,44 +85,71 @@ def _select_pins(filters: ActiveFilters, viewer_role: Role) -> AnySelect:
         .limit(1)
         .lateral()
     )
-    return select(venues, next_game).select_from(venues.outerjoin(next_game, true()))
+    statement = select(venues, next_game).outerjoin_from(venues, next_game, true())
+    if filters.has_slots_today:
+        return statement.where(
+            build_today_condition(next_game.c.next_game_start, venues.c.time_zone)
+        )
+    return statement
 
 
-def _surround_point(lat: float, lng: float) -> BoundingBox:
+@cache
+def _select_map_contents(
+    select_groups: GroupSelector, filters: ActiveFilters, *, shows_all_pending: bool
+) -> AnySelect:
+    groups = select_groups(filters).cte("groups")
+    lat, lng, count = groups.c
+    is_sparse = select(func.sum(count)).correlate(None).scalar_subquery() <= MAX_UNCLUSTERED_COUNT
+    clusters = select(groups).where(count > 1, ~is_sparse)
+
+    # The centroid of a single venue is its position, and a tiny box there finds it by index.
     margin = 1 / COORDINATE_SCALE
-    return BoundingBox(lng - margin, lat - margin, lng + margin, lat + margin)
+    centroid_boxes = select(make_box(lng - margin, lat - margin, lng + margin, lat + margin)).where(
+        build_viewport_condition(lat, lng)
+    )
+    if select_groups is select_stored_groups:
+        # Stored groups are whole cells even when they are sparse.
+        boxes = union_all(
+            centroid_boxes.where(count == 1, ~is_sparse), select(VIEWPORT).where(is_sparse)
+        ).subquery()
+    else:
+        boxes = centroid_boxes.where((count == 1) | is_sparse).subquery()
+
+    venues = union_all(
+        _select_live_venues(boxes, filters),
+        _select_pending_venues(filters, shows_all_pending=shows_all_pending),
+    ).subquery()
+    return select(
+        aggregate_as_json_array(_add_next_game(venues, filters)), aggregate_as_json_array(clusters)
+    )
+
+
+def _get_max_unclustered_count(box: BoundingBox) -> int:
+    if box.width <= STREET_LEVEL_WIDTH_DEGREES:
+        return MAX_PIN_COUNT
+    return MAX_UNCLUSTERED_VENUE_COUNT if box.width <= MAX_UNCLUSTERED_WIDTH_DEGREES else 0
 
 
 def get_venue_pins(query: VenuePinsQuery, viewer: User) -> VenuePins:
+    now = get_current_time()
     box = BoundingBox(query.west, query.south, query.east, query.north)
     filters = ActiveFilters(query.surface is not None, query.verified_only, query.has_slots_today)
-    filter_values = {"surface": query.surface, "now": get_current_time()}
-    cells = count_venues_per_cell(box, filters, filter_values)
-
-    is_sparse = sum(count for _, _, count in cells) <= MAX_UNCLUSTERED_VENUE_COUNT
-    max_unclustered_width = (
-        MAX_UNCLUSTERED_WIDTH_DEGREES if is_sparse else STREET_LEVEL_WIDTH_DEGREES
+    select_groups, parameters = plan_grouping(box, filters, now)
+    shows_all_pending = viewer.role is Role.MODERATOR and box.width <= MAX_UNCLUSTERED_WIDTH_DEGREES
+    [(pins, clusters)] = fetch_rows(
+        _select_map_contents(select_groups, filters, shows_all_pending=shows_all_pending),
+        {
+            **parameters,
+            **vars(box),
+            "surface": query.surface,
+            "now": now,
+            "viewer_id": viewer.id,
+            "max_unclustered_count": _get_max_unclustered_count(box),
+        },
     )
-    if box.width <= max_unclustered_width:
-        pin_boxes, clusters = box.split_at_antimeridian(), []
-    else:
-        # The centroid of a cell with one venue is that venue's position.
-        pin_boxes = [
-            _surround_point(lat, lng)
-            for lat, lng, count in cells
-            if count == 1 and box.contains_point(lat, lng)
-        ]
-        clusters = [
-            {"lat": lat, "lng": lng, "count": count} for lat, lng, count in cells if count > 1
-        ]
-
-    result = db.session.execute(
-        _select_pins(filters, viewer.role),
-        {**get_box_parameters(pin_boxes), **vars(box), **filter_values, "viewer_id": viewer.id},
-    )
-    column_names = tuple(result.keys())
-    pins = [dict(zip(column_names, row, strict=True)) for row in result]
     for pin in pins:
-        if pin["next_game_start"]:
-            pin["next_game_start"] = to_local_time(pin["next_game_start"], pin["time_zone"])
-    return VenuePins.model_validate({"pins": pins, "clusters": clusters})
+        if start := pin["next_game_start"]:
+            pin["next_game_start"] = to_local_time(datetime.fromisoformat(start), pin["time_zone"])
+    # The boxes around two positions a centimetre apart overlap, and each finds both venues.
+    unique_pins = {pin["id"]: pin for pin in pins}
+    return VenuePins.model_validate({"pins": unique_pins.values(), "clusters": clusters})

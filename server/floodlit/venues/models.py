@@ -53,6 +53,12 @@ class Venue(Base):
             postgresql_where=text("status = 'verified'"),
         ),
         Index(
+            "ix_venues_pending_point",
+            text("point(lng, lat)"),
+            postgresql_using="spgist",
+            postgresql_where=text("status = 'pending'"),
+        ),
+        Index(
             "ix_venues_name_trigrams",
             "normalized_name",
             postgresql_using="gin",

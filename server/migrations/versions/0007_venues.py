@@ -123,6 +123,14 @@ def create_tables() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
+        "ix_venues_pending_point",
+        "venues",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="spgist",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
         "ix_venues_point",
         "venues",
         [sa.literal_column("point(lng, lat)")],

@@ -108,3 +108,17 @@ def test_rejected_venue_has_no_pin(create_venue, create_user, get_pins):
 )
 def test_invalid_parameter_is_named(get_pins, field, value):
     assert list(get_pins(**{field: value})["fieldErrors"]) == [field]
+
+
+@pytest.mark.parametrize("radius", [0.001, 0.1, 3, 40])
+def test_today_filter_finds_venue_at_any_zoom(
+    create_venue, create_game, get_pins, time_machine, radius
+):
+    time_machine.move_to(datetime(2030, 5, 1, 10, tzinfo=UTC))
+    create_game(
+        create_venue(name="Taveuni", lat=-17, lng=-179.9999), datetime(2030, 5, 1, 18, tzinfo=UTC)
+    )
+    create_venue(name="Idle", lat=-17, lng=-179.9999)
+    box = {"west": 180 - radius, "south": -17 - radius, "east": radius - 180, "north": radius - 17}
+
+    assert get_names(get_pins(hasSlotsToday="true", **box)) == ["Taveuni"]
