@@ -23,7 +23,6 @@ from floodlit.discovery.grid import BoundingBox, choose_level, get_row_range, li
 from floodlit.discovery.map_filters import (
     VIEWPORT,
     ActiveFilters,
-    bind_opaquely,
     build_box_condition,
     build_range_condition,
     build_today_condition,
@@ -45,8 +44,7 @@ GroupSelector = Callable[[ActiveFilters], AnySelect]
 
 
 def _is_any_of(column: SQLColumnExpression[int], parameter_name: str) -> ColumnElement[bool]:
-    values = cast(bind_opaquely(parameter_name, ARRAY(Integer)), ARRAY(Integer))
-    return column == any_(values)
+    return column == any_(bindparam(parameter_name, type_=ARRAY(Integer)))
 
 
 def select_stored_groups(filters: ActiveFilters) -> AnySelect:
@@ -59,11 +57,9 @@ def select_stored_groups(filters: ActiveFilters) -> AnySelect:
             venue_count.label("count"),
         )
         .where(
-            VenueCell.level == bind_opaquely("level", Integer()),
+            VenueCell.level == bindparam("level"),
             _is_any_of(VenueCell.x, "columns"),
-            VenueCell.y.between(
-                bind_opaquely("first_row", Integer()), bind_opaquely("last_row", Integer())
-            ),
+            VenueCell.y.between(bindparam("first_row"), bindparam("last_row")),
         )
         .group_by(VenueCell.x, VenueCell.y)
     )
@@ -103,8 +99,8 @@ def _select_groups_playing_today(
         select(Timeslot.venue_id, func.min(Timeslot.starts_at).label("start"))
         .where(
             Timeslot.is_listed,
-            Timeslot.starts_at > bind_opaquely("now", NOW.type),
-            Timeslot.starts_at < bind_opaquely("latest_start", NOW.type),
+            Timeslot.starts_at > NOW,
+            Timeslot.starts_at < bindparam("latest_start"),
             build_range_condition(Timeslot.lat, Timeslot.lng),
             *conditions,
         )

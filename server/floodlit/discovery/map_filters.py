@@ -14,7 +14,6 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.types import TypeEngine
 
 from floodlit.core.sql import NOW
 from floodlit.venues.models import IS_VERIFIED, Venue
@@ -29,18 +28,13 @@ class ActiveFilters:
     has_slots_today: bool
 
 
-def bind_opaquely(name: str, value_type: TypeEngine[Any]) -> ColumnElement[Any]:
-    """Hide the value from the planner, so that it reuses one plan for every request."""
-    return select(bindparam(name, type_=value_type)).scalar_subquery()
-
-
 def make_box(*edges: SQLColumnExpression[Any] | float) -> ColumnElement[Any]:
     west, south, east, north = edges
     return func.box(func.point(west, south), func.point(east, north)).label("box")
 
 
 _WEST, _SOUTH, _EAST, _NORTH = (
-    bind_opaquely(edge, Float()) for edge in ("west", "south", "east", "north")
+    bindparam(edge, type_=Float) for edge in ("west", "south", "east", "north")
 )
 
 # The requested box: one row, or two when it crosses the antimeridian.
