@@ -75,11 +75,19 @@ def build_guest(random: Random) -> GuestRecord:
     return GuestRecord(id=str(guest_id), name=random.choice(GUEST_NAMES), position="ANY", skill=3)
 
 
+def choose_fill(timeslot: Timeslot, usual_fill: float, random: Random) -> float:
+    """Return the share of spots taken: it varies by date, and grows as the start nears."""
+    days_to_start = max((timeslot.starts_at - get_current_time()).days, 0)
+    if usual_fill == 1 and days_to_start < 7:
+        return 1
+    return min(usual_fill * (1 - days_to_start / 20) + random.uniform(-0.12, 0.12), 1)
+
+
 def add_players(timeslot: Timeslot, row: ProgrammeRow, players: list[User], random: Random) -> None:
-    """Book `players` in order, up to the fill of `row`; half of it if over a week ahead."""
-    is_distant = timeslot.starts_at > get_current_time() + timedelta(days=7)
-    going_count = round(int(row["capacity"]) * float(row["fill"]) * (0.5 if is_distant else 1))
-    waitlist_count = 0 if is_distant else int(row["waitlist"])
+    """Book `players` in order, until the timeslot's fill is reached."""
+    fill = choose_fill(timeslot, float(row["fill"]), random)
+    going_count = max(round(int(row["capacity"]) * fill), 1)
+    waitlist_count = int(row["waitlist"]) if fill == 1 else 0
     for index, player in enumerate(players):
         attendance = spots.build_attendance(timeslot, player.id)
         if timeslot.going_count < going_count:
