@@ -14,7 +14,7 @@ from floodlit.adapters.payments.gateway import (
 )
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
-from floodlit.core.jobs import periodic_task
+from floodlit.core.jobs import periodic_task, run_batches
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.payments import rules
 from floodlit.payments.gateway import get_gateway
@@ -28,13 +28,20 @@ logger = logging.getLogger(__name__)
 
 @periodic_task(timedelta(seconds=10))
 def submit_due_refunds() -> None:
-    while refund := _claim_due_refund():
-        try:
-            submit_refund(refund)
-        except GatewayError as error:
-            logger.warning("refund_id=%s was not submitted: %s", refund.id, error)
-            if isinstance(error, GatewayUnavailableError):
-                return
+    run_batches(submit_due_refunds, _submit_next_refund)
+
+
+def _submit_next_refund() -> bool:
+    """Return whether to go on with another."""
+    refund = _claim_due_refund()
+    if refund is None:
+        return False
+    try:
+        submit_refund(refund)
+    except GatewayError as error:
+        logger.warning("refund_id=%s was not submitted: %s", refund.id, error)
+        return not isinstance(error, GatewayUnavailableError)
+    return True
 
 
 def submit_refund(refund: Refund) -> None:

@@ -1,6 +1,7 @@
 """Which payments are refunded. Each function needs the timeslot's lock; the caller commits."""
 
 from sqlalchemy import ColumnElement, exists, select, update
+from sqlalchemy.orm import joinedload
 
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
@@ -16,17 +17,23 @@ IS_TAKING: ColumnElement[bool] = (Payment.status == PaymentStatus.SETTLED) & ~ex
 ).correlate(Payment)
 
 
+def refund_payments(payments: list[Payment], reason: RefundReason) -> None:
+    """Record that settled payments are owed back. The processor is asked after the commit."""
+    for payment in payments:
+        payment.is_covering_spot = False
+        db.session.add(Refund(payment=payment, reason=reason))
+    if payments:
+        enqueue_after_commit(submit_due_refunds)
+
+
 def refund_payment(payment: Payment, reason: RefundReason) -> None:
-    """Record that a settled payment is owed back. The processor is asked after the commit."""
-    payment.is_covering_spot = False
-    db.session.add(Refund(payment=payment, reason=reason))
-    enqueue_after_commit(submit_due_refunds)
+    refund_payments([payment], reason)
 
 
 def refund_timeslot(timeslot: Timeslot) -> None:
     """Refund everyone who paid, including those who left too late for a refund."""
-    for payment in _list_payments(Payment.timeslot_id == timeslot.id, IS_TAKING):
-        refund_payment(payment, RefundReason.CANCELLED)
+    takings = _list_payments(Payment.timeslot_id == timeslot.id, IS_TAKING)
+    refund_payments(takings, RefundReason.CANCELLED)
 
 
 def close_payments(timeslot: Timeslot, attendance: Attendance, reason: RefundReason) -> None:
@@ -60,5 +67,5 @@ def extend_refund_deadline(timeslot: Timeslot) -> None:
 
 
 def _list_payments(*conditions: ColumnElement[bool]) -> list[Payment]:
-    query = select(Payment).where(*conditions).execution_options(populate_existing=True)
-    return list(db.session.scalars(query))
+    query = select(Payment).where(*conditions).options(joinedload(Payment.refund))
+    return list(db.session.scalars(query.execution_options(populate_existing=True)))

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from floodlit.adapters.payments.gateway import GatewayError, GatewayUnavailableError
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
-from floodlit.core.jobs import periodic_task
+from floodlit.core.jobs import periodic_task, run_batches
 from floodlit.payments.models import Payment
 from floodlit.payments.rules import get_retry_time
 from floodlit.payments.settlement import reconcile_payment
@@ -17,13 +17,20 @@ logger = logging.getLogger(__name__)
 @periodic_task(timedelta(seconds=10))
 def reconcile_due_payments() -> None:
     """Resolve payments whose webhook was lost, and close the forms of holds that have ended."""
-    while payment := _claim_due_payment():
-        try:
-            reconcile_payment(payment.id)
-        except GatewayError as error:
-            logger.warning("payment_id=%s was not reconciled: %s", payment.id, error)
-            if isinstance(error, GatewayUnavailableError):
-                return
+    run_batches(reconcile_due_payments, _reconcile_next_payment)
+
+
+def _reconcile_next_payment() -> bool:
+    """Return whether to go on with another."""
+    payment = _claim_due_payment()
+    if payment is None:
+        return False
+    try:
+        reconcile_payment(payment.id)
+    except GatewayError as error:
+        logger.warning("payment_id=%s was not reconciled: %s", payment.id, error)
+        return not isinstance(error, GatewayUnavailableError)
+    return True
 
 
 def _claim_due_payment() -> Payment | None:

@@ -79,6 +79,13 @@ class Timeslot(Base):
             postgresql_include=["location", "kind", "skill_min", "skill_max", "search_text"],
             postgresql_where=_IS_LISTED,
         ),
+        # For the map's "games today" filter, over areas of many cells.
+        Index(
+            "ix_timeslots_listed_start",
+            "starts_at",
+            postgresql_include=["lat", "lng", "venue_id"],
+            postgresql_where=_IS_LISTED,
+        ),
         Index("ix_timeslots_venue", "venue_id", "starts_at", "id"),
         Index("ix_timeslots_organizer", "organizer_id", "starts_at", "id"),
         Index(

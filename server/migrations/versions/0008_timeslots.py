@@ -178,6 +178,14 @@ def create_tables() -> None:
         postgresql_where=sa.text("cancelled_at IS NULL AND NOT is_link_only"),
     )
     op.create_index(
+        "ix_timeslots_listed_start",
+        "timeslots",
+        ["starts_at"],
+        unique=False,
+        postgresql_include=["lat", "lng", "venue_id"],
+        postgresql_where=sa.text("cancelled_at IS NULL AND NOT is_link_only"),
+    )
+    op.create_index(
         "ix_timeslots_minimum_due",
         "timeslots",
         ["min_players_deadline"],
