@@ -16,7 +16,7 @@ it('offers to add the first feed', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Add feed' }));
 
-  expect(navigate).toHaveBeenCalledWith('AddFeed');
+  expect(navigate).toHaveBeenCalledWith('AddFeed', undefined);
 });
 
 it('shows the counts and skip reasons of the last run', async () => {
