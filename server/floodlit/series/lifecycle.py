@@ -32,3 +32,5 @@ def release_organizer_series(user_id: UUID) -> None:
             series.organizer_id, series.is_organizer_playing = successor_id, False
         else:
             series.next_date = series.last_date = None
+            # So that a later manager of the venue cannot restart it.
+            series.is_venue_game = False

@@ -74,6 +74,8 @@ def update_occurrence(series: Series, timeslot: Timeslot, changes: Mapping[str, 
     local_start_time = changes.get("local_start_time", local_start.time())
     start, end = schedule.get_times(local_start.date(), local_start_time, duration, venue.time_zone)
     timeslot_changes = _get_timeslot_changes(series, changes, start)
+    if changes.get("price_minor"):
+        timeslot_changes["currency"] = series.currency
     try:
         apply_changes(timeslot, timeslot_changes, venue=venue, start=start, end=end)
     except ApiError as error:

@@ -161,3 +161,15 @@ def test_management_names_series_of_timeslot(client, timeslots):
     management = client.get(f"/api/v1/timeslots/{timeslots[0].id}/management").json
 
     assert management["series"]["weekdays"] == [2]
+
+
+@pytest.mark.usefixtures("processor")
+def test_new_price_is_in_currency_of_series(
+    client, series_url, timeslots, organizer, create_payout_account
+):
+    create_payout_account(organizer)
+    timeslots[1].currency = "JPY"
+
+    client.patch(series_url, json={"priceMinor": 650})
+
+    assert (timeslots[1].price_minor, timeslots[1].currency) == (650, "GBP")

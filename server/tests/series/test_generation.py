@@ -5,8 +5,10 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from floodlit.core.database import db
 from floodlit.series import lifecycle, schedule
 from floodlit.series.tasks import extend_due_series
+from floodlit.venues.models import VenueManager
 
 # A Monday.
 pytestmark = pytest.mark.time_machine(datetime(2027, 3, 1, 12, tzinfo=UTC))
@@ -199,3 +201,15 @@ def test_venue_series_passes_to_other_manager(
     lifecycle.release_organizer_series(manager.id)
 
     assert [timeslot.organizer_id for timeslot in generate_next_week()] == [successor.id]
+
+
+def test_later_manager_cannot_restart_series_of_released_organizer(
+    post_series, create_user, create_venue, create_client
+):
+    manager, later_manager = create_user(), create_user()
+    venue = create_venue([manager])
+    url = f"/api/v1/timeslot-series/{post_series(manager, venue).json['id']}"
+    lifecycle.release_organizer_series(manager.id)
+    db.session.add(VenueManager(venue_id=venue.id, user_id=later_manager.id))
+
+    assert create_client(later_manager).patch(url, json={"weekdays": [3]}).status_code == 403

@@ -32,7 +32,7 @@ export function VenueDashboard({ venueId }: { venueId: string }) {
   const { data: anyWeek, currentData: week } = weekQuery;
   const query = { ...weekQuery, data: week };
   const monday = chosenMonday ?? anyWeek?.days[0]?.date;
-  const placeholder = <QueryPlaceholder query={query} errorTitle={t('loadFailed')} />;
+  const placeholder = <QueryPlaceholder query={query} errorTitle={t('weekLoadFailed')} />;
 
   function renderTab() {
     if (tab === 'repeating') return <VenueSeries venueId={venueId} />;

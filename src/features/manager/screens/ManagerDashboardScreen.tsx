@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Button,
@@ -82,13 +83,14 @@ export function ManagerDashboardScreen({ navigation, route }: ScreenProps<'Manag
     >
       <ChipScroller>
         {venues.map(({ id, name }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={name}
-            isSelected={id === venueId}
-            onPress={() => setChosenVenueId(id)}
-          />
+          <View key={id} className="max-w-64">
+            <Chip
+              role="radio"
+              label={name}
+              isSelected={id === venueId}
+              onPress={() => setChosenVenueId(id)}
+            />
+          </View>
         ))}
       </ChipScroller>
       <VenueDashboard key={venueId} venueId={venueId} />

@@ -23,10 +23,12 @@ const LISTED_STATES = ['going', 'held', 'waitlisted', 'left'] as const;
 type BookingRowProps = {
   booking: Booking;
   currencyFields: CurrencyFields;
+  /** Keeps the row aligned with those that have the button. */
+  hasRemovalColumn: boolean;
   onRemove: () => void;
 };
 
-function BookingRow({ booking, currencyFields, onRemove }: BookingRowProps) {
+function BookingRow({ booking, currencyFields, hasRemovalColumn, onRemove }: BookingRowProps) {
   const { t } = useTranslation(['organize', 'common']);
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
@@ -44,12 +46,12 @@ function BookingRow({ booking, currencyFields, onRemove }: BookingRowProps) {
           paidMinor > 0 && t('bookings.paid', { amount: formatMoney(paidMinor, currencyFields) }),
         )}
         trailing={
-          <View className="-ml-2 -mr-3 w-touch">
+          <View className={hasRemovalColumn ? '-ml-2 -mr-3 w-touch' : '-ml-3'}>
             {booking.canRemove && (
               <IconButton
-                icon="person-remove-outline"
+                icon="person-remove"
                 variant="plain"
-                color="secondary"
+                color="errorText"
                 label={t('remove.action', { name })}
                 isDisabled={!isOnline}
                 onPress={onRemove}
@@ -111,6 +113,7 @@ export function BookingList({ timeslotId }: { timeslotId: string }) {
                       key={booking.userId}
                       booking={booking}
                       currencyFields={currencyFields}
+                      hasRemovalColumn={items.some((item) => item.canRemove)}
                       onRemove={() => setRemoval({ booking, isOpen: true })}
                     />
                   ))}

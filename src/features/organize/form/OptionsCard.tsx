@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Chip, ChipGroup, Divider, Field, Stepper, Toggle } from '@/shared/components';
+import { Card, Divider, Stepper, Toggle } from '@/shared/components';
 
 import { MIN_CAPACITY } from './draft';
 import type { GameFormState } from './useGameForm';
 
-const LEAD_MINUTE_CHOICES = [60, 120, 360, 1440, 2880];
+const LEAD_MINUTE_CHOICES = [60, 120, 360, 720, 1440, 2880];
 const DEFAULT_MINIMUM_RATIO = 0.8;
 
 function MinimumFields({ form, minPlayers }: { form: GameFormState; minPlayers: number }) {
   const { t } = useTranslation('organize');
   const { draft, errors, setup, setValues } = form;
-  const choices = [...new Set([...LEAD_MINUTE_CHOICES, setup.initialValues.minPlayersLeadMinutes])];
+  const choices = [
+    ...new Set([...LEAD_MINUTE_CHOICES, setup.initialValues.minPlayersLeadMinutes]),
+  ].sort((first, second) => first - second);
 
   function formatLeadTime(minutes: number): string {
     if (minutes % 1440 === 0) return t('form.days', { count: minutes / 1440 });
@@ -30,19 +32,15 @@ function MinimumFields({ form, minPlayers }: { form: GameFormState; minPlayers: 
         onChange={(value) => setValues({ minPlayers: value })}
         error={errors.minPlayers?.message}
       />
-      <Field label={t('form.leadTime')} error={errors.minPlayersLeadMinutes?.message}>
-        <ChipGroup>
-          {choices.map((minutes) => (
-            <Chip
-              key={minutes}
-              role="radio"
-              label={formatLeadTime(minutes)}
-              isSelected={minutes === draft.minPlayersLeadMinutes}
-              onPress={() => setValues({ minPlayersLeadMinutes: minutes })}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
+      <Stepper
+        label={t('form.leadTime')}
+        value={choices.indexOf(draft.minPlayersLeadMinutes)}
+        min={0}
+        max={choices.length - 1}
+        formatValue={() => formatLeadTime(draft.minPlayersLeadMinutes)}
+        onChange={(index) => setValues({ minPlayersLeadMinutes: choices[index] })}
+        error={errors.minPlayersLeadMinutes?.message}
+      />
     </View>
   );
 }

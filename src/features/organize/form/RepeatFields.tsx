@@ -12,6 +12,7 @@ export function RepeatFields({ form }: { form: GameFormState }) {
   const { draft, errors, setup, setValues } = form;
   const isSelected = (weekday: number) => draft.weekdays.includes(weekday);
   const isWeekdayDropped = setup.initialValues.weekdays?.some((weekday) => !isSelected(weekday));
+  const isShortened = setup.mode === 'editSeries' && draft.lastDate !== null;
 
   function toggleWeekday(weekday: number): void {
     setValues({ weekdays: WEEKDAYS.filter((each) => isSelected(each) !== (each === weekday)) });
@@ -49,7 +50,7 @@ export function RepeatFields({ form }: { form: GameFormState }) {
         <DateField
           label={t('form.lastDate')}
           placeholder={t('form.noLastDate')}
-          hint={t(setup.mode === 'create' ? 'form.horizon' : 'form.lastDateHint')}
+          hint={t(isShortened ? 'form.lastDateHint' : 'form.horizon')}
           value={draft.lastDate}
           onChange={(lastDate) => setValues({ lastDate })}
           min={draft.date}

@@ -75,7 +75,7 @@ export function SpotsCard({ form }: { form: GameFormState }) {
           placeholder={t('common:free')}
           value={freeReason ? '' : draft.price}
           onChangeText={(price) => setValues({ price })}
-          editable={!freeReason && currencyFields !== undefined}
+          editable={!freeReason}
           keyboardType={currencyFields?.currencyDecimals === 0 ? 'number-pad' : 'decimal-pad'}
           returnKeyType="done"
           maxLength={16}

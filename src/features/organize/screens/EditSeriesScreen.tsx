@@ -30,7 +30,10 @@ export function EditSeriesScreen({ navigation, route }: ScreenProps<'EditSeries'
 
   async function save(draft: Draft, initialDraft: Draft): Promise<void> {
     const changes = pickChangedFields(buildSeriesRequest(initialDraft), buildSeriesRequest(draft));
-    await updateSeries({ seriesId, seriesUpdate: { ...changes, fromTimeslotId } }).unwrap();
+    // The game on which the form was opened may not have the series' currency.
+    const currency = changes.priceMinor ? draft.currencyFields?.currency : changes.currency;
+    const seriesUpdate = { ...changes, currency, fromTimeslotId };
+    await updateSeries({ seriesId, seriesUpdate }).unwrap();
     showSuccess(t('form.saved'));
     navigation.popTo('SeriesDetail', { seriesId });
   }

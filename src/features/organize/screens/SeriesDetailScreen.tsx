@@ -30,11 +30,11 @@ import { organizeApi } from '../api';
 import { SeriesRow } from '../components/SeriesRow';
 
 function MonthlyGames({ games }: { games: TimeslotRow[] }) {
-  const { formatDayAndMonth } = useFormatters();
+  const { formatMonth } = useFormatters();
   const getMonth = (game: TimeslotRow) => getLocalDate(game.start).slice(0, 7);
   return [...new Set(games.map(getMonth))].map((month) => (
     <Fragment key={month}>
-      <SectionHeader title={formatDayAndMonth(`${month}-01`)} />
+      <SectionHeader title={formatMonth(`${month}-01`)} />
       <Card padding="rows">
         {games
           .filter((game) => getMonth(game) === month)

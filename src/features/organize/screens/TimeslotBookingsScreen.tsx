@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { GameRow } from '@/features/games';
 import { Card, Header, Screen, StaleDataNotice } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation';
 import { useIsOnline } from '@/state';
@@ -12,9 +13,15 @@ export function TimeslotBookingsScreen({ route }: ScreenProps<'TimeslotBookings'
   const isOnline = useIsOnline();
   const { timeslotId } = route.params;
   const query = organizeApi.useListBookingsQuery({ timeslotId });
+  const { currentData: timeslot } = organizeApi.useGetTimeslotQuery({ timeslotId });
   return (
     <Screen header={<Header title={t('bookings.title')} />} onRefresh={query.refetch}>
       <StaleDataNotice query={query} isOnline={isOnline} />
+      {timeslot && (
+        <Card padding="rows">
+          <GameRow game={timeslot} />
+        </Card>
+      )}
       <Card padding="rows">
         <BookingList timeslotId={timeslotId} />
       </Card>
