@@ -24,7 +24,7 @@ class KickOffAction(Action):
     """Creates the challenge and starts its first match."""
 
     type: Literal["challenge:start"]
-    team_size: int = Field(ge=1, le=30)
+    team_size: int = Field(ge=1, le=MAX_PLAYER_COUNT)
     match_minutes: int = Field(ge=3, le=30)
     playoffs: bool
     teams: list[ChallengeTeam] = Field(min_length=2, max_length=6)

@@ -151,6 +151,9 @@ function addGoals(state: ChallengeState, teamId: string | null, delta: number): 
 
 function kickOff(action: KickOffAction): ChallengeState {
   const { teamSize, matchMinutes, playoffs, teams } = action;
+  // The server's schema has this limit. Its refusal would come only after an offline session.
+  const playerCount = teams.flatMap((team) => team.players).length;
+  requireThat(playerCount <= MAX_PLAYER_COUNT, 'player_limit_reached');
   return appendMatch(
     { phase: 'league', teamSize, matchMinutes, playoffs, teams, matches: [], undoStack: [] },
     action,

@@ -52,7 +52,10 @@ export function createChallengeActions(store: AppStore, challengeId: string) {
       queueAction({
         ...createBase(),
         type: 'challenge:start',
-        ...{ teamSize, matchMinutes, playoffs, teams },
+        teamSize,
+        matchMinutes,
+        playoffs,
+        teams,
       }),
     tapScore: (teamId: string, delta: 1 | -1) =>
       queueAction({ ...createMatchBase(), type: 'score:tap', teamId, delta }),
