@@ -1,7 +1,6 @@
 """Each delivery task is enqueued after a commit, and also runs periodically to pick up whatever
 a dead broker or worker dropped."""
 
-from collections.abc import Callable
 from datetime import timedelta
 
 from sqlalchemy import delete
@@ -9,7 +8,7 @@ from sqlalchemy import delete
 from floodlit.adapters import get_adapters
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
-from floodlit.core.jobs import periodic_task
+from floodlit.core.jobs import periodic_task, run_batches
 from floodlit.notifications.mail_delivery import send_next_mail
 from floodlit.notifications.models import Notification
 from floodlit.notifications.push_delivery import RECEIPT_DELAY, read_receipt_batch, send_push_batch
@@ -18,28 +17,20 @@ SWEEP_INTERVAL = timedelta(seconds=30)
 NOTIFICATION_LIFETIME = timedelta(days=90)
 
 
-def _run_batches(run_batch: Callable[[], bool]) -> None:
-    """Call `run_batch` in a transaction of its own until it returns False."""
-    has_more = True
-    while has_more:
-        has_more = run_batch()
-        db.session.commit()
-
-
 @periodic_task(SWEEP_INTERVAL)
 def deliver_push() -> None:
-    _run_batches(send_push_batch)
+    run_batches(deliver_push, send_push_batch)
 
 
 @periodic_task(SWEEP_INTERVAL)
 def deliver_mail() -> None:
-    _run_batches(send_next_mail)
+    run_batches(deliver_mail, send_next_mail)
 
 
 @periodic_task(RECEIPT_DELAY)
 def read_push_receipts() -> None:
     if client := get_adapters().push_client:
-        _run_batches(lambda: read_receipt_batch(client))
+        run_batches(read_push_receipts, lambda: read_receipt_batch(client))
 
 
 @periodic_task(timedelta(hours=1))
