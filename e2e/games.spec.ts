@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import {
@@ -10,6 +12,7 @@ import {
   signIn,
   test,
 } from './support';
+import { createTimeslot } from './support/timeslots';
 
 const OFFLINE_BANNER = /You’re offline/;
 
@@ -17,11 +20,12 @@ function getCards(page: Page) {
   return page.getByRole('button').filter({ has: page.getByRole('img', { name: /interested/ }) });
 }
 
-function getFreeOpenCard(page: Page) {
-  return getCards(page)
-    .filter({ hasText: 'Free' })
-    .filter({ hasText: /spots? left/ })
-    .last();
+/** Create a free game with open spots, and open it from the search. */
+async function openNewGame(page: Page) {
+  const title = `Game ${randomUUID()}`;
+  await createTimeslot(await createPlayer(), { title });
+  await page.getByRole('searchbox').fill(title);
+  await getCards(page).filter({ hasText: title }).click();
 }
 
 async function waitUntilCached(page: Page, endpointName: string) {
@@ -35,7 +39,8 @@ test('acceptance check 10: offline, Games shows cached results under the banner 
   page,
 }) => {
   await signIn(page, await createPlayer(), '/games');
-  await getFreeOpenCard(page).click();
+  await expect(getCards(page).first()).toBeVisible();
+  await openNewGame(page);
   await expect(page.getByRole('button', { name: 'Join' })).toBeEnabled();
   await waitUntilCached(page, 'getTimeslot(');
   const detailUrl = page.url();
@@ -113,7 +118,7 @@ test('without location, choosing a city shows its games', async ({ page }) => {
 test('a joined game appears in My games', async ({ page }) => {
   await signIn(page, await createPlayer(), '/my-games');
   await page.getByRole('button', { name: 'Find a game' }).click();
-  await getFreeOpenCard(page).click();
+  await openNewGame(page);
   await page.getByRole('button', { name: 'Join' }).click();
   await expect(page.getByRole('button', { name: /^Leave/ })).toBeVisible();
 

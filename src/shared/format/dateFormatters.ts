@@ -28,12 +28,14 @@ export function createDateFormatters(language: Language, locale: FormatLocale) {
     return names[getDaysFromToday(instant)];
   }
 
-  const hourCycle = locale.isTwelveHourClock ? 'h12' : 'h23';
-  const formatTime = createFormatter({
-    hour: 'numeric',
-    minute: '2-digit',
-    hourCycle: locale.isTwelveHourClock === undefined ? undefined : hourCycle,
-  });
+  const isTwelveHourClock =
+    locale.isTwelveHourClock ??
+    new Intl.DateTimeFormat(locale.tag, { hour: 'numeric' }).resolvedOptions().hour12;
+  const formatTime = createFormatter(
+    isTwelveHourClock
+      ? { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }
+      : { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+  );
   const formatShortDate = createFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
   const formatLongDate = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
   const formatShortDay = (instant: Instant) =>

@@ -16,6 +16,10 @@ describe('dates', () => {
     expect(formatTime(`2027-01-12T19:00:00${offset}`)).toBe('19:00');
   });
 
+  it('pads the hour on a 24-hour clock', () => {
+    expect(formatTime('2027-01-12T00:30:00Z')).toBe('00:30');
+  });
+
   it('follows a 12-hour clock', () => {
     expect(createDateFormatters('en', AMERICAN).formatTime('2027-01-12T19:00:00Z')).toMatch(
       /^7:00\sPM$/,

@@ -52,6 +52,8 @@ export const GameRow = memo(function GameRow({ game, detail }: GameRowProps) {
   const title = useGameTitle(game);
   const defaultDetail = useDefaultDetail(game);
   const { capacity, spotsLeft, start } = game;
+  const isCancelled = game.status === 'cancelled';
+  const hasSpots = !isCancelled && capacity !== null && spotsLeft !== null;
 
   return (
     <Pressable
@@ -72,7 +74,7 @@ export const GameRow = memo(function GameRow({ game, detail }: GameRowProps) {
           <Text variant="small" weight="semibold" numberOfLines={1} className="flex-1">
             {joinDetails(formatTime(start), title)}
           </Text>
-          {capacity !== null && (
+          {hasSpots && (
             <Text
               variant="small"
               weight="semibold"
@@ -80,10 +82,8 @@ export const GameRow = memo(function GameRow({ game, detail }: GameRowProps) {
             >{`${game.goingCount}/${capacity}`}</Text>
           )}
         </View>
-        {capacity !== null && spotsLeft !== null && (
-          <FillBar value={capacity - spotsLeft} max={capacity} />
-        )}
-        <Text variant="caption" color="secondary">
+        {hasSpots && <FillBar value={capacity - spotsLeft} max={capacity} />}
+        <Text variant="caption" color={isCancelled ? 'errorText' : 'secondary'}>
           {detail ?? defaultDetail}
         </Text>
       </View>
