@@ -27,7 +27,7 @@ async function readTable(page: Page): Promise<string[]> {
 async function openSetup(page: Page, skills?: number[]) {
   const game = await createAttendedGame(skills);
   await signIn(page, game.organizer, game.gamePath);
-  await pressButton(page, 'entry.start');
+  await page.getByRole('button', { name: 'Start challenge' }).click();
   return game;
 }
 
@@ -121,7 +121,7 @@ test('a session played offline across a restart reaches the server and a viewer 
   await goOffline(page);
   await page.getByRole('tab', { name: 'My games' }).click();
   await page.getByRole('button', { name: /Winner stays on/ }).click();
-  await pressButton(page, 'entry.start');
+  await page.getByRole('button', { name: 'Start challenge' }).click();
   await kickOff(page);
   await scoreGoals(page, 'lime', 'cyan', 'lime');
   await pressButton(page, 'tracker.endMatch');
@@ -199,7 +199,7 @@ test('without playoffs the leader is the best team, and starting over clears the
     page.getByRole('dialog', { name: 'Start the challenge over?' }),
     'menu.startOver',
   );
-  await pressButton(page, 'entry.start');
+  await page.getByRole('button', { name: 'Start challenge' }).click();
 
   await expect(page.getByRole('heading', { name: 'Who’s here 4 of 4' })).toBeVisible();
 });

@@ -46,7 +46,9 @@ export function getTeamCard(page: Page, color: TeamColor): Locator {
 
 /** Press the button whose label is the text `key` of the challenge namespace. */
 export async function pressButton(scope: Page | Locator, key: string, values = {}): Promise<void> {
-  await scope.getByRole('button', { name: translate(`challenge:${key}`, values) }).click();
+  await scope
+    .getByRole('button', { name: translate(`challenge:${key}`, values), exact: true })
+    .click();
 }
 
 export async function addTeams(page: Page, count: number): Promise<void> {
