@@ -44,6 +44,7 @@ export * from './layout/Card';
 export * from './layout/Footer';
 export * from './layout/Header';
 export * from './layout/Hero';
+export * from './layout/ListCell';
 export * from './layout/PagedList';
 export * from './layout/Screen';
 export * from './layout/useBottomInset';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import type { VenuePin } from '@/shared/api/generated';
+import { ListCell } from '@/shared/components';
 import { sizes } from '@/shared/theme';
 
 import { VenueCard } from './VenueCard';
@@ -44,6 +45,7 @@ export function VenueCarousel({
   return (
     <View role="group" aria-label={t('venuesInView')}>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         horizontal
         data={pins}

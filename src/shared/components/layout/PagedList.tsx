@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { colors, sizes } from '@/shared/theme';
 
 import { QueryPlaceholder, type QueryState } from '../feedback/QueryBoundary';
+import { ListCell } from './ListCell';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -46,6 +47,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       data={items}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       ListEmptyComponent={
