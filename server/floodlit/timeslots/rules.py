@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 from enum import StrEnum
+from functools import cache
 from typing import Protocol
 from zoneinfo import ZoneInfo
 
@@ -83,6 +84,12 @@ def get_offer_expiry(starts_at: datetime, now: datetime) -> datetime:
     return now + OFFER_DURATION
 
 
+@cache
+def _load_zone(name: str) -> ZoneInfo:
+    """ZoneInfo itself keeps only 8 zones, and reads any other from disk again."""
+    return ZoneInfo(name)
+
+
 def to_local_time(instant: datetime, time_zone: str) -> datetime:
     """Return the instant with the venue's offset, which the app shows without a zone look-up."""
-    return instant.astimezone(ZoneInfo(time_zone))
+    return instant.astimezone(_load_zone(time_zone))
