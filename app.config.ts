@@ -83,8 +83,8 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: './assets/adaptive-icon.png',
         backgroundColor: ACCENT_COLOR,
       },
-      // The system's event editor needs neither.
-      blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
+      // The system's event editor needs no permission, and the app draws over no other app.
+      blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR', 'android.permission.SYSTEM_ALERT_WINDOW'],
       intentFilters: linkHost
         ? [
             {
@@ -131,6 +131,7 @@ export default function createConfig(): ExpoConfig {
           microphonePermission: false,
         },
       ],
+      // The reminders texts stay at their defaults: the module checks for them when it loads.
       ['expo-calendar', { calendarPermission: englishTexts.ios.NSCalendarsUsageDescription }],
       [
         'react-native-maps',
