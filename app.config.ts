@@ -84,7 +84,11 @@ export default function createConfig(): ExpoConfig {
         backgroundColor: ACCENT_COLOR,
       },
       // The system's event editor needs no permission, and the app draws over no other app.
-      blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR', 'android.permission.SYSTEM_ALERT_WINDOW'],
+      blockedPermissions: [
+        'android.permission.READ_CALENDAR',
+        'android.permission.WRITE_CALENDAR',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
       intentFilters: linkHost
         ? [
             {

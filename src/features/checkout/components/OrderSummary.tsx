@@ -10,6 +10,7 @@ export function OrderSummary({ payment }: { payment: PaymentDetail }) {
   const { t } = useTranslation('checkout');
   const { formatDayAndTime, formatMoney } = useFormatters();
   const { timeslot, spotCount } = payment;
+  const total = formatMoney(payment.amountMinor, payment);
   const title = useGameTitle(timeslot);
   const venue = api.endpoints.getTimeslot.useQueryState({ timeslotId: timeslot.id }).data?.venue;
 
@@ -30,11 +31,13 @@ export function OrderSummary({ payment }: { payment: PaymentDetail }) {
           {joinDetails(t('total'), spotCount > 1 && t('spotCount', { count: spotCount }))}
         </Text>
         <Text variant="title" weight="bold" isTabular>
-          {formatMoney(payment.amountMinor, payment)}
+          {total}
         </Text>
-        <Text variant="small" weight="semibold" color="secondary">
-          {payment.currency}
-        </Text>
+        {!total.includes(payment.currency) && (
+          <Text variant="small" weight="semibold" color="secondary">
+            {payment.currency}
+          </Text>
+        )}
       </View>
     </Card>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PayoutQueue } from '@/shared/api/generated';
-import { Chip, ChipScroller, EmptyState, PagedList, StaleDataNotice } from '@/shared/components';
+import { Chip, ChipGroup, EmptyState, PagedList, StaleDataNotice } from '@/shared/components';
 import { useIsOnline } from '@/state';
 
 import { useFailingRefundPages, usePayoutQueuePages } from '../api';
@@ -73,7 +73,7 @@ export function PayoutsTab() {
   const [selectedQueue, setSelectedQueue] = useState<Queue>('requested');
   const chips = (
     <View className="pt-2">
-      <ChipScroller>
+      <ChipGroup>
         {QUEUES.map((queue) => (
           <Chip
             key={queue}
@@ -83,7 +83,7 @@ export function PayoutsTab() {
             onPress={() => setSelectedQueue(queue)}
           />
         ))}
-      </ChipScroller>
+      </ChipGroup>
     </View>
   );
   if (selectedQueue === 'refunds') return <RefundList chips={chips} />;

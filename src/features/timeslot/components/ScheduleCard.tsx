@@ -7,6 +7,7 @@ import type { TimeslotDetail } from '@/shared/api/generated';
 import { Card, ListRow, Text } from '@/shared/components';
 import { getForeignZoneLabel, joinDetails, useFormatters } from '@/shared/format';
 import { getDistanceMeters } from '@/shared/geography';
+import { useIsCompact } from '@/shared/hooks';
 
 import { AddToCalendarButton } from './AddToCalendarButton';
 
@@ -15,6 +16,7 @@ export function ScheduleCard({ timeslot }: { timeslot: TimeslotDetail }) {
   const navigation = useNavigation();
   const { formatShortDay, formatShortDate, formatTime, formatTimeRange, formatDistance } =
     useFormatters();
+  const isCompact = useIsCompact();
   const devicePosition = useDevicePosition();
   const { start, end, venue, refundDeadline, serverTime, status } = timeslot;
   const isUpcoming = status === 'open' || status === 'full';
@@ -29,7 +31,7 @@ export function ScheduleCard({ timeslot }: { timeslot: TimeslotDetail }) {
     <Card padding="rows">
       <ListRow
         icon="time-outline"
-        title={`${formatShortDay(start)}, ${formatTimeRange(start, end)}`}
+        title={[formatShortDay(start), formatTimeRange(start, end)].join(isCompact ? '\n' : ', ')}
         subtitle={joinDetails(
           zoneLabel && t('localTime', { zone: zoneLabel }),
           isUpcoming && refundDeadline && describeRefundDeadline(refundDeadline),
