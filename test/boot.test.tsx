@@ -11,6 +11,7 @@ const mockGetCrashlytics = jest.fn();
 const mockRegisterRootComponent = jest.fn();
 
 // The native modules that jest-expo does not mock, or mocks without usable results.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-webview', () => ({ WebView: () => null }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,

@@ -22,7 +22,6 @@ import type { Feature } from '@/shared/navigation';
 export type TabRoutes = Record<keyof NonNullable<Feature['tabs']>, undefined>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's extension point
   namespace ReactNavigation {
     interface RootParamList
       extends

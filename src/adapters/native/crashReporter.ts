@@ -7,11 +7,8 @@ export function createCrashReporter({ isCrashlyticsEnabled }: BuildConfig): Cras
   if (!isCrashlyticsEnabled) return { recordError: (error) => console.error(error) };
 
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- its native module is linked only when configured
-  const {
-    getCrashlytics,
-    recordError,
-  }: typeof Crashlytics = require('@react-native-firebase/crashlytics');
+  const sdk: typeof Crashlytics = require('@react-native-firebase/crashlytics');
   // Creating the instance installs the handlers for uncaught errors and unhandled rejections.
-  const crashlytics = getCrashlytics();
-  return { recordError: (error) => recordError(crashlytics, error) };
+  const crashlytics = sdk.getCrashlytics();
+  return { recordError: (error) => sdk.recordError(crashlytics, error) };
 }

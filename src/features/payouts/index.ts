@@ -2,7 +2,6 @@ import type { Feature } from '@/shared/navigation';
 
 import { PayoutAccountScreen } from './screens/PayoutAccountScreen';
 
-export { useGetPayoutOverviewQuery } from './api';
 export { PayoutAccountRow } from './components/PayoutAccountRow';
 export { PayoutsTab } from './components/PayoutsTab';
 
