@@ -7,7 +7,7 @@ from floodlit.accounts.models import User
 from floodlit.blocks.queries import build_block_condition
 from floodlit.chat.members import TIMESLOT_ID, VIEWER_TIMESLOT_IDS, require_member
 from floodlit.chat.models import ChatReadMarker, Message
-from floodlit.chat.schemas import ChatMessage, ChatMessagePage, UnreadChat
+from floodlit.chat.schemas import ChatMessagePage, UnreadChatList
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import ForbiddenError, NotFoundError
@@ -60,13 +60,15 @@ def find_messages(timeslot_id: UUID, viewer_id: UUID, query: PageQuery) -> ChatM
     )
     rows = fetch_rows(statement, {"timeslot_id": timeslot_id, "viewer_id": viewer_id})
     page_rows, next_cursor = split_page(rows, query, lambda row: (row.created_at, row.id))
-    items = [ChatMessage.model_validate(row._asdict()) for row in page_rows]
-    return ChatMessagePage(items=items, next_cursor=next_cursor)
+    items = [row._asdict() for row in page_rows]
+    return ChatMessagePage.model_validate({"items": items, "next_cursor": next_cursor})
 
 
-def find_unread_chats(viewer_id: UUID) -> list[UnreadChat]:
+def find_unread_chats(viewer_id: UUID) -> UnreadChatList:
     parameters = {"viewer_id": viewer_id, "created_after": get_current_time() - UNREAD_TIMEOUT}
-    return [UnreadChat.model_validate(row) for row in fetch_rows(_UNREAD_QUERY, parameters)]
+    rows = fetch_rows(_UNREAD_QUERY, parameters)
+    items = [{"timeslotId": timeslot_id, "unreadCount": count} for timeslot_id, count in rows]
+    return UnreadChatList.model_validate({"items": items})
 
 
 def get_visible_message(message_id: UUID, viewer_id: UUID) -> Message:

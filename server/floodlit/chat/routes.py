@@ -40,4 +40,4 @@ def mark_chat_read(timeslot_id: UUID, body: ChatReadReceipt) -> None:
 
 @blueprint.get("/me/unread-chats")
 def list_unread_chats() -> UnreadChatList:
-    return UnreadChatList(items=find_unread_chats(get_current_user().id))
+    return find_unread_chats(get_current_user().id)
