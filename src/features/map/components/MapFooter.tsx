@@ -70,7 +70,7 @@ export function MapFooter({ status, error, children, ...handlers }: MapFooterPro
   return (
     <View pointerEvents="box-none" className="absolute bottom-0 left-0 right-0 gap-3 pb-3">
       <MapActions
-        onAddVenue={status === 'ready' || status === 'noMatches' ? handlers.onAddVenue : null}
+        onAddVenue={status === 'ready' ? handlers.onAddVenue : null}
         onLocate={handlers.onLocate}
       />
       {contents[status]}

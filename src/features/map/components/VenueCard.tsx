@@ -66,9 +66,9 @@ export const VenueCard = memo(function VenueCard({ pin, onPress }: VenueCardProp
         </View>
         <Text variant="small" color="secondary" numberOfLines={1}>
           {joinDetails(
+            position && formatDistance(getDistanceMeters(position, pin)),
             pin.surface && t(`common:surface.${pin.surface}`),
             pin.lit && t('card.floodlights'),
-            position && formatDistance(getDistanceMeters(position, pin)),
           )}
         </Text>
         <NextGameLine pin={pin} />

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { MapHandle, MapPoint, MapRegion } from '@/adapters/map';
 
-import { createRegion, WORLD_REGION, zoomToPoint } from '../regions';
+import { createRegion, isInRegion, WORLD_REGION, zoomToPoint } from '../regions';
 import type { SearchOrigin } from '../origin/useSearchOrigin';
 
 /** Track the visible region, and move the map when another search origin is chosen. */
@@ -28,8 +28,12 @@ export function useMapCamera(origin: SearchOrigin | null) {
 
   const isMapReady = region !== null;
   useEffect(() => {
-    if (!isMapReady || !origin || origin === centeredOriginRef.current) return;
+    const previousOrigin = centeredOriginRef.current;
+    if (!isMapReady || !origin || origin === previousOrigin) return;
     centeredOriginRef.current = origin;
+    // A new fix does not pull the map back from an area that the user has panned to.
+    const isNewFix = origin.name === null && previousOrigin?.name === null;
+    if (isNewFix && regionRef.current && !isInRegion(previousOrigin, regionRef.current)) return;
     centerOnPoint(origin);
   }, [isMapReady, origin, centerOnPoint]);
 
