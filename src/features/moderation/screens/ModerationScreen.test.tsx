@@ -22,7 +22,7 @@ function renderQueue() {
   renderWithProviders(ModerationScreen);
 }
 
-async function pressButton(name: string | RegExp) {
+async function pressButton(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
@@ -69,7 +69,7 @@ it('merges into the chosen venue after a confirmation', async () => {
   stubEndpoint('searchVenues', { items: [EXISTING_VENUE], nextCursor: null });
   renderQueue();
   await pressButton('Merge');
-  await pressButton(/Haggerston Park/);
+  fireEvent.press(await screen.findByText('Haggerston Park'));
 
   await pressButton('Merge venues');
 
