@@ -50,7 +50,7 @@ def build_kickabout_feed() -> str:
             "DTSTART;TZID=Europe/London": format_next_weekday(4, "190000"),
             "RRULE": "FREQ=WEEKLY",
             "GEO": "51.5476;-0.0341",
-            "LOCATION": r"Mabley Green\, Lee Conservancy Road",
+            "LOCATION": r"Lee Conservancy pitch\, Lee Conservancy Road",
         },
         {
             "UID": "social",

@@ -18,9 +18,14 @@ function capitalizeText(text: string): string {
 export function createDateFormatters(language: Language, locale: FormatLocale) {
   const t = i18n.getFixedT(language, 'common');
 
-  function createFormatter(options: Intl.DateTimeFormatOptions) {
+  function createInlineFormatter(options: Intl.DateTimeFormatOptions) {
     const dateTimeFormat = new Intl.DateTimeFormat(locale.tag, { ...options, timeZone: 'UTC' });
-    return (instant: Instant) => capitalizeText(dateTimeFormat.format(getWallClock(instant)));
+    return (instant: Instant) => dateTimeFormat.format(getWallClock(instant));
+  }
+
+  function createFormatter(options: Intl.DateTimeFormatOptions) {
+    const formatInline = createInlineFormatter(options);
+    return (instant: Instant) => capitalizeText(formatInline(instant));
   }
 
   function getRelativeDayName(instant: Instant): string | undefined {
@@ -36,17 +41,21 @@ export function createDateFormatters(language: Language, locale: FormatLocale) {
       ? { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }
       : { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
   );
-  const formatShortDate = createFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
+  const formatShortDate = createInlineFormatter({
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+  });
   const formatLongDate = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
   const formatShortDay = (instant: Instant) =>
-    getRelativeDayName(instant) ?? formatShortDate(instant);
+    getRelativeDayName(instant) ?? capitalizeText(formatShortDate(instant));
 
   return {
     /** `19:00` */
     formatTime,
     /** `19:00–20:30` */
     formatTimeRange: (start: Instant, end: Instant) => `${formatTime(start)}–${formatTime(end)}`,
-    /** `Tue 12 Jan` */
+    /** `Tue 12 Jan`, in the case that it has inside a sentence */
     formatShortDate,
     /** `Tuesday 12 January` */
     formatLongDate,
