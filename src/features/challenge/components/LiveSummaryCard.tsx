@@ -61,7 +61,7 @@ export function LiveSummaryCard({ timeslotId, state, caption }: LiveSummaryCardP
         )}
         <TeamLabel team={getTeam(state, pairing.awayTeamId)} className="flex-row-reverse" />
       </View>
-      <View className="min-h-touch justify-center rounded-control bg-control px-3">
+      <View className="min-h-touch justify-center rounded-control bg-control px-3 py-2">
         <Text variant="small" weight="semibold" className="text-center">
           {turnText ?? t('entry.open')}
         </Text>
