@@ -1,16 +1,18 @@
 """The moderators' queues, oldest first, and a venue's moderation record."""
 
+from datetime import UTC, datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Float, Integer, bindparam, func, or_, select, tuple_
 from sqlalchemy.orm import Bundle, aliased
 
 from floodlit.accounts.models import User
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
-from floodlit.core.pagination import PageQuery, limit_to_page, split_page
-from floodlit.core.sql import AnySelect, aggregate_as_json_array
+from floodlit.core.pagination import PageQuery, decode_cursor, split_page
+from floodlit.core.sql import AnySelect, aggregate_as_json_array, use_generic_plans
 from floodlit.moderation.models import VenueAction
 from floodlit.moderation.schemas import (
     ModerationCounts,
@@ -34,12 +36,36 @@ from floodlit.venues.queries import SUMMARY_COLUMNS, get_visible_venue, select_p
 MAX_COUNT = 100
 NEARBY_VENUE_COUNT = 3
 ACTION_COUNT = 50
+MIN_METERS_PER_DEGREE = 110_000
 
+QueueModel = Venue | VenueReport | VenueClaim
+
+_FIRST_SORT_KEY = (datetime.min.replace(tzinfo=UTC), UUID(int=0))
 _CONTACT_COLUMNS = (User.id, User.display_name, User.photo_url, User.email)
 
 
 def _count_rows(statement: AnySelect) -> ColumnElement[int]:
     return select(func.count()).select_from(statement.limit(MAX_COUNT).subquery()).scalar_subquery()
+
+
+def _build_nearby_box_condition(other: type[Venue]) -> ColumnElement[bool]:
+    """Whether `other` is in a box around the Venue, or in its copy across the antimeridian.
+
+    The point index answers this in a tenth of the time that the geography index needs.
+    """
+    lat_margin = SUGGESTION_RADIUS_METERS / MIN_METERS_PER_DEGREE
+    lng_margin = lat_margin / func.cos(func.radians(Venue.lat), type_=Float)
+    return or_(
+        *(
+            func.point(other.lng, other.lat).bool_op("<@")(
+                func.box(
+                    func.point(lng - lng_margin, Venue.lat - lat_margin),
+                    func.point(lng + lng_margin, Venue.lat + lat_margin),
+                )
+            )
+            for lng in (Venue.lng, Venue.lng - 360 * func.sign(Venue.lng))
+        )
+    )
 
 
 def _select_nearby_venues_as_json() -> ColumnElement[Any]:
@@ -54,7 +80,8 @@ def _select_nearby_venues_as_json() -> ColumnElement[Any]:
         .add_columns(func.round(distance).label("distance_meters"), is_duplicate)
         .where(
             other.status.in_(LIVE_STATUS_LITERALS),
-            func.ST_DWithin(other.location, Venue.location, SUGGESTION_RADIUS_METERS, False),
+            _build_nearby_box_condition(other),
+            distance <= SUGGESTION_RADIUS_METERS,
         )
         .order_by(is_duplicate.desc(), distance)
         .limit(NEARBY_VENUE_COUNT)
@@ -91,10 +118,27 @@ _CLAIMS_STATEMENT = (
 )
 
 
-def _fetch_page(
-    statement: AnySelect, model: type[Venue | VenueReport | VenueClaim], query: PageQuery
-) -> dict[str, Any]:
-    rows = db.session.execute(limit_to_page(statement, query, model.created_at, model.id)).all()
+@cache
+def _build_page_statement(statement: AnySelect, model: type[QueueModel]) -> AnySelect:
+    """Built once, because SQLAlchemy would walk a new statement for its cache key on each call."""
+    lower_bound = tuple_(
+        bindparam("after_time", type_=model.created_at.type),
+        bindparam("after_id", type_=model.id.type),
+    )
+    return (
+        statement.where(tuple_(model.created_at, model.id) > lower_bound)
+        .order_by(model.created_at, model.id)
+        .limit(bindparam("row_limit", type_=Integer))
+    )
+
+
+def _fetch_page(statement: AnySelect, model: type[QueueModel], query: PageQuery) -> dict[str, Any]:
+    after_time, after_id = decode_cursor(query.cursor) if query.cursor else _FIRST_SORT_KEY
+    use_generic_plans()
+    rows = db.session.execute(
+        _build_page_statement(statement, model),
+        {"after_time": after_time, "after_id": after_id, "row_limit": query.limit + 1},
+    ).all()
     page_rows, next_cursor = split_page(rows, query, lambda row: (row.created_at, row.id))
     return {"items": [row._asdict() for row in page_rows], "next_cursor": next_cursor}
 

@@ -24,8 +24,7 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.errors import InvalidFieldError
 from floodlit.core.geography import make_point
 from floodlit.core.pagination import decode_cursor
-from floodlit.core.sql import NOW, AnySelect, fetch_rows
-from floodlit.core.text import normalize_search_text
+from floodlit.core.sql import NOW, AnySelect, build_word_patterns, fetch_rows, use_generic_plans
 from floodlit.timeslots.grid import get_bounds, list_covering_cells
 from floodlit.timeslots.models import Timeslot
 from floodlit.timeslots.queries import CARD_QUERY, build_card_page, select_spots_left
@@ -106,11 +105,6 @@ def _build_venue_query(filter_names: frozenset[str]) -> AnySelect:
     return _select_cards(matches)
 
 
-def _build_word_patterns(text: str) -> list[str]:
-    escapes = str.maketrans({character: f"\\{character}" for character in "\\%_"})
-    return [f"%{word.translate(escapes)}%" for word in normalize_search_text(text).split()]
-
-
 def _build_area_parameters(lat: float, lng: float, radius_meters: float) -> dict[str, Any]:
     bounds = get_bounds(lat, lng, radius_meters)
     crosses_antimeridian = bounds.west <= -180 or bounds.east >= 180
@@ -124,7 +118,7 @@ def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
     parameters: dict[str, Any] = {
         "start_to": query.start_to,
         "kinds": [kind.value for kind in query.kind],
-        "word_patterns": _build_word_patterns(query.query),
+        "word_patterns": build_word_patterns(query.query),
         "skill": query.skill,
         "has_spots": query.has_spots,
     }
@@ -138,6 +132,8 @@ def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
         statement = _build_area_query(filter_names)
         parameters |= _build_area_parameters(query.lat, query.lng, query.radius_km * 1000)
         start_from = max(start_from, now)
+        # With few cells, PostgreSQL would otherwise plan each search anew, to the same plan.
+        use_generic_plans()
     else:
         field = "lat" if query.lat is None else "lng"
         raise InvalidFieldError(field, "missing", "lat and lng are required without venueId")

@@ -45,6 +45,16 @@ def test_queue_shows_creator_and_likely_duplicate(
     ]
 
 
+def test_queue_finds_a_nearby_venue_across_the_antimeridian(create_venue, venue_moderator_client):
+    create_venue(lat=-16.8, lng=179.999, status=VenueStatus.PENDING)
+    create_venue(name="Across the line", lat=-16.8, lng=-179.998)
+    create_venue(name="Beyond 400 m", lat=-16.803, lng=179.996)
+
+    [item] = venue_moderator_client.get(f"{MODERATION}/venues").json["items"]
+
+    assert [venue["name"] for venue in item["nearbyVenues"]] == ["Across the line"]
+
+
 def test_queue_pages_oldest_first(create_venue, venue_moderator_client):
     for name in ("First", "Second"):
         create_venue(name=name, status=VenueStatus.PENDING)
