@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useIsCompact } from '@/shared/hooks';
+
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -8,6 +10,7 @@ type MetricTileProps = { icon: IconName; label: string; value: string };
 
 /** Tiles share a `flex-row` in proportion to their content. */
 export function MetricTile({ icon, label, value }: MetricTileProps) {
+  const isCompact = useIsCompact();
   return (
     <View
       accessible
@@ -18,7 +21,13 @@ export function MetricTile({ icon, label, value }: MetricTileProps) {
       <Text variant="caption" color="secondary" className="mt-2 grow">
         {label}
       </Text>
-      <Text variant="title" weight="bold" isTabular numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={isCompact ? 'heading' : 'title'}
+        weight="bold"
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
     </View>
