@@ -7,7 +7,7 @@ from floodlit.accounts.models import Position
 from floodlit.accounts.schemas import Skill
 from floodlit.core.geography import Latitude, Longitude
 from floodlit.core.pagination import PageQuery
-from floodlit.core.schemas import Instant, RequestSchema, Schema
+from floodlit.core.schemas import CalendarDate, Instant, RequestSchema, Schema
 from floodlit.timeslots.models import AttendanceState, TimeslotKind, TimeslotSource
 from floodlit.timeslots.rules import MAX_GUEST_COUNT, TimeslotStatus
 from floodlit.venues.models import Surface
@@ -16,7 +16,7 @@ MAX_RADIUS_KM = 100
 
 
 class TimeslotSearchQuery(PageQuery):
-    """Takes either `lat` and `lng`, or `venueId`."""
+    """Takes either `lat` and `lng`, or `venueId`. Dates are in the nearest venue's zone."""
 
     lat: Latitude | None = None
     lng: Longitude | None = None
@@ -24,6 +24,8 @@ class TimeslotSearchQuery(PageQuery):
     venue_id: UUID | None = None
     start_from: Instant | None = None
     start_to: Instant | None = None
+    first_date: CalendarDate | None = Field(default=None, description="Replaces `startFrom`.")
+    last_date: CalendarDate | None = Field(default=None, description="Replaces `startTo`.")
     kind: list[TimeslotKind] = Field(default=[], max_length=len(TimeslotKind))
     query: str = Field(default="", max_length=100)
     has_spots: bool = False

@@ -1,8 +1,10 @@
 """Listed timeslots in order of start, around a point or at one venue."""
 
+from datetime import datetime, time
 from functools import cache
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import (
     ColumnElement,
@@ -29,7 +31,7 @@ from floodlit.timeslots.grid import get_bounds, list_covering_cells
 from floodlit.timeslots.models import Timeslot
 from floodlit.timeslots.queries import CARD_QUERY, build_card_page, select_spots_left
 from floodlit.timeslots.schemas import TimeslotPage, TimeslotSearchQuery
-from floodlit.venues.models import Venue
+from floodlit.venues.models import IS_LIVE, Venue
 
 _ROW_LIMIT = bindparam("row_limit", type_=Integer)
 _ORIGIN = make_point(bindparam("lat", type_=Float), bindparam("lng", type_=Float))
@@ -113,10 +115,34 @@ def _build_area_parameters(lat: float, lng: float, radius_meters: float) -> dict
     return {"lat": lat, "lng": lng, "radius_meters": radius_meters, "cells": cells, **box._asdict()}
 
 
+def _find_time_zone(query: TimeslotSearchQuery) -> ZoneInfo:
+    """Return the zone of the searched venue, or of the venue nearest to the searched point."""
+    statement = select(Venue.time_zone).limit(1)
+    if query.venue_id:
+        statement = statement.where(Venue.id == query.venue_id)
+    else:
+        statement = statement.where(IS_LIVE).order_by(Venue.location.op("<->")(_ORIGIN))
+    rows = fetch_rows(statement, {"lat": query.lat, "lng": query.lng})
+    return ZoneInfo(rows[0].time_zone if rows else "UTC")
+
+
+def _get_start_range(query: TimeslotSearchQuery) -> tuple[datetime | None, datetime | None]:
+    if not query.first_date and not query.last_date:
+        return query.start_from, query.start_to
+    zone = _find_time_zone(query)
+    return (
+        datetime.combine(query.first_date, time.min, zone)
+        if query.first_date
+        else query.start_from,
+        datetime.combine(query.last_date, time.max, zone) if query.last_date else query.start_to,
+    )
+
+
 def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
     now = get_current_time()
+    start_from, start_to = _get_start_range(query)
     parameters: dict[str, Any] = {
-        "start_to": query.start_to,
+        "start_to": start_to,
         "kinds": [kind.value for kind in query.kind],
         "word_patterns": build_word_patterns(query.query),
         "skill": query.skill,
@@ -124,7 +150,7 @@ def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
     }
     filter_names = frozenset(name for name, value in parameters.items() if value)
 
-    start_from = query.start_from or now
+    start_from = start_from or now
     if query.venue_id:
         statement = _build_venue_query(filter_names)
         parameters["venue_id"] = query.venue_id

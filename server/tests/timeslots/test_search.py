@@ -195,3 +195,13 @@ def test_malformed_query_names_field(search, query, field):
 
     assert response.status_code == 422
     assert field in response.json["fieldErrors"]
+
+
+@time_machine.travel(datetime(2027, 3, 20, tzinfo=UTC))
+def test_date_is_the_venues_after_a_daylight_saving_change(create_timeslot, search_ids):
+    starts = [(28, 22, 30), (28, 23, 30), (29, 22, 30), (29, 23, 30)]
+    timeslots = [create_timeslot(starts_at=datetime(2027, 3, *each, tzinfo=UTC)) for each in starts]
+
+    found_ids = search_ids(**LONDON, firstDate="2027-03-29", lastDate="2027-03-29")
+
+    assert found_ids == get_ids(*timeslots[1:3])

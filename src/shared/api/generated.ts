@@ -546,6 +546,8 @@ const injectedRtkApi = api.injectEndpoints({
           venueId: queryArg.venueId,
           startFrom: queryArg.startFrom,
           startTo: queryArg.startTo,
+          firstDate: queryArg.firstDate,
+          lastDate: queryArg.lastDate,
           kind: queryArg.kind,
           query: queryArg.query,
           hasSpots: queryArg.hasSpots,
@@ -1104,6 +1106,10 @@ export type SearchTimeslotsApiArg = {
   venueId?: string | null;
   startFrom?: string | null;
   startTo?: string | null;
+  /** Replaces `startFrom`. */
+  firstDate?: string | null;
+  /** Replaces `startTo`. */
+  lastDate?: string | null;
   kind?: TimeslotKind[];
   query?: string;
   hasSpots?: boolean;

@@ -3,7 +3,6 @@ export {
   formatCountdown,
   getDateAtOffset,
   getOffsetMinutes,
-  getStartOfDate,
   getDaysFromToday,
   getForeignZoneLabel,
   getLocalDate,

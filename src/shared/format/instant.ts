@@ -41,11 +41,6 @@ export function getDateAtOffset(epochMilliseconds: number, offsetMinutes: number
     .slice(0, 10);
 }
 
-/** Return the instant, in epoch milliseconds, at which `date` starts at `offsetMinutes` from UTC. */
-export function getStartOfDate(date: string, offsetMinutes: number): number {
-  return Date.parse(date) - offsetMinutes * MILLISECONDS_PER_MINUTE;
-}
-
 /** Return the `yyyy-MM-dd` date that is `dayCount` days after `date`. */
 export function addDaysToDate(date: string, dayCount: number): string {
   return getDateAtOffset(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY, 0);

@@ -1,5 +1,5 @@
 import type { SearchTimeslotsApiArg, TimeslotCard, TimeslotKind } from '@/shared/api/generated';
-import { addDaysToDate, getLocalDate, getStartOfDate } from '@/shared/format';
+import { getLocalDate } from '@/shared/format';
 
 export const DEFAULT_RADIUS_KM = 10;
 export const RADIUS_STEPS_KM = [1, 2, 5, 10, 15, 25, 40, 50, 75, 100];
@@ -36,20 +36,13 @@ export function countActiveFilters({
 }
 
 /** Return the search parameters for `filters`. Unset ones are undefined, so they share a cache key. */
-export function buildSearchParameters(
-  filters: GameFilters,
-  offsetMinutes: number,
-): SearchTimeslotsApiArg {
+export function buildSearchParameters(filters: GameFilters): SearchTimeslotsApiArg {
   const { text, kinds, firstDate, lastDate, hasSpots, skill } = filters;
   return {
     query: text.trim() || undefined,
     kind: kinds.length > 0 ? [...kinds].sort() : undefined,
-    startFrom: firstDate
-      ? new Date(getStartOfDate(firstDate, offsetMinutes)).toISOString()
-      : undefined,
-    startTo: lastDate
-      ? new Date(getStartOfDate(addDaysToDate(lastDate, 1), offsetMinutes) - 1).toISOString()
-      : undefined,
+    firstDate: firstDate ?? undefined,
+    lastDate: lastDate ?? undefined,
     hasSpots: hasSpots || undefined,
     skill: skill ?? undefined,
   };

@@ -47,9 +47,7 @@ export function useGameSearch(filters: GameFilters) {
   const offsetMinutes = getOffsetMinutes(areaQuery.items?.[0]?.start ?? now);
   const debouncedFilters = { ...filters, text: useDebouncedValue(filters.text) };
   const query = useGameSearchPages(
-    parameters
-      ? { ...parameters, ...buildSearchParameters(debouncedFilters, offsetMinutes) }
-      : skipToken,
+    parameters ? { ...parameters, ...buildSearchParameters(debouncedFilters) } : skipToken,
   );
   useRefetchOnScreenFocus(query.refetch);
 
