@@ -15,6 +15,7 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.errors import NotFoundError
 from floodlit.core.settings import get_settings
 from floodlit.core.sql import VIEWER_ID, AnyRow, AnySelect, aggregate_as_json_array, fetch_rows
+from floodlit.core.time_zones import to_local_time
 from floodlit.payments.models import Payment, PaymentStatus
 from floodlit.timeslots.models import Attendance, AttendanceState, Timeslot
 from floodlit.timeslots.permissions import build_manager_condition
@@ -24,7 +25,6 @@ from floodlit.timeslots.queries import (
     build_summary_fields,
     select_players,
 )
-from floodlit.timeslots.rules import to_local_time
 from floodlit.timeslots.spots import lock_timeslot
 from floodlit.venues.models import Venue
 

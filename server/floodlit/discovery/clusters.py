@@ -1,7 +1,7 @@
 """Statements that group live venues by cell, into rows of centroid `lat`, `lng` and `count`."""
 
 from collections.abc import Callable
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import (
@@ -25,18 +25,21 @@ from floodlit.discovery.map_filters import (
     ActiveFilters,
     build_box_condition,
     build_range_condition,
-    build_today_condition,
     build_venue_conditions,
 )
 from floodlit.discovery.models import COORDINATE_SCALE, MAX_STORED_LEVEL, VenueCell
-from floodlit.timeslots.grid import Bounds, list_covering_cells
 from floodlit.timeslots.models import Timeslot
 from floodlit.venues.models import IS_LIVE, Venue
 
-# A day with a daylight-saving change.
-LONGEST_DAY = timedelta(hours=25)
-# In a larger box, one range of start times is cheaper than a range for each timeslot grid cell.
-MAX_CELL_INDEXED_SQUARE_DEGREES = 100
+# Every zone's offset is a multiple of 15 minutes, and its longest day has 26 hours. Listing the
+# instants at which a current day can have begun gives each of them its own index range.
+_POSSIBLE_MIDNIGHTS = func.array(
+    select(
+        func.generate_series(
+            func.date_trunc("hour", NOW - timedelta(hours=26)), NOW, timedelta(minutes=15)
+        )
+    ).scalar_subquery()
+)
 
 MAX_UNCLUSTERED_COUNT = bindparam("max_unclustered_count", type_=Integer)
 
@@ -91,47 +94,31 @@ def _select_computed_groups(filters: ActiveFilters) -> AnySelect:
     )
 
 
-def _select_groups_playing_today(
-    filters: ActiveFilters, *conditions: ColumnElement[bool]
-) -> AnySelect:
-    """Start from the next day's games, which are far fewer than the venues."""
-    games = (
-        select(Timeslot.venue_id, func.min(Timeslot.starts_at).label("start"))
+def _select_groups_playing_today(filters: ActiveFilters) -> AnySelect:
+    """Start from today's games, which are far fewer than the venues."""
+    venues = (
+        select(Timeslot.lat, Timeslot.lng, Timeslot.venue_id)
+        .join_from(VIEWPORT, Timeslot, build_range_condition(Timeslot.lat, Timeslot.lng))
         .where(
             Timeslot.is_listed,
+            Timeslot.day_starts_at == any_(_POSSIBLE_MIDNIGHTS),
             Timeslot.starts_at > NOW,
-            Timeslot.starts_at < bindparam("latest_start"),
-            build_range_condition(Timeslot.lat, Timeslot.lng),
-            *conditions,
         )
-        .group_by(Timeslot.venue_id)
+        .distinct()
         .subquery()
     )
-    return _group_points(
-        select(Venue.lat, Venue.lng)
-        .join_from(games, Venue, Venue.id == games.c.venue_id)
-        .where(IS_LIVE, build_today_condition(games.c.start, Venue.time_zone))
-        .where(*build_venue_conditions(filters))
-    )
+    points = select(venues.c.lat, venues.c.lng)
+    if conditions := build_venue_conditions(filters):
+        points = points.join(Venue, Venue.id == venues.c.venue_id).where(*conditions)
+    return _group_points(points)
 
 
-def _select_local_groups_playing_today(filters: ActiveFilters) -> AnySelect:
-    return _select_groups_playing_today(filters, _is_any_of(Timeslot.grid_cell, "grid_cells"))
-
-
-def plan_grouping(
-    box: BoundingBox, filters: ActiveFilters, now: datetime
-) -> tuple[GroupSelector, dict[str, Any]]:
+def plan_grouping(box: BoundingBox, filters: ActiveFilters) -> tuple[GroupSelector, dict[str, Any]]:
     """Return the cheapest way to group the venues of `box`, and the parameters that it needs."""
     level = choose_level(box)
-    parameters: dict[str, Any] = {"cell_degrees": 360 / 2**level, "latest_start": now + LONGEST_DAY}
+    parameters: dict[str, Any] = {"cell_degrees": 360 / 2**level}
     if filters.has_slots_today:
-        if (box.width + 1) * (box.height + 1) > MAX_CELL_INDEXED_SQUARE_DEGREES:
-            return _select_groups_playing_today, parameters
-        grid_cells = list_covering_cells(
-            Bounds(box.west, box.south, box.west + box.width, box.north)
-        )
-        return _select_local_groups_playing_today, parameters | {"grid_cells": grid_cells}
+        return _select_groups_playing_today, parameters
     if level > MAX_STORED_LEVEL:
         return _select_computed_groups, parameters
     first_row, last_row = get_row_range(box, level)

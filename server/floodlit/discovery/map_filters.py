@@ -11,11 +11,11 @@ from sqlalchemy import (
     bindparam,
     case,
     func,
+    literal,
     select,
     union_all,
 )
 
-from floodlit.core.sql import NOW
 from floodlit.venues.models import IS_VERIFIED, Venue
 
 
@@ -38,9 +38,12 @@ _WEST, _SOUTH, _EAST, _NORTH = (
 )
 
 # The requested box: one row, or two when it crosses the antimeridian.
-VIEWPORT = union_all(
-    select(make_box(_WEST, _SOUTH, case((_WEST > _EAST, 180.0), else_=_EAST), _NORTH)),
-    select(make_box(-180.0, _SOUTH, _EAST, _NORTH)).where(_WEST > _EAST),
+_LONGITUDE_RANGES = union_all(
+    select(_WEST.label("west"), case((_WEST > _EAST, 180.0), else_=_EAST).label("east")),
+    select(literal(-180.0), _EAST).where(_WEST > _EAST),
+).subquery()
+VIEWPORT = select(
+    _LONGITUDE_RANGES, make_box(_LONGITUDE_RANGES.c.west, _SOUTH, _LONGITUDE_RANGES.c.east, _NORTH)
 ).cte("viewport")
 
 
@@ -53,21 +56,15 @@ def build_viewport_condition(
     lat: SQLColumnExpression[Any], lng: SQLColumnExpression[Any]
 ) -> ColumnElement[bool]:
     """Whether the point is in the requested box. It filters rows that another index has found."""
-    return func.point(lng, lat).bool_op("<@")(any_(func.array(select(VIEWPORT).scalar_subquery())))
+    boxes = func.array(select(VIEWPORT.c.box).scalar_subquery())
+    return func.point(lng, lat).bool_op("<@")(any_(boxes))
 
 
 def build_range_condition(
     lat: SQLColumnExpression[Any], lng: SQLColumnExpression[Any]
 ) -> ColumnElement[bool]:
-    """Like `build_viewport_condition`, in the form that a B-tree over `lat` and `lng` answers."""
-    is_across_antimeridian = (_WEST > _EAST) & ((lng >= _WEST) | (lng <= _EAST))
-    return lat.between(_SOUTH, _NORTH) & (lng.between(_WEST, _EAST) | is_across_antimeridian)
-
-
-def build_today_condition(
-    start: SQLColumnExpression[Any], time_zone: SQLColumnExpression[str]
-) -> ColumnElement[bool]:
-    return func.date(func.timezone(time_zone, start)) == func.date(func.timezone(time_zone, NOW))
+    """Whether the point is in a row of VIEWPORT, in the form that a B-tree answers."""
+    return lng.between(VIEWPORT.c.west, VIEWPORT.c.east) & lat.between(_SOUTH, _NORTH)
 
 
 def build_venue_conditions(filters: ActiveFilters) -> list[ColumnElement[bool]]:

@@ -18,6 +18,7 @@ from floodlit.core.sql import (
     fetch_rows,
     use_generic_plans,
 )
+from floodlit.core.time_zones import to_local_time
 from floodlit.discovery.clusters import (
     MAX_UNCLUSTERED_COUNT,
     GroupSelector,
@@ -29,7 +30,6 @@ from floodlit.discovery.map_filters import (
     VIEWPORT,
     ActiveFilters,
     build_box_condition,
-    build_today_condition,
     build_venue_conditions,
     build_viewport_condition,
     make_box,
@@ -38,7 +38,6 @@ from floodlit.discovery.models import COORDINATE_SCALE
 from floodlit.discovery.schemas import VenuePins, VenuePinsQuery
 from floodlit.timeslots.models import Timeslot
 from floodlit.timeslots.queries import select_spots_left
-from floodlit.timeslots.rules import to_local_time
 from floodlit.venues.models import IS_LIVE, IS_PENDING, Venue
 
 # Up to this many venues in a box of up to this width are all pins. Otherwise cells are clusters.
@@ -82,22 +81,20 @@ def _select_pending_venues(filters: ActiveFilters, *, shows_all_pending: bool) -
 
 
 def _add_next_game(venues: Subquery, filters: ActiveFilters) -> AnySelect:
-    next_game = (
+    upcoming_games = (
         select(
             Timeslot.starts_at.label("next_game_start"),
             select_spots_left(NOW).label("next_game_spots_left"),
         )
         .where(Timeslot.venue_id == venues.c.id, Timeslot.is_listed, Timeslot.starts_at > NOW)
         .order_by(Timeslot.starts_at)
-        .limit(1)
-        .lateral()
     )
-    statement = select(venues, next_game).outerjoin_from(venues, next_game, true())
     if filters.has_slots_today:
-        return statement.where(
-            build_today_condition(next_game.c.next_game_start, venues.c.time_zone)
-        )
-    return statement
+        upcoming_games = upcoming_games.where(Timeslot.day_starts_at <= NOW)
+    next_game = upcoming_games.limit(1).lateral()
+    return select(venues, next_game).join_from(
+        venues, next_game, true(), isouter=not filters.has_slots_today
+    )
 
 
 @cache
@@ -117,7 +114,7 @@ def _select_map_contents(
     if select_groups is select_stored_groups:
         # Stored groups are whole cells even when they are sparse.
         boxes = union_all(
-            centroid_boxes.where(count == 1, ~is_sparse), select(VIEWPORT).where(is_sparse)
+            centroid_boxes.where(count == 1, ~is_sparse), select(VIEWPORT.c.box).where(is_sparse)
         ).subquery()
     else:
         boxes = centroid_boxes.where((count == 1) | is_sparse).subquery()
@@ -141,7 +138,7 @@ def get_venue_pins(query: VenuePinsQuery, viewer: User) -> VenuePins:
     now = get_current_time()
     box = BoundingBox(query.west, query.south, query.east, query.north)
     filters = ActiveFilters(query.surface is not None, query.verified_only, query.has_slots_today)
-    select_groups, parameters = plan_grouping(box, filters, now)
+    select_groups, parameters = plan_grouping(box, filters)
     shows_all_pending = viewer.role is Role.MODERATOR and box.width <= MAX_UNCLUSTERED_WIDTH_DEGREES
     # Planning this statement takes longer than running it, and one plan suits every box.
     use_generic_plans()

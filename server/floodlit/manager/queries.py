@@ -10,13 +10,13 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.errors import ForbiddenError
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.sql import VIEWER_ID, AnyRow, fetch_rows
+from floodlit.core.time_zones import get_start_of_day, to_local_time
 from floodlit.manager.schemas import Dashboard, ManagedVenueList
-from floodlit.organizing.rows import ROW_QUERY, build_row_fields, get_start_of_day
+from floodlit.organizing.rows import ROW_QUERY, build_row_fields
 from floodlit.payments.models import Payment
 from floodlit.payments.refunds import IS_TAKING
 from floodlit.series.models import Occurrence
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.rules import to_local_time
 from floodlit.venues.models import IS_LIVE, Venue, VenueManager
 
 WEEK = timedelta(weeks=1)

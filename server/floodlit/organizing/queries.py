@@ -10,15 +10,16 @@ from floodlit.core.errors import NotFoundError
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import MAX_PAGE_SIZE
 from floodlit.core.sql import NOW, VIEWER_ID, fetch_rows
+from floodlit.core.time_zones import get_start_of_day, to_local_time
 from floodlit.organizing.pricing import get_price_refusal, is_verified_manager
-from floodlit.organizing.rows import ROW_QUERY, build_row_fields, get_start_of_day
+from floodlit.organizing.rows import ROW_QUERY, build_row_fields
 from floodlit.organizing.schemas import BookingList, TimeslotOptions, TimeslotRowList
 from floodlit.organizing.validation import MAX_DURATION
 from floodlit.payments.models import Payment
 from floodlit.payments.refunds import IS_TAKING
 from floodlit.timeslots.models import Attendance, AttendanceState, Timeslot, TimeslotKind
 from floodlit.timeslots.permissions import build_manager_condition, require_manager
-from floodlit.timeslots.rules import is_cancellable, to_local_time
+from floodlit.timeslots.rules import is_cancellable
 from floodlit.venues.models import Venue
 
 MAX_BOOKING_COUNT = 200

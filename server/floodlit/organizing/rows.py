@@ -1,16 +1,16 @@
 """The columns of TimeslotRow, which the venue's schedule, a series and the dashboard list."""
 
-from datetime import date, datetime, time
+from datetime import datetime
 from typing import Any
 
 from sqlalchemy import select
 
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.sql import NOW, AnyRow, AnySelect
-from floodlit.organizing.validation import to_instant
+from floodlit.core.time_zones import to_local_time
 from floodlit.timeslots.models import Timeslot, TimeslotSource
 from floodlit.timeslots.queries import select_spots_left
-from floodlit.timeslots.rules import get_status, to_local_time
+from floodlit.timeslots.rules import get_status
 
 ROW_QUERY: AnySelect = select(
     Timeslot.id,
@@ -40,7 +40,3 @@ def build_row_fields(row: AnyRow, time_zone: str, now: datetime) -> dict[str, An
         currency_decimals=get_currency_decimals(fields["currency"]),
     )
     return fields
-
-
-def get_start_of_day(day: date, time_zone: str) -> datetime:
-    return to_instant(datetime.combine(day, time.min), time_zone)

@@ -1,20 +1,15 @@
 """Rules on a timeslot's times and settings. Each function raises InvalidFieldError."""
 
 from collections.abc import Mapping
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from floodlit.core.clock import get_current_time
 from floodlit.core.errors import InvalidFieldError
+from floodlit.core.time_zones import to_instant, to_local_time
 
 MAX_ADVANCE = timedelta(days=366)
 MAX_DURATION = timedelta(hours=24)
-
-
-def to_instant(local_time: datetime, time_zone: str) -> datetime:
-    """Convert a naive time: a repeated one is its first pass, a skipped one moves forward."""
-    return local_time.replace(tzinfo=ZoneInfo(time_zone)).astimezone(UTC)
 
 
 def parse_local_time(field: str, local_time: datetime | None, time_zone: str) -> datetime | None:
@@ -22,7 +17,7 @@ def parse_local_time(field: str, local_time: datetime | None, time_zone: str) ->
     if local_time is None:
         return None
     instant = to_instant(local_time, time_zone)
-    if instant.astimezone(ZoneInfo(time_zone)).replace(tzinfo=None) != local_time:
+    if to_local_time(instant, time_zone).replace(tzinfo=None) != local_time:
         raise InvalidFieldError(
             field, "local_time_skipped", f"{field}={local_time} does not exist in {time_zone}"
         )

@@ -9,6 +9,7 @@ from floodlit.core.database import db
 from floodlit.core.errors import NotFoundError
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, limit_to_page, split_page
+from floodlit.core.time_zones import to_local_time
 from floodlit.payments.models import Payment, PaymentFailure
 from floodlit.payments.schemas import (
     CheckoutState,
@@ -18,7 +19,6 @@ from floodlit.payments.schemas import (
     PaymentTimeslot,
 )
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.rules import to_local_time
 
 _PAYMENTS_QUERY = (
     select(Payment)

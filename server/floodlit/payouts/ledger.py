@@ -11,12 +11,13 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, limit_to_page, split_page
+from floodlit.core.time_zones import to_local_time
 from floodlit.payments.models import Payment
 from floodlit.payments.refunds import IS_TAKING
 from floodlit.payouts.models import Payout
 from floodlit.payouts.schemas import Balance, LedgerEntry, LedgerEntryKind, LedgerPage
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.rules import SETTLEMENT_DELAY, to_local_time
+from floodlit.timeslots.rules import SETTLEMENT_DELAY
 from floodlit.venues.models import Venue
 
 

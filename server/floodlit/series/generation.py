@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
+from floodlit.core.time_zones import to_local_time
 from floodlit.organizing.editing import merge_settings
 from floodlit.organizing.pricing import get_price_refusal
 from floodlit.organizing.validation import MAX_ADVANCE, to_lead_time
@@ -13,7 +14,6 @@ from floodlit.series import schedule
 from floodlit.series.models import Occurrence, Series
 from floodlit.timeslots import spots
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.rules import to_local_time
 
 
 def get_local_today(series: Series) -> date:

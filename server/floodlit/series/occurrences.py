@@ -13,12 +13,13 @@ from floodlit.bookings.workflows import cancel_timeslot
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import ApiError, NotFoundError
+from floodlit.core.time_zones import to_local_time
 from floodlit.organizing.editing import apply_changes
 from floodlit.series import schedule
 from floodlit.series.generation import get_local_today
 from floodlit.series.models import Occurrence, Series
 from floodlit.timeslots.models import CancellationReason, Timeslot
-from floodlit.timeslots.rules import get_closure, to_local_time
+from floodlit.timeslots.rules import get_closure
 from floodlit.timeslots.spots import lock_timeslot
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from datetime import date, datetime, time, timedelta
 
-from floodlit.organizing.validation import to_instant
+from floodlit.core.time_zones import to_instant
 
 HORIZON = timedelta(weeks=8)
 ONE_DAY = timedelta(days=1)

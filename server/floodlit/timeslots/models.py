@@ -79,11 +79,11 @@ class Timeslot(Base):
             postgresql_include=["location", "kind", "skill_min", "skill_max", "search_text"],
             postgresql_where=_IS_LISTED,
         ),
-        # For the map's "games today" filter, over areas of many cells.
+        # For the map's "games today" filter.
         Index(
-            "ix_timeslots_listed_start",
-            "starts_at",
-            postgresql_include=["lat", "lng", "venue_id"],
+            "ix_timeslots_day",
+            *("day_starts_at", "lng", "lat", "starts_at"),
+            postgresql_include=["venue_id"],
             postgresql_where=_IS_LISTED,
         ),
         Index("ix_timeslots_venue", "venue_id", "starts_at", "id"),
@@ -148,6 +148,8 @@ class Timeslot(Base):
     lng: Mapped[float] = mapped_column(server_default=FetchedValue(), deferred=True)
     # search_title and the venue's name.
     search_text: Mapped[str] = mapped_column(server_default=FetchedValue(), deferred=True)
+    # The midnight before starts_at, in the venue's time zone.
+    day_starts_at: Mapped[datetime] = mapped_column(server_default=FetchedValue(), deferred=True)
 
     venue: Mapped[Venue] = relationship()
     organizer: Mapped[User | None] = relationship()

@@ -22,6 +22,7 @@ from floodlit.accounts.models import User
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, split_page
 from floodlit.core.sql import NOW, VIEWER_ID, AnyRow, AnySelect, aggregate_as_json_array
+from floodlit.core.time_zones import to_local_time
 from floodlit.timeslots import rules
 from floodlit.timeslots.models import (
     Attendance,
@@ -144,8 +145,8 @@ def build_summary_fields(row: AnyRow, now: datetime) -> dict[str, Any]:
     spots_left = None if is_imported else fields["capacity"] - going_count - fields["held_count"]
     fields.update(
         status=rules.get_status(row, spots_left, now),
-        start=rules.to_local_time(fields["starts_at"], fields["time_zone"]),
-        end=rules.to_local_time(fields["ends_at"], fields["time_zone"]),
+        start=to_local_time(fields["starts_at"], fields["time_zone"]),
+        end=to_local_time(fields["ends_at"], fields["time_zone"]),
         spots_left=spots_left,
         players_needed=None if minimum is None else max(minimum - going_count, 0),
         price_minor=None if is_imported else fields["price_minor"],
@@ -173,8 +174,7 @@ def _build_viewer_fields(fields: dict[str, Any], now: datetime) -> dict[str, Any
         "is_interested": fields["is_interested"],
         "is_organizer": fields["is_organizer"],
         "waitlist_position": fields["waitlist_position"],
-        "hold_expires_at": hold_expires_at
-        and rules.to_local_time(hold_expires_at, fields["time_zone"]),
+        "hold_expires_at": hold_expires_at and to_local_time(hold_expires_at, fields["time_zone"]),
         "is_offer": bool(hold_expires_at and fields["is_offer"]),
     }
 

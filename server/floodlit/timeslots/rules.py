@@ -2,9 +2,7 @@
 
 from datetime import datetime, timedelta
 from enum import StrEnum
-from functools import cache
 from typing import Protocol
-from zoneinfo import ZoneInfo
 
 from floodlit.timeslots.models import TimeslotSource
 
@@ -82,14 +80,3 @@ def get_offer_expiry(starts_at: datetime, now: datetime) -> datetime:
     if starts_at - now <= SHORT_OFFER_WINDOW:
         return get_hold_expiry(starts_at, now)
     return now + OFFER_DURATION
-
-
-@cache
-def _load_zone(name: str) -> ZoneInfo:
-    """ZoneInfo itself keeps only 8 zones, and reads any other from disk again."""
-    return ZoneInfo(name)
-
-
-def to_local_time(instant: datetime, time_zone: str) -> datetime:
-    """Return the instant with the venue's offset, which the app shows without a zone look-up."""
-    return instant.astimezone(_load_zone(time_zone))

@@ -4,7 +4,6 @@ from datetime import datetime, time
 from functools import cache
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import (
     ColumnElement,
@@ -27,6 +26,7 @@ from floodlit.core.errors import InvalidFieldError
 from floodlit.core.geography import make_point
 from floodlit.core.pagination import decode_cursor
 from floodlit.core.sql import NOW, AnySelect, build_word_patterns, fetch_rows, use_generic_plans
+from floodlit.core.time_zones import get_start_of_day, to_instant
 from floodlit.timeslots.grid import get_bounds, list_covering_cells
 from floodlit.timeslots.models import Timeslot
 from floodlit.timeslots.queries import CARD_QUERY, build_card_page, select_spots_left
@@ -115,7 +115,7 @@ def _build_area_parameters(lat: float, lng: float, radius_meters: float) -> dict
     return {"lat": lat, "lng": lng, "radius_meters": radius_meters, "cells": cells, **box._asdict()}
 
 
-def _find_time_zone(query: TimeslotSearchQuery) -> ZoneInfo:
+def _find_time_zone(query: TimeslotSearchQuery) -> str:
     """Return the zone of the searched venue, or of the venue nearest to the searched point."""
     statement = select(Venue.time_zone).limit(1)
     if query.venue_id:
@@ -123,19 +123,19 @@ def _find_time_zone(query: TimeslotSearchQuery) -> ZoneInfo:
     else:
         statement = statement.where(IS_LIVE).order_by(Venue.location.op("<->")(_ORIGIN))
     rows = fetch_rows(statement, {"lat": query.lat, "lng": query.lng})
-    return ZoneInfo(rows[0].time_zone if rows else "UTC")
+    return rows[0].time_zone if rows else "UTC"
 
 
 def _get_start_range(query: TimeslotSearchQuery) -> tuple[datetime | None, datetime | None]:
     if not query.first_date and not query.last_date:
         return query.start_from, query.start_to
-    zone = _find_time_zone(query)
-    return (
-        datetime.combine(query.first_date, time.min, zone)
-        if query.first_date
-        else query.start_from,
-        datetime.combine(query.last_date, time.max, zone) if query.last_date else query.start_to,
-    )
+    time_zone = _find_time_zone(query)
+    start_from, start_to = query.start_from, query.start_to
+    if query.first_date:
+        start_from = get_start_of_day(query.first_date, time_zone)
+    if query.last_date:
+        start_to = to_instant(datetime.combine(query.last_date, time.max), time_zone)
+    return start_from, start_to
 
 
 def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
