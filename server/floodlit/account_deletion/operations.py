@@ -1,10 +1,14 @@
+from uuid import UUID
+
 from sqlalchemy import delete, select
 
 from floodlit.accounts.models import User
 from floodlit.accounts.operations import erase_user
+from floodlit.accounts.queries import lock_user
 from floodlit.challenges.rosters import anonymize_rosters
 from floodlit.chat.operations import erase_messages
 from floodlit.core.database import db
+from floodlit.core.locks import lock_workflows
 from floodlit.core.models import IdempotencyKey
 from floodlit.follows.operations import delete_follows
 from floodlit.notifications.kinds import NotificationKind
@@ -29,8 +33,10 @@ def _delete_unsent_chat_pushes(user: User) -> None:
     )
 
 
-def delete_account(user: User) -> None:
-    """Delete the locked user. Payments, refunds, the payout account and its balance are kept."""
+def delete_account(user_id: UUID) -> None:
+    """Erase the user. Payments, refunds, the payout account and its balance are kept."""
+    lock_workflows()
+    user = lock_user(user_id)
     _delete_unsent_chat_pushes(user)
     withdraw_from_timeslots(user)
     delete_claims(user.id)

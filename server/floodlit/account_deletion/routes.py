@@ -1,6 +1,5 @@
 from floodlit.account_deletion.operations import delete_account
 from floodlit.accounts.authentication import get_current_user
-from floodlit.accounts.queries import lock_user
 from floodlit.core.routing import ApiBlueprint
 
 blueprint = ApiBlueprint(__name__)
@@ -8,4 +7,4 @@ blueprint = ApiBlueprint(__name__)
 
 @blueprint.delete("/me")
 def delete_me() -> None:
-    delete_account(lock_user(get_current_user().id))
+    delete_account(get_current_user().id)

@@ -1,47 +1,51 @@
 """Changes that others make to a player's booking. The caller authorizes them and commits."""
 
+from collections import defaultdict
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 
-from floodlit.accounts.models import User
-from floodlit.bookings.operations import leave_timeslot, remove_interest
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError
 from floodlit.notifications.kinds import NotificationKind
+from floodlit.notifications.operations import batch_notifications
 from floodlit.payments.models import RefundReason
-from floodlit.payments.refunds import close_payments, extend_refund_deadline, refund_timeslot
+from floodlit.payments.refunds import close_payments, extend_refund_deadlines, refund_timeslots
 from floodlit.timeslots import rules, spots
 from floodlit.timeslots.models import (
     ACTIVE_STATES,
     Attendance,
     CancellationReason,
-    Interest,
     Timeslot,
 )
 from floodlit.timeslots.notifications import notify_about_timeslot
 
 
-def cancel_timeslot(timeslot: Timeslot, reason: CancellationReason) -> None:
-    """Cancel the locked timeslot, refund every payer and notify. A repeat does nothing."""
-    if timeslot.cancelled_at:
-        return
-    _require_cancellable(timeslot)
-    recipient_ids = _list_player_ids(timeslot)
-    if reason is not CancellationReason.ORGANIZER and timeslot.organizer_id:
-        recipient_ids.append(timeslot.organizer_id)
-
-    timeslot.cancelled_at = get_current_time()
-    timeslot.cancellation_reason = reason
-    spots.release_holds(timeslot)
-    refund_timeslot(timeslot)
-
+def cancel_timeslots(timeslots: Sequence[Timeslot], reason: CancellationReason) -> None:
+    """Cancel the locked timeslots, refund every payer and notify. A repeat does nothing."""
+    timeslots = [timeslot for timeslot in timeslots if not timeslot.cancelled_at]
+    player_ids = _find_player_ids(timeslots)
     is_below_minimum = reason is CancellationReason.TOO_FEW_PLAYERS
     kind = (
         NotificationKind.GAME_BELOW_MINIMUM if is_below_minimum else NotificationKind.GAME_CANCELLED
     )
-    notify_about_timeslot(timeslot, recipient_ids, kind)
+    with batch_notifications():
+        for timeslot in timeslots:
+            _require_cancellable(timeslot)
+            timeslot.cancelled_at = get_current_time()
+            timeslot.cancellation_reason = reason
+            spots.release_holds(timeslot)
+            recipient_ids = player_ids[timeslot.id]
+            if reason is not CancellationReason.ORGANIZER and timeslot.organizer_id:
+                recipient_ids.append(timeslot.organizer_id)
+            notify_about_timeslot(timeslot, recipient_ids, kind)
+    refund_timeslots(timeslots)
+
+
+def cancel_timeslot(timeslot: Timeslot, reason: CancellationReason) -> None:
+    cancel_timeslots([timeslot], reason)
 
 
 def remove_attendee(timeslot: Timeslot, user_id: UUID) -> None:
@@ -56,26 +60,19 @@ def remove_attendee(timeslot: Timeslot, user_id: UUID) -> None:
     notify_about_timeslot(timeslot, [user_id], NotificationKind.REMOVED_FROM_GAME)
 
 
+def record_timeslot_moves(timeslots: Sequence[Timeslot]) -> None:
+    """Apply the effects of the locked timeslots' new time or venue."""
+    extend_refund_deadlines(timeslots)
+    player_ids = _find_player_ids(timeslots)
+    with batch_notifications():
+        for timeslot in timeslots:
+            timeslot.reminded_at = None
+            db.session.expire(timeslot, ["venue"])
+            notify_about_timeslot(timeslot, player_ids[timeslot.id], NotificationKind.GAME_CHANGED)
+
+
 def record_timeslot_move(timeslot: Timeslot) -> None:
-    """Apply the effects of the locked timeslot's new time or venue."""
-    timeslot.reminded_at = None
-    extend_refund_deadline(timeslot)
-    db.session.expire(timeslot, ["venue"])
-    notify_about_timeslot(timeslot, _list_player_ids(timeslot), NotificationKind.GAME_CHANGED)
-
-
-def leave_future_timeslots(user: User) -> None:
-    """Leave the user's open timeslots under the normal refund rule, and withdraw their interest."""
-    booked_ids = select(Attendance.timeslot_id).where(Attendance.user_id == user.id)
-    interest_ids = select(Interest.timeslot_id).where(Interest.user_id == user.id)
-    query = select(Timeslot.id).where(
-        Timeslot.id.in_(booked_ids.union(interest_ids)),
-        Timeslot.starts_at > get_current_time(),
-        Timeslot.cancelled_at.is_(None),
-    )
-    for timeslot_id in db.session.scalars(query.order_by(Timeslot.id)).all():
-        leave_timeslot(timeslot_id, user)
-        remove_interest(timeslot_id, user)
+    record_timeslot_moves([timeslot])
 
 
 def decide_minimum(timeslot: Timeslot) -> None:
@@ -92,14 +89,27 @@ def decide_minimum(timeslot: Timeslot) -> None:
     else:
         timeslot.confirmed_at = now
         organizer_ids = [timeslot.organizer_id] if timeslot.organizer_id else []
-        recipient_ids = _list_player_ids(timeslot) + organizer_ids
+        recipient_ids = _find_player_ids([timeslot])[timeslot.id] + organizer_ids
         notify_about_timeslot(timeslot, recipient_ids, NotificationKind.GAME_CONFIRMED)
 
 
-def _list_player_ids(timeslot: Timeslot) -> list[UUID]:
-    """Return who is going, holding or waiting, except the organizer."""
-    attendances = spots.list_attendances(timeslot, *ACTIVE_STATES)
-    return [each.user_id for each in attendances if each.user_id != timeslot.organizer_id]
+def _find_player_ids(timeslots: Sequence[Timeslot]) -> defaultdict[UUID, list[UUID]]:
+    """Return who is going, holding or waiting, except the organizer, by timeslot id."""
+    query = (
+        select(Attendance.timeslot_id, Attendance.user_id)
+        .join(Timeslot)
+        .where(
+            Timeslot.id.in_([timeslot.id for timeslot in timeslots]),
+            Attendance.user_id != Timeslot.organizer_id,
+            Attendance.state.in_(ACTIVE_STATES),
+            Attendance.hold_expires_at.is_(None)
+            | (Attendance.hold_expires_at > get_current_time()),
+        )
+    )
+    player_ids = defaultdict(list)
+    for timeslot_id, user_id in db.session.execute(query):
+        player_ids[timeslot_id].append(user_id)
+    return player_ids
 
 
 def _require_cancellable(timeslot: Timeslot) -> None:

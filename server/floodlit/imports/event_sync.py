@@ -1,4 +1,4 @@
-"""Makes a feed's upcoming timeslots equal to its calendar. The caller commits."""
+"""Makes a feed's upcoming timeslots equal to its calendar. The caller locks and commits."""
 
 from collections import defaultdict
 from collections.abc import Collection
@@ -7,7 +7,8 @@ from uuid import uuid4
 
 from sqlalchemy import select
 
-from floodlit.bookings.workflows import cancel_timeslot
+from floodlit.bookings.locking import lock_timeslots
+from floodlit.bookings.workflows import cancel_timeslots
 from floodlit.core.database import db
 from floodlit.imports.calendar_parser import (
     CalendarEvent,
@@ -17,7 +18,6 @@ from floodlit.imports.calendar_parser import (
     get_key_uid,
 )
 from floodlit.imports.event_venues import EventVenueResolver
-from floodlit.imports.locks import lock_venue_creation
 from floodlit.imports.models import Feed, FeedTimeslot
 from floodlit.imports.schemas import EventSkipReason, FeedRun, SkippedEvents
 from floodlit.timeslots.models import CancellationReason, Timeslot, TimeslotSource
@@ -26,28 +26,18 @@ from floodlit.venues.models import Venue
 SAMPLE_TITLE_COUNT = 3
 
 
-def lock_upcoming_timeslots(
-    feed: Feed, now: datetime, keys: Collection[str] = ()
-) -> list[Timeslot]:
+def lock_feed_timeslots(feed: Feed, now: datetime, keys: Collection[str] = ()) -> list[Timeslot]:
     """Lock the feed's upcoming timeslots, and past ones with these keys, which were postponed."""
-    return list(
-        db.session.scalars(
-            select(Timeslot)
-            .join(FeedTimeslot, FeedTimeslot.timeslot_id == Timeslot.id)
-            .where(FeedTimeslot.feed_id == feed.id)
-            .where((Timeslot.starts_at > now) | Timeslot.external_id.in_(keys))
-            .order_by(Timeslot.id)
-            .with_for_update(of=Timeslot, key_share=True)
-            .execution_options(populate_existing=True)
-        )
+    return lock_timeslots(
+        Timeslot.id.in_(select(FeedTimeslot.timeslot_id).filter_by(feed_id=feed.id)),
+        (Timeslot.starts_at > now) | Timeslot.external_id.in_(keys),
     )
 
 
 def sync_events(feed: Feed, calendar: ParsedCalendar, now: datetime) -> FeedRun:
-    lock_venue_creation()
     # Venues are locked before timeslots, as in a merge.
     venues_by_key, venue_skips = _resolve_venues(feed, calendar.events)
-    timeslots = lock_upcoming_timeslots(feed, now, venues_by_key.keys())
+    timeslots = lock_feed_timeslots(feed, now, venues_by_key.keys())
     timeslots_by_key, unlisted_timeslots = _match_timeslots(timeslots, calendar.events)
 
     run = FeedRun(finished_at=now, skipped=_group_skips(calendar.skips + venue_skips))
@@ -67,9 +57,8 @@ def sync_events(feed: Feed, calendar: ParsedCalendar, now: datetime) -> FeedRun:
     db.session.flush()
     db.session.add_all(FeedTimeslot(feed_id=feed.id, timeslot_id=each.id) for each in new_timeslots)
     run.added_count = len(new_timeslots)
-    for timeslot in timeslots_to_cancel:
-        run.cancelled_count += timeslot.cancelled_at is None
-        cancel_timeslot(timeslot, CancellationReason.SOURCE)
+    run.cancelled_count = sum(timeslot.cancelled_at is None for timeslot in timeslots_to_cancel)
+    cancel_timeslots(timeslots_to_cancel, CancellationReason.SOURCE)
     return run
 
 

@@ -13,6 +13,7 @@ from floodlit.imports.models import Feed
 from floodlit.imports.schemas import EventSkipReason
 from floodlit.imports.text import choose_venue_name
 from floodlit.venues.models import LIVE_STATUSES, Venue, VenueStatus
+from floodlit.venues.queries import share_lock_survivor
 
 MATCH_RADIUS_METERS = 150
 
@@ -38,10 +39,10 @@ class EventVenueResolver:
     def find_or_create_venue(self, event: CalendarEvent) -> Venue | None:
         if event.coordinates is None:
             venue = self.feed.default_venue
-            return venue and _lock_survivor(venue)
+            return venue and share_lock_survivor(venue)
         venue = _find_nearest_venue(*event.coordinates)
         if venue:
-            return _lock_survivor(venue)
+            return share_lock_survivor(venue)
         return _create_venue(event.location_name, *event.coordinates, credit=self.feed.name)
 
 
@@ -61,14 +62,6 @@ def _find_nearest_venue(lat: float, lng: float) -> Venue | None:
         .order_by(is_live.desc(), func.ST_Distance(Venue.location, point))
         .limit(1)
     )
-
-
-def _lock_survivor(venue: Venue) -> Venue:
-    """Share-lock the venue, so that a concurrent merge or rejection sees the new timeslots."""
-    db.session.refresh(venue, with_for_update={"read": True, "key_share": True})
-    if venue.merged_into_id:
-        return _lock_survivor(db.session.get_one(Venue, venue.merged_into_id))
-    return venue
 
 
 def _create_venue(location_name: str, lat: float, lng: float, credit: str) -> Venue:

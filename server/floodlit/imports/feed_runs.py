@@ -8,9 +8,10 @@ from floodlit.adapters import get_adapters
 from floodlit.adapters.feeds import FeedError, FeedErrorCode
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
+from floodlit.core.locks import lock_workflows
 from floodlit.imports.calendar_parser import ParsedCalendar, parse_calendar
 from floodlit.imports.event_sync import sync_events
-from floodlit.imports.locks import try_lock_feed_run
+from floodlit.imports.locks import lock_venue_creation, try_lock_feed_run
 from floodlit.imports.models import Feed
 from floodlit.imports.schemas import FeedRun
 
@@ -25,6 +26,8 @@ def run_feed(feed_id: UUID) -> None:
     requested_at = feed.run_requested_at
     result = _fetch_calendar(feed)
 
+    lock_venue_creation()
+    lock_workflows()
     # The row was not locked during the fetch. An edit since then has requested another run.
     feed = db.session.get(Feed, feed_id, with_for_update=True, populate_existing=True)
     if feed is None or feed.run_requested_at != requested_at:

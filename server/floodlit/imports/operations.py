@@ -4,11 +4,11 @@ from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
 
 from floodlit.accounts.models import User
-from floodlit.bookings.workflows import cancel_timeslot
+from floodlit.bookings.workflows import cancel_timeslots
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import InvalidFieldError
-from floodlit.imports.event_sync import lock_upcoming_timeslots
+from floodlit.imports.event_sync import lock_feed_timeslots
 from floodlit.imports.models import Feed
 from floodlit.imports.schemas import FeedSettings
 from floodlit.imports.tasks import request_run
@@ -52,6 +52,5 @@ def ensure_run_requested(feed: Feed) -> None:
 
 def delete_feed(feed: Feed) -> None:
     """Delete the feed and cancel its upcoming timeslots. The venues that it created stay."""
-    for timeslot in lock_upcoming_timeslots(feed, get_current_time()):
-        cancel_timeslot(timeslot, CancellationReason.SOURCE)
+    cancel_timeslots(lock_feed_timeslots(feed, get_current_time()), CancellationReason.SOURCE)
     db.session.delete(feed)

@@ -5,6 +5,7 @@ from sqlalchemy.orm import joinedload
 
 from floodlit.core.database import db
 from floodlit.core.errors import NotFoundError
+from floodlit.core.locks import lock_workflows
 from floodlit.core.pagination import PageQuery, limit_to_page, split_page
 from floodlit.imports.models import Feed
 from floodlit.imports.schemas import FeedDetail, FeedList
@@ -15,6 +16,7 @@ def get_feed(feed_id: UUID) -> Feed:
 
 
 def lock_feed(feed_id: UUID) -> Feed:
+    lock_workflows()
     return _require_feed(db.session.get(Feed, feed_id, with_for_update=True), feed_id)
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from floodlit.accounts.models import User
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError
+from floodlit.core.locks import lock_workflows
 from floodlit.moderation.models import VenueAction, VenueActionKind
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.notifications.operations import create_notifications
@@ -13,20 +14,11 @@ from floodlit.venues.models import Venue, VenueStatus
 from floodlit.venues.queries import VenueNotFoundError, lock_venue
 
 
-def get_current_status(venue_id: UUID) -> VenueStatus:
+def _get_current_status(venue_id: UUID) -> VenueStatus:
     venue = db.session.get(Venue, venue_id)
     if venue is None:
         raise VenueNotFoundError(venue_id)
     return venue.status
-
-
-def require_status(venue: Venue, expected_status: VenueStatus) -> None:
-    if venue.status is not expected_status or venue.status is VenueStatus.REJECTED:
-        raise ConflictError(
-            "venue_already_decided",
-            f"venue_id={venue.id} has status={venue.status}",
-            status=venue.status,
-        )
 
 
 def lock_undecided_venue(venue_id: UUID, expected_status: VenueStatus | None = None) -> Venue:
@@ -34,9 +26,15 @@ def lock_undecided_venue(venue_id: UUID, expected_status: VenueStatus | None = N
 
     Without `expected_status`, the status before waiting for the lock is expected.
     """
-    expected_status = expected_status or get_current_status(venue_id)
+    expected_status = expected_status or _get_current_status(venue_id)
+    lock_workflows()
     venue = lock_venue(venue_id)
-    require_status(venue, expected_status)
+    if venue.status is not expected_status or venue.status is VenueStatus.REJECTED:
+        raise ConflictError(
+            "venue_already_decided",
+            f"venue_id={venue.id} has status={venue.status}",
+            status=venue.status,
+        )
     return venue
 
 

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, case, delete, exists, select, update
 from floodlit.accounts.models import Role, User
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, InvalidFieldError
+from floodlit.core.locks import lock_workflows
 from floodlit.moderation.decisions import lock_undecided_venue, notify_about_venue, record_action
 from floodlit.moderation.models import VenueActionKind
 from floodlit.notifications.kinds import NotificationKind
@@ -67,10 +68,11 @@ def verify_venue(venue_id: UUID, manager_ids: Collection[UUID], moderator: User)
 
 
 def add_manager_by_email(venue_id: UUID, email: str, moderator: User) -> None:
+    venue = lock_undecided_venue(venue_id)
     user_id = db.session.scalar(select(User.id).where(User.email == email, _IS_ACTIVE_USER))
     if user_id is None:
         raise InvalidFieldError("email", "manager_not_found", "no active account has this email")
-    grant_management(lock_undecided_venue(venue_id), [user_id], moderator)
+    grant_management(venue, [user_id], moderator)
 
 
 def revoke_management(venue: Venue, moderator: User, *conditions: ColumnElement[bool]) -> None:
@@ -91,23 +93,24 @@ def unverify_venue(venue_id: UUID, moderator: User) -> None:
     record_action(venue.id, moderator, VenueActionKind.UNVERIFIED)
 
 
-def _take_claim(claim_id: UUID) -> tuple[Venue, UUID]:
-    """Delete the claim under its venue's lock. Return the venue and the claimant's id."""
-    if venue_id := db.session.scalar(select(VenueClaim.venue_id).filter_by(id=claim_id)):
-        venue = lock_venue(venue_id)
-        statement = delete(VenueClaim).filter_by(id=claim_id, venue_id=venue_id)
-        if user_id := db.session.scalar(statement.returning(VenueClaim.user_id)):
-            return venue, user_id
-    raise ConflictError("claim_already_decided", f"claim_id={claim_id} is not open")
+def _close_claim(claim_id: UUID) -> tuple[Venue, UUID]:
+    """Delete the claim. Return its locked venue and the claimant's id."""
+    lock_workflows()
+    claim = db.session.get(VenueClaim, claim_id)
+    if claim is None:
+        raise ConflictError("claim_already_decided", f"claim_id={claim_id} is not open")
+    venue = lock_venue(claim.venue_id)
+    db.session.delete(claim)
+    return venue, claim.user_id
 
 
 def approve_claim(claim_id: UUID, moderator: User) -> None:
-    venue, user_id = _take_claim(claim_id)
+    venue, user_id = _close_claim(claim_id)
     verify_venue(venue.id, [user_id], moderator)
 
 
 def reject_claim(claim_id: UUID, reason: str, moderator: User) -> None:
-    venue, user_id = _take_claim(claim_id)
+    venue, user_id = _close_claim(claim_id)
     record_action(
         venue.id, moderator, VenueActionKind.CLAIM_REJECTED, subject_user_id=user_id, note=reason
     )

@@ -7,29 +7,27 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import InstrumentedAttribute
 
 from floodlit.accounts.models import User
-from floodlit.bookings.workflows import record_timeslot_move
+from floodlit.bookings.locking import lock_upcoming_timeslots
+from floodlit.bookings.workflows import record_timeslot_moves
 from floodlit.core.database import db
 from floodlit.core.errors import InvalidFieldError
 from floodlit.core.geography import make_point
 from floodlit.follows.models import VenueFollow
 from floodlit.imports.models import Feed
 from floodlit.moderation.decisions import (
-    get_current_status,
+    lock_undecided_venue,
     notify_about_venue,
     record_action,
-    require_status,
 )
 from floodlit.moderation.managers import delete_managers, grant_management, revoke_management
 from floodlit.moderation.models import VenueAction, VenueActionKind
-from floodlit.moderation.queries import list_future_timeslot_ids
 from floodlit.moderation.schemas import VenueMerge
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.series.lifecycle import move_venue_series
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.spots import lock_timeslot
 from floodlit.venues import gallery
 from floodlit.venues.models import Venue, VenueClaim, VenueExternalId, VenueReport, VenueStatus
-from floodlit.venues.queries import VenueNotFoundError
+from floodlit.venues.queries import lock_venue
 
 # Beyond this distance the merge changes where players must go, so it counts as a move.
 MAX_SILENT_MOVE_METERS = 500
@@ -47,27 +45,15 @@ VENUE_REFERENCES: tuple[InstrumentedAttribute[Any], ...] = (
 )
 
 
-def _lock_venues(source_id: UUID, merge: VenueMerge) -> tuple[Venue, Venue]:
-    expected_status = merge.expected_status or get_current_status(source_id)
-    statement = (
-        select(Venue)
-        .where(Venue.id.in_([source_id, merge.target_venue_id]))
-        .order_by(Venue.id)
-        .with_for_update()
-        .execution_options(populate_existing=True)
-    )
-    venues = {venue.id: venue for venue in db.session.scalars(statement)}
-    source, target = venues.get(source_id), venues.get(merge.target_venue_id)
-    if source is None:
-        raise VenueNotFoundError(source_id)
-    require_status(source, expected_status)
+def _lock_target(source: Venue, target_id: UUID) -> Venue:
+    target = db.session.get(Venue, target_id) and lock_venue(target_id)
     if target is None or target is source or not target.is_live:
         raise InvalidFieldError(
             "targetVenueId",
             "merge_target_invalid",
-            f"target_venue_id={merge.target_venue_id} is not another approved or verified venue",
+            f"target_venue_id={target_id} is not another approved or verified venue",
         )
-    return source, target
+    return target
 
 
 def _move_references(source: Venue, target: Venue) -> None:
@@ -90,9 +76,10 @@ def _is_far_apart(source: Venue, target: Venue) -> bool:
 
 def merge_venue(source_id: UUID, merge: VenueMerge, moderator: User) -> None:
     """Move everything that points at the source to the target, which its id then resolves to."""
-    source, target = _lock_venues(source_id, merge)
+    source = lock_undecided_venue(source_id, merge.expected_status)
+    target = _lock_target(source, merge.target_venue_id)
     move_venue_series(source.id, target.id)
-    future_timeslots = [lock_timeslot(each) for each in list_future_timeslot_ids(source.id)]
+    upcoming_timeslots = lock_upcoming_timeslots(Timeslot.venue_id == source.id)
 
     if merge.transfer_managers and source.status is VenueStatus.VERIFIED:
         grant_management(target, delete_managers(source), moderator)
@@ -104,8 +91,7 @@ def merge_venue(source_id: UUID, merge: VenueMerge, moderator: User) -> None:
         if getattr(target, column) is None:
             setattr(target, column, getattr(source, column))
     if _is_far_apart(source, target):
-        for timeslot in future_timeslots:
-            record_timeslot_move(timeslot)
+        record_timeslot_moves(upcoming_timeslots)
 
     source.status = VenueStatus.REJECTED
     source.merged_into_id = target.id

@@ -159,14 +159,13 @@ def list_open_claims(query: PageQuery) -> OpenVenueClaimPage:
     return OpenVenueClaimPage.model_validate(_fetch_page(_CLAIMS_STATEMENT, VenueClaim, query))
 
 
-def list_future_timeslot_ids(venue_id: UUID) -> list[UUID]:
-    """Return the ids in the order that timeslots are locked."""
-    statement = select(Timeslot.id).where(
+def _count_upcoming_timeslots(venue_id: UUID) -> int:
+    statement = select(func.count()).where(
         Timeslot.venue_id == venue_id,
         Timeslot.starts_at > get_current_time(),
         Timeslot.cancelled_at.is_(None),
     )
-    return list(db.session.scalars(statement.order_by(Timeslot.id)))
+    return db.session.execute(statement).scalar_one()
 
 
 def get_venue_moderation(venue_id: UUID, moderator: User) -> VenueModeration:
@@ -191,7 +190,7 @@ def get_venue_moderation(venue_id: UUID, moderator: User) -> VenueModeration:
     return VenueModeration.model_validate(
         {
             "managers": db.session.execute(managers).all(),
-            "future_game_count": len(list_future_timeslot_ids(venue.id)),
+            "future_game_count": _count_upcoming_timeslots(venue.id),
             "actions": db.session.execute(actions).all(),
         }
     )

@@ -3,26 +3,25 @@
 from dataclasses import asdict
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 
 from floodlit.accounts.models import User
-from floodlit.bookings.workflows import cancel_timeslot
+from floodlit.bookings.locking import lock_upcoming_timeslots
+from floodlit.bookings.workflows import cancel_timeslots
 from floodlit.cities.localities import find_locality
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, NotFoundError
+from floodlit.core.locks import lock_workflows
 from floodlit.moderation.decisions import lock_undecided_venue, notify_about_venue, record_action
 from floodlit.moderation.managers import delete_managers
 from floodlit.moderation.models import VenueActionKind
-from floodlit.moderation.queries import list_future_timeslot_ids
 from floodlit.moderation.schemas import VenueEdit, VenueRejection
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.series.lifecycle import end_venue_series
-from floodlit.timeslots.models import CancellationReason
-from floodlit.timeslots.spots import lock_timeslot
+from floodlit.timeslots.models import CancellationReason, Timeslot
 from floodlit.venues import gallery
 from floodlit.venues.models import VenueClaim, VenuePhoto, VenueReport, VenueStatus
-from floodlit.venues.queries import lock_venue
 
 
 def edit_venue(venue_id: UUID, edit: VenueEdit, moderator: User) -> None:
@@ -60,8 +59,8 @@ def reject_venue(venue_id: UUID, rejection: VenueRejection, moderator: User) -> 
     """Take the venue off the map, and cancel and refund its future games."""
     venue = lock_undecided_venue(venue_id, rejection.expected_status)
     end_venue_series(venue.id)
-    for timeslot_id in list_future_timeslot_ids(venue.id):
-        cancel_timeslot(lock_timeslot(timeslot_id), CancellationReason.VENUE_REMOVED)
+    timeslots = lock_upcoming_timeslots(Timeslot.venue_id == venue.id)
+    cancel_timeslots(timeslots, CancellationReason.VENUE_REMOVED)
 
     manager_ids = delete_managers(venue)
     gallery.remove_photos(venue)
@@ -79,12 +78,10 @@ def reject_venue(venue_id: UUID, rejection: VenueRejection, moderator: User) -> 
 
 
 def resolve_report(report_id: UUID, moderator: User) -> None:
-    venue_id = db.session.scalar(select(VenueReport.venue_id).filter_by(id=report_id))
-    if venue_id is None:
+    lock_workflows()
+    report = db.session.get(VenueReport, report_id)
+    if report is None:
         raise NotFoundError("not_found", f"report_id={report_id} does not exist")
-    # A merge locks the venue before its reports.
-    lock_venue(venue_id)
-    report = db.session.get_one(VenueReport, report_id, with_for_update=True)
     if report.resolved_at:
         raise ConflictError("report_already_resolved", f"report_id={report_id} is resolved")
     report.resolved_at = get_current_time()

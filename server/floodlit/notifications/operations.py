@@ -1,10 +1,19 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
 from datetime import datetime
-from typing import Unpack
-from uuid import UUID
+from typing import Any, Unpack
+from uuid import UUID, uuid4
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import ColumnElement, delete, func, literal, select, update
+from sqlalchemy import (
+    ColumnElement,
+    bindparam,
+    delete,
+    func,
+    literal_column,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import JSONB, insert
 
 from floodlit.accounts.models import Language, User
@@ -25,6 +34,22 @@ from floodlit.notifications.tasks import deliver_mail, deliver_push
 from floodlit.notifications.texts import render_notification
 
 _DELIVERY_TASKS = {Channel.PUSH: deliver_push, Channel.MAIL: deliver_mail}
+_BATCH_KEY = "notification_batch"
+_COLUMN_NAMES = Notification.__table__.columns.keys()
+_NEW_ROWS = func.jsonb_populate_recordset(
+    literal_column("NULL::notifications"), bindparam("rows", type_=JSONB)
+).table_valued(*_COLUMN_NAMES)
+_INSERT_STATEMENT = (
+    insert(Notification)
+    .from_select(
+        _COLUMN_NAMES,
+        select(_NEW_ROWS)
+        .join(User, User.id == _NEW_ROWS.c.user_id)
+        .where(User.deleted_at.is_(None)),
+    )
+    .on_conflict_do_nothing()
+    .returning(Notification.id, Notification.kind)
+)
 
 
 def create_notifications(
@@ -40,41 +65,49 @@ def create_notifications(
 
     Deleted users are skipped. A user gets at most one notification per `deduplication_key`.
     """
-    recipient_ids = list(user_ids)
-    if not recipient_ids:
-        return
     json_params = to_jsonable_python(params)
     # A missing param fails here, instead of breaking the inbox and blocking the outbox.
     render_notification(kind, json_params, resolve_locale(Language.EN, "en"))
-
-    definition = KIND_DEFINITIONS[kind]
     columns = {
-        "id": func.gen_random_uuid(),
-        "user_id": User.id,
-        "kind": literal(kind.value),
-        "timeslot_id": literal(timeslot_id, Notification.timeslot_id.type),
-        "venue_id": literal(venue_id, Notification.venue_id.type),
-        "params": literal(json_params, JSONB),
-        "deduplication_key": literal(deduplication_key, Notification.deduplication_key.type),
-        "created_at": literal(get_current_time()),
-        "is_in_inbox": literal(definition.is_in_inbox),
+        "kind": kind,
+        "timeslot_id": timeslot_id,
+        "venue_id": venue_id,
+        "params": json_params,
+        "deduplication_key": deduplication_key,
+        "created_at": get_current_time(),
+        "is_in_inbox": KIND_DEFINITIONS[kind].is_in_inbox,
     }
-    rows = select(*columns.values()).where(User.id.in_(recipient_ids), User.deleted_at.is_(None))
-    statement = insert(Notification).from_select(list(columns), rows).on_conflict_do_nothing()
-    notification_ids = db.session.scalars(statement.returning(Notification.id)).all()
-    _queue_deliveries(notification_ids, definition.channels)
+    rows = [{"id": uuid4(), "user_id": user_id, **columns} for user_id in user_ids]
+    if _BATCH_KEY in db.session.info:
+        db.session.info[_BATCH_KEY] += rows
+    else:
+        _insert_rows(rows)
 
 
-def _queue_deliveries(notification_ids: Iterable[UUID], channels: tuple[Channel, ...]) -> None:
-    deliveries = [
-        {"notification_id": notification_id, "channel": channel}
-        for notification_id in notification_ids
-        for channel in channels
-    ]
-    if not deliveries:
+@contextmanager
+def batch_notifications() -> Iterator[None]:
+    """Write the notifications that the block creates together, at its end. It does not nest."""
+    db.session.info[_BATCH_KEY] = []
+    try:
+        yield
+    finally:
+        rows = db.session.info.pop(_BATCH_KEY)
+    _insert_rows(rows)
+
+
+def _insert_rows(rows: list[dict[str, Any]]) -> None:
+    if not rows:
         return
-    db.session.execute(insert(NotificationDelivery), deliveries)
-    for channel in channels:
+    db.session.flush()
+    result = db.session.connection().execute(_INSERT_STATEMENT, {"rows": to_jsonable_python(rows)})
+    deliveries: list[dict[str, Any]] = [
+        {"notification_id": notification_id, "channel": channel}
+        for notification_id, kind in result
+        for channel in KIND_DEFINITIONS[kind].channels
+    ]
+    if deliveries:
+        db.session.execute(insert(NotificationDelivery), deliveries)
+    for channel in {delivery["channel"] for delivery in deliveries}:
         enqueue_after_commit(_DELIVERY_TASKS[channel])
 
 

@@ -1,5 +1,7 @@
 """Which payments are refunded. Each function needs the timeslot's lock; the caller commits."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import ColumnElement, exists, select, update
 from sqlalchemy.orm import joinedload
 
@@ -30,9 +32,9 @@ def refund_payment(payment: Payment, reason: RefundReason) -> None:
     refund_payments([payment], reason)
 
 
-def refund_timeslot(timeslot: Timeslot) -> None:
+def refund_timeslots(timeslots: Sequence[Timeslot]) -> None:
     """Refund everyone who paid, including those who left too late for a refund."""
-    takings = _list_payments(Payment.timeslot_id == timeslot.id, IS_TAKING)
+    takings = _list_payments(_build_timeslot_condition(timeslots), IS_TAKING)
     refund_payments(takings, RefundReason.CANCELLED)
 
 
@@ -59,13 +61,17 @@ def has_payers(timeslot: Timeslot) -> bool:
     return bool(db.session.scalar(select(condition)))
 
 
-def extend_refund_deadline(timeslot: Timeslot) -> None:
+def extend_refund_deadlines(timeslots: Sequence[Timeslot]) -> None:
     """After a change of time or venue, let those who paid before it leave with a refund."""
     db.session.execute(
-        update(Payment).where(Payment.timeslot_id == timeslot.id).values(is_timeslot_moved=True)
+        update(Payment).where(_build_timeslot_condition(timeslots)).values(is_timeslot_moved=True)
     )
 
 
 def _list_payments(*conditions: ColumnElement[bool]) -> list[Payment]:
     query = select(Payment).where(*conditions).options(joinedload(Payment.refund))
     return list(db.session.scalars(query.execution_options(populate_existing=True)))
+
+
+def _build_timeslot_condition(timeslots: Sequence[Timeslot]) -> ColumnElement[bool]:
+    return Payment.timeslot_id.in_([timeslot.id for timeslot in timeslots])

@@ -13,6 +13,7 @@ from floodlit.chat.operations import remove_message
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, ForbiddenError, NotFoundError, UnprocessableError
+from floodlit.core.locks import lock_workflows
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.notifications.operations import create_notifications
 from floodlit.photos.operations import delete_profile_photo
@@ -50,7 +51,7 @@ def resolve_report(report_id: UUID, resolution: SafetyResolution, moderator: Use
     player_id = db.session.scalar(select(SafetyReport.player_id).filter_by(id=report_id))
     if player_id is None:
         raise NotFoundError("not_found", f"report_id={report_id} does not exist")
-    # The player's lock orders simultaneous decisions on any of their reports.
+    lock_workflows()
     player = lock_user(player_id)
     report = db.session.get_one(SafetyReport, report_id, populate_existing=True)
     if report.resolved_at:

@@ -10,7 +10,7 @@ from sqlalchemy import select, update
 
 from floodlit.core.database import db
 from floodlit.series.models import Series
-from floodlit.venues.queries import list_manager_ids
+from floodlit.venues.queries import find_successor_ids
 
 
 def end_venue_series(venue_id: UUID) -> None:
@@ -25,11 +25,11 @@ def move_venue_series(source_venue_id: UUID, target_venue_id: UUID) -> None:
 def release_organizer_series(user_id: UUID) -> None:
     """Pass each venue series to the longest-serving other manager, and end the rest."""
     query = select(Series).filter_by(organizer_id=user_id).order_by(Series.id)
-    for series in db.session.scalars(query.with_for_update(key_share=True)).all():
-        manager_ids = list_manager_ids(series.venue_id) if series.is_venue_game else []
-        successor_id = next((each for each in manager_ids if each != user_id), None)
-        if successor_id:
-            series.organizer_id, series.is_organizer_playing = successor_id, False
+    all_series = db.session.scalars(query.with_for_update(key_share=True)).all()
+    successor_ids = find_successor_ids({series.venue_id for series in all_series}, user_id)
+    for series in all_series:
+        if series.is_venue_game and series.venue_id in successor_ids:
+            series.organizer_id, series.is_organizer_playing = successor_ids[series.venue_id], False
         else:
             series.next_date = series.last_date = None
             # So that a later manager of the venue cannot restart it.

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from floodlit.accounts.models import User
+from floodlit.bookings.locking import lock_upcoming_timeslots
 from floodlit.bookings.operations import join_timeslot, leave_timeslot
 from floodlit.bookings.workflows import cancel_timeslot
 from floodlit.core.clock import get_current_time
@@ -18,7 +19,7 @@ from floodlit.series import schedule
 from floodlit.series.generation import get_local_today
 from floodlit.series.models import Occurrence, Series
 from floodlit.timeslots.models import CancellationReason, Timeslot
-from floodlit.timeslots.rules import get_closure, to_local_time
+from floodlit.timeslots.rules import to_local_time
 from floodlit.timeslots.spots import lock_timeslot
 
 
@@ -39,23 +40,12 @@ def get_from_date(series: Series, from_timeslot_id: UUID | None) -> date:
 
 def lock_open_timeslots(series: Series, from_date: date | None) -> dict[date, Timeslot]:
     """Lock the uncancelled, unstarted timeslots from `from_date`, or all; return them by date."""
-    now = get_current_time()
-    query = (
-        select(Occurrence.local_date, Timeslot.id)
-        .join(Timeslot)
-        .where(
-            Occurrence.series_id == series.id,
-            Occurrence.local_date >= (from_date or date.min),
-            Timeslot.starts_at > now,
-            Timeslot.cancelled_at.is_(None),
-        )
-        .order_by(Timeslot.id)
+    query = select(Occurrence.timeslot_id, Occurrence.local_date).where(
+        Occurrence.series_id == series.id, Occurrence.local_date >= (from_date or date.min)
     )
-    rows = db.session.execute(query).all()
-    timeslots = {day: lock_timeslot(timeslot_id) for day, timeslot_id in rows}
-    return {
-        day: timeslots[day] for day in sorted(timeslots) if not get_closure(timeslots[day], now)
-    }
+    dates_by_id = dict(db.session.execute(query).all())
+    timeslots = lock_upcoming_timeslots(Timeslot.id.in_(dates_by_id))
+    return dict(sorted((dates_by_id[timeslot.id], timeslot) for timeslot in timeslots))
 
 
 def drop_occurrence(timeslot: Timeslot) -> None:
@@ -66,6 +56,7 @@ def drop_occurrence(timeslot: Timeslot) -> None:
 
 def update_occurrence(series: Series, timeslot: Timeslot, changes: Mapping[str, Any]) -> None:
     """Apply only `changes`, so that the timeslot keeps its own edits of other fields."""
+    lock_timeslot(timeslot.id)  # Ends expired holds, which would count against a new capacity.
     local_start = to_local_time(timeslot.starts_at, timeslot.venue.time_zone)
     venue = series.venue if "venue_id" in changes else timeslot.venue
     duration = timeslot.ends_at - timeslot.starts_at

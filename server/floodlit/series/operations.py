@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from floodlit.accounts.models import User
-from floodlit.bookings.workflows import cancel_timeslot
+from floodlit.bookings.workflows import cancel_timeslots
 from floodlit.core.database import db
 from floodlit.core.errors import InvalidFieldError
 from floodlit.follows.operations import notify_followers
@@ -87,8 +87,7 @@ def cancel_series(series_id: UUID, from_timeslot_id: UUID | None, user: User) ->
     lock_series(series)
     from_date = occurrences.get_from_date(series, from_timeslot_id)
     timeslots = occurrences.lock_open_timeslots(series, from_date if from_timeslot_id else None)
-    for timeslot in timeslots.values():
-        cancel_timeslot(timeslot, CancellationReason.ORGANIZER)
+    cancel_timeslots(list(timeslots.values()), CancellationReason.ORGANIZER)
     series.last_date = min(from_date - ONE_DAY, series.last_date or date.max)
     series.next_date = None
     return series

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
@@ -69,24 +70,33 @@ def get_visible_venue(venue_id: UUID, viewer: User | None) -> Venue:
     return venue
 
 
-def get_live_venue(venue_id: UUID, viewer: User) -> Venue:
-    """Return a venue that rows may be attached to.
+def share_lock_survivor(venue: Venue) -> Venue:
+    """Return the venue, or the one that it was merged into, share-locked until the commit.
 
-    The row is share-locked until the commit, so a concurrent merge or rejection sees those rows.
-    Call it before locking a timeslot.
+    A concurrent merge or rejection then sees the rows that this transaction attaches to it.
     """
-    venue = get_visible_venue(venue_id, viewer)
-    db.session.refresh(venue, with_for_update={"read": True, "key_share": True})
+    db.session.refresh(venue, with_for_update={"read": True})
     if venue.merged_into_id:
-        return get_live_venue(venue.merged_into_id, viewer)
+        return share_lock_survivor(db.session.get_one(Venue, venue.merged_into_id))
+    return venue
+
+
+def get_live_venue(venue_id: UUID, viewer: User) -> Venue:
+    """Return a share-locked venue that rows may be attached to. Lock timeslots after it."""
+    venue = share_lock_survivor(get_visible_venue(venue_id, viewer))
     if not venue.is_live:
         raise ConflictError("venue_not_live", f"venue_id={venue.id} has status={venue.status}")
     return venue
 
 
 def lock_venue(venue_id: UUID) -> Venue:
-    """Lock the row against edits and against new rows that point at it. Merges are not followed."""
-    venue = db.session.get(Venue, venue_id, with_for_update=True, populate_existing=True)
+    """Lock the row against edits and against `share_lock_survivor`. Merges are not followed.
+
+    FOR UPDATE would also block the foreign key check of a booking that holds a timeslot's lock.
+    """
+    venue = db.session.get(
+        Venue, venue_id, with_for_update={"key_share": True}, populate_existing=True
+    )
     if venue is None:
         raise VenueNotFoundError(venue_id)
     return venue
@@ -105,3 +115,14 @@ def list_manager_ids(venue_id: UUID) -> list[UUID]:
             .order_by(VenueManager.created_at)
         )
     )
+
+
+def find_successor_ids(venue_ids: Collection[UUID], departing_id: UUID) -> dict[UUID, UUID]:
+    """Return each venue's longest-serving manager other than `departing_id`, where it has one."""
+    query = (
+        select(VenueManager.venue_id, VenueManager.user_id)
+        .where(VenueManager.venue_id.in_(venue_ids), VenueManager.user_id != departing_id)
+        .order_by(VenueManager.created_at.desc(), VenueManager.user_id)
+    )
+    # A later row replaces an earlier one of the same venue.
+    return dict(db.session.execute(query).all())

@@ -62,7 +62,7 @@ class ScenarioBuilder:
         payment = self.create_paid_spot(self.timeslot, self.users["attendee"])
         message = post_message(self.timeslot.id, self.users["attendee"], "See you there")
         for _ in range(row_count):
-            ids = self.add_player_rows() | self.add_venue_rows() | self.add_game_rows()
+            ids = self.add_player_rows() | self.add_venue_rows() | self.add_game_rows(row_count)
         self.challenge = self.start_challenge(self.timeslot, [self.users["attendee"]])
         db.session.commit()
         ids |= {
@@ -137,7 +137,8 @@ class ScenarioBuilder:
 
     def add_venue_rows(self):
         player, manager = self.create_user(), self.users["manager"]
-        other_venue = self.create_venue(name=f"Pitch {next(self.numbers)}", managers=[manager])
+        # Far enough that a merge into it counts as a move.
+        other_venue = self.create_venue([manager], name=f"Pitch {next(self.numbers)}", lat=51.55)
         pending_venue = self.create_venue(
             status=VenueStatus.PENDING, created_by_id=self.users["attendee"].id
         )
@@ -159,9 +160,11 @@ class ScenarioBuilder:
             "feed_id": self.create_feed(url=f"https://feeds.example/{next(self.numbers)}").id,
         }
 
-    def add_game_rows(self):
+    def add_game_rows(self, week_count):
         free_game = self.create_game(starts_at=get_current_time() + timedelta(days=2))
         self.create_attendance(free_game, self.users["attendee"], AttendanceState.GOING)
+        self.create_paid_spot(self.create_game(price_minor=650), self.create_user())
+        self.create_attendance(self.create_game(venue=self.create_venue(name="Another pitch")))
         past_game = self.create_game(
             price_minor=650, starts_at=get_current_time() - timedelta(days=5)
         )
@@ -181,7 +184,7 @@ class ScenarioBuilder:
             local_start_time="19:00",
             duration_minutes=60,
             first_date=first_date,
-            last_date=first_date + timedelta(weeks=1),
+            last_date=first_date + timedelta(weeks=week_count),
         )
         return {
             "free_timeslot_id": free_game.id,

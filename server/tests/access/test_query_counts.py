@@ -4,8 +4,9 @@ from sqlalchemy import event
 from floodlit.core.database import db
 from tests.access.routes_table import ROUTES
 
-# These take the spots lock of each game that they change, so they cost queries per game.
-PER_GAME_WORKFLOWS = {"delete_me", "merge_venue", "reject_venue"}
+# (View, role). Each game is left or edited in turn, because what its waitlist then gets depends on
+# that game's own queue, and `timeslots.spots` decides it one party at a time.
+PER_GAME_REQUESTS = {("delete_me", "attendee"), ("update_series", "manager")}
 ROLES_WITH_ROWS = ("attendee", "organizer", "manager", "moderator")
 
 
@@ -37,13 +38,16 @@ def count_queries(build_scenario, create_client, send_table_request, statements)
     return count
 
 
-@pytest.mark.parametrize("view_name", sorted(ROUTES.keys() - PER_GAME_WORKFLOWS))
+@pytest.mark.parametrize("view_name", ROUTES)
 def test_query_count_does_not_grow_with_rows(view_name, count_queries):
     small_counts = count_queries(view_name, row_count=1)
 
     large_counts = count_queries(view_name, row_count=3)
 
-    assert {role: count for role, count in large_counts.items() if count > small_counts[role]} == {}
+    growing_requests = {
+        (view_name, role) for role, count in large_counts.items() if count > small_counts[role]
+    }
+    assert growing_requests <= PER_GAME_REQUESTS
 
 
 def test_me_is_one_query(count_queries):
