@@ -21,6 +21,8 @@ from floodlit.moderation.schemas import (
     PendingVenuePage,
     VenueModeration,
 )
+from floodlit.payouts.models import PayoutAccount, PayoutAccountStatus
+from floodlit.safety.models import SafetyReport
 from floodlit.timeslots.models import Timeslot
 from floodlit.venues.duplicates import SUGGESTION_RADIUS_METERS, build_duplicate_condition
 from floodlit.venues.models import (
@@ -94,6 +96,14 @@ _COUNTS_STATEMENT = select(
     _count_rows(select(Venue.id).where(IS_PENDING)).label("pending_venue_count"),
     _count_rows(select(VenueReport.id).filter_by(resolved_at=None)).label("open_report_count"),
     _count_rows(select(VenueClaim.id)).label("open_claim_count"),
+    _count_rows(select(SafetyReport.id).filter_by(resolved_at=None)).label(
+        "open_safety_report_count"
+    ),
+    _count_rows(
+        select(PayoutAccount.user_id)
+        .join(User, User.id == PayoutAccount.user_id)
+        .where(PayoutAccount.status == PayoutAccountStatus.PENDING, User.deleted_at.is_(None))
+    ).label("payout_request_count"),
 )
 _PENDING_VENUES_STATEMENT = (
     select(*SUMMARY_COLUMNS, Venue.lit, Venue.paid, Venue.created_at)

@@ -70,6 +70,8 @@ class ModerationCounts(Schema):
     pending_venue_count: int
     open_report_count: int
     open_claim_count: int
+    open_safety_report_count: int
+    payout_request_count: int
 
 
 class PendingVenue(VenueSummary):

@@ -1,5 +1,6 @@
 import pytest
 
+from floodlit.core.clock import get_current_time
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.payouts.models import PayoutAccountStatus
 from floodlit.payouts.queries import has_active_payout_account
@@ -94,3 +95,12 @@ def test_active_account_keeps_its_holder(organizer, create_payout_account, organ
     create_payout_account(organizer)
 
     assert request_account(organizer_client).json["code"] == "payout_account_active"
+
+
+def test_moderation_counts_include_only_queued_requests(
+    pending_account, create_payout_account, create_user, moderator_client
+):
+    create_payout_account(create_user())
+    create_payout_account(create_user(deleted_at=get_current_time()), PayoutAccountStatus.PENDING)
+
+    assert moderator_client.get("/api/v1/moderation/counts").json["payoutRequestCount"] == 1

@@ -200,3 +200,14 @@ def test_simultaneous_decisions_give_one_result_and_one_conflict(
     ]
 
     assert sorted(response.status_code for response in run_concurrently(decisions)) == [204, 409]
+
+
+def test_moderation_counts_include_only_open_reports(
+    report_player, resolve_first_report, moderator_client
+):
+    report_player()
+    report_player()
+
+    resolve_first_report("dismiss")
+
+    assert moderator_client.get("/api/v1/moderation/counts").json["openSafetyReportCount"] == 1

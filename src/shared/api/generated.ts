@@ -1683,6 +1683,8 @@ export type ModerationCounts = {
   pendingVenueCount: number;
   openReportCount: number;
   openClaimCount: number;
+  openSafetyReportCount: number;
+  payoutRequestCount: number;
 };
 export type FeedVenue = {
   id: string;
