@@ -37,7 +37,7 @@ def _draw_pitch(draw: ImageDraw.ImageDraw) -> None:
     )
 
 
-def draw_pitch_picture(time_of_day: str) -> bytes:
+def draw_pitch_picture(time_of_day: str) -> BytesIO:
     sky = ImageOps.colorize(Image.linear_gradient("L"), *SKY_COLORS[time_of_day])
     image = Image.new("RGB", (WIDTH, HEIGHT))
     image.paste(sky.resize((WIDTH, HORIZON)))
@@ -54,4 +54,5 @@ def draw_pitch_picture(time_of_day: str) -> bytes:
 
     output = BytesIO()
     image.save(output, "JPEG", quality=90)
-    return output.getvalue()
+    output.seek(0)
+    return output

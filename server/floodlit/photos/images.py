@@ -1,26 +1,27 @@
-"""Turns an upload into upright JPEGs that carry no metadata."""
+"""Turns an upload into its two JPEGs.
 
+Decoding takes up to 600 MB and several seconds, so it runs in a child process: the worker's memory
+does not grow, its event loop is not blocked, and a crash fails only that upload.
+"""
+
+import subprocess
+import sys
 from dataclasses import dataclass
 from io import BytesIO
 from threading import Lock
+from typing import IO
 
-from gevent import get_hub
-from gevent.util import wrap_errors
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import Image
 
 from floodlit.core.errors import InvalidFieldError
+from floodlit.photos import decoder
+from floodlit.photos.decoder import ACCEPTED_FORMATS, MAX_MEGAPIXELS, ExitCode
 
-MAX_MEGAPIXELS = 50
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-FULL_SIZE = (1600, 1600)
 THUMBNAIL_SIZE = (400, 400)
-JPEG_QUALITY = 82
+DECODER_TIMEOUT_SECONDS = 60
 
-# The stricter check in `_open_image` replaces Pillow's own, which only warns up to twice its limit.
-Image.MAX_IMAGE_PIXELS = None
-
-# One image at a time bounds a worker's memory.
-_encoding_lock = Lock()
+# A worker has one child process, and one upload in memory, at a time.
+_decoder_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -29,59 +30,35 @@ class EncodedPhoto:
     thumbnail: bytes
 
 
-def _open_image(content: bytes) -> Image.Image:
-    """Read the header only, so that an oversized image is refused before it is decoded."""
-    image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
-    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-        raise InvalidFieldError(
-            "file",
-            "photo_too_many_pixels",
-            f"size={image.width}x{image.height} exceeds max_megapixels={MAX_MEGAPIXELS}",
-            maxMegapixels=MAX_MEGAPIXELS,
+def _run_decoder(file: IO[bytes]) -> bytes:
+    with _decoder_lock:
+        # -P keeps the script's directory, whose modules could shadow others, off the import path.
+        result = subprocess.run(
+            [sys.executable, "-P", decoder.__file__],
+            input=file.read(),
+            stdout=subprocess.PIPE,
+            timeout=DECODER_TIMEOUT_SECONDS,
         )
-    return image
+    match result.returncode:
+        case ExitCode.UNSUPPORTED:
+            raise InvalidFieldError(
+                "file", "photo_unsupported", f"file is not one of {', '.join(ACCEPTED_FORMATS)}"
+            )
+        case ExitCode.DAMAGED:
+            raise InvalidFieldError("file", "photo_damaged", "file is truncated or corrupt")
+        case ExitCode.TOO_MANY_PIXELS:
+            raise InvalidFieldError(
+                "file",
+                "photo_too_many_pixels",
+                f"image exceeds max_megapixels={MAX_MEGAPIXELS}",
+                maxMegapixels=MAX_MEGAPIXELS,
+            )
+    result.check_returncode()
+    return result.stdout
 
 
-def _decode_upright(content: bytes) -> Image.Image:
-    image = _open_image(content)
-    if image.mode == "I;16":
-        # Converting 16-bit grayscale directly would clip it to white.
-        image = image.point(lambda value: value / 256).convert("L")
-    image.thumbnail(FULL_SIZE)
-    ImageOps.exif_transpose(image, in_place=True)
-    # A new image has none of the source's metadata, and gives transparency a background.
-    canvas = Image.new("RGBA", image.size, "white")
-    canvas.alpha_composite(image.convert("RGBA"))
-    return canvas.convert("RGB")
-
-
-def _encode_jpeg(image: Image.Image) -> bytes:
-    output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
-
-
-def encode_photo(content: bytes) -> EncodedPhoto:
-    try:
-        image = _decode_upright(content)
-    except UnidentifiedImageError:
-        raise InvalidFieldError(
-            "file", "photo_unsupported", f"file is not one of {', '.join(ACCEPTED_FORMATS)}"
-        ) from None
-    except (OSError, SyntaxError, ValueError) as error:
-        raise InvalidFieldError("file", "photo_damaged", f"decoding failed: {error}") from None
-    full_size = _encode_jpeg(image)
-    image.thumbnail(THUMBNAIL_SIZE)
-    return EncodedPhoto(full_size, _encode_jpeg(image))
-
-
-def encode_photo_in_thread(content: bytes) -> EncodedPhoto:
-    """Keep the decoding off the event loop, where it would block every other request."""
-    # gevent prints a traceback for an exception that leaves a thread, so a refusal is returned.
-    with _encoding_lock:
-        result = get_hub().threadpool.apply(
-            wrap_errors((InvalidFieldError,), encode_photo), (content,)
-        )
-    if isinstance(result, InvalidFieldError):
-        raise result
-    return result
+def encode_photo(file: IO[bytes]) -> EncodedPhoto:
+    full_size = _run_decoder(file)
+    thumbnail = Image.open(BytesIO(full_size))
+    thumbnail.thumbnail(THUMBNAIL_SIZE)
+    return EncodedPhoto(full_size, decoder.encode_jpeg(thumbnail))

@@ -1,3 +1,5 @@
+from io import SEEK_END
+
 from floodlit.accounts.authentication import get_current_user
 from floodlit.accounts.queries import lock_user
 from floodlit.accounts.schemas import Me
@@ -5,7 +7,7 @@ from floodlit.core.errors import TooLargeError
 from floodlit.core.rate_limits import limiter
 from floodlit.core.routing import MAX_JSON_BYTES, ApiBlueprint
 from floodlit.photos import operations
-from floodlit.photos.images import encode_photo_in_thread
+from floodlit.photos.images import encode_photo
 from floodlit.photos.schemas import PhotoUpload, ProfilePhotoUpdate, UploadedPhoto
 
 blueprint = ApiBlueprint(__name__)
@@ -17,12 +19,12 @@ MAX_PHOTO_BYTES = 15 * 1024 * 1024
 @blueprint.post("/photos", status=201, max_body_bytes=MAX_PHOTO_BYTES + MAX_JSON_BYTES)
 @limiter.limit("60/hour")
 def upload_photo(form: PhotoUpload) -> UploadedPhoto:
-    content = form.file.read()
-    if len(content) > MAX_PHOTO_BYTES:
+    if form.file.stream.seek(0, SEEK_END) > MAX_PHOTO_BYTES:
         raise TooLargeError(
             "body_too_large", f"file exceeds max_bytes={MAX_PHOTO_BYTES}", maxBytes=MAX_PHOTO_BYTES
         )
-    encoded_photo = encode_photo_in_thread(content)
+    form.file.stream.seek(0)
+    encoded_photo = encode_photo(form.file.stream)
     return UploadedPhoto.model_validate(operations.store_photo(encoded_photo, get_current_user()))
 
 

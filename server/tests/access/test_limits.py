@@ -19,8 +19,14 @@ MEMORY_ALLOWANCE_BYTES = 100 * MEGABYTE
 
 
 @pytest.fixture
-def api_url(start_api_process):
-    api = start_api_process()
+def api_url(start_api_process, s3_settings, s3_store):
+    api = start_api_process(
+        S3_BUCKET=s3_store.bucket,
+        S3_ENDPOINT_URL=s3_settings.s3_endpoint_url,
+        S3_PUBLIC_URL=s3_settings.s3_public_url,
+        S3_ACCESS_KEY_ID=s3_settings.s3_access_key_id,
+        S3_SECRET_ACCESS_KEY=s3_settings.s3_secret_access_key.get_secret_value(),
+    )
     for worker in psutil.Process(api.process.pid).children():
         if hasattr(worker, "rlimit"):  # Linux only.
             limit = worker.memory_info().data + MEMORY_ALLOWANCE_BYTES
@@ -71,6 +77,17 @@ def test_photo_past_50_megapixels_is_refused_without_decoding(api_url, headers):
     response = requests.post(f"{api_url}/api/v1/photos", files=files, headers=headers, timeout=20)
 
     assert response.json()["params"] == {"maxMegapixels": 50}
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_photo_of_50_megapixels_is_stored_within_the_workers_memory(api_url, headers, image_format):
+    content = BytesIO()
+    Image.new("RGB", (8160, 6120)).save(content, image_format)
+    files = {"file": content.getvalue()}
+
+    response = requests.post(f"{api_url}/api/v1/photos", files=files, headers=headers, timeout=120)
+
+    assert response.status_code == 201
 
 
 @pytest.mark.parametrize("field", ["limit", "radiusKm"])
