@@ -20,6 +20,13 @@ def normalize_email(email: str) -> str:
         raise PydanticCustomError("invalid_email", "Input should be an email address") from None
 
 
+def require_ascii_local_part(email: str) -> str:
+    """The mailer cannot send to any other address, so its owner could not reset their password."""
+    if not email.rpartition("@")[0].isascii():
+        raise PydanticCustomError("invalid_email", "The part before the @ should be ASCII")
+    return email
+
+
 def normalize_display_name(name: str) -> str:
     if not any(character.isalnum() for character in name):
         raise PydanticCustomError("invalid_name", "Name should contain a letter or a digit")
@@ -27,6 +34,7 @@ def normalize_display_name(name: str) -> str:
 
 
 Email = Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]
+NewEmail = Annotated[Email, AfterValidator(require_ascii_local_part)]
 Password = Annotated[
     str, StringConstraints(strip_whitespace=False, min_length=1, max_length=MAX_PASSWORD_LENGTH)
 ]
@@ -96,7 +104,7 @@ class AuthSession(Schema):
 
 
 class Registration(RequestSchema):
-    email: Email
+    email: NewEmail
     password: NewPassword
 
 
@@ -132,5 +140,5 @@ class PasswordChange(RequestSchema):
 
 
 class EmailChange(RequestSchema):
-    email: Email
+    email: NewEmail
     password: Password

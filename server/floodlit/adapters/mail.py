@@ -78,6 +78,8 @@ class SmtpMailer:
         # The exceptions' text can contain the recipient's address.
         except smtplib.SMTPRecipientsRefused:
             raise RecipientRefusedError("SMTP server refused the recipient") from None
+        except UnicodeError:
+            raise RecipientRefusedError("the recipient's local part is not ASCII") from None
         except OSError as error:
             raise MailError(f"SMTP delivery failed with {type(error).__name__}") from None
 

@@ -49,6 +49,7 @@ def test_simultaneous_registrations_create_one_account(create_client, run_concur
     [
         ("email", "ana.example.com", "invalid_email"),
         ("email", "ana@example.com\nBcc: bo@example.com", "invalid_email"),
+        ("email", "josé@example.com", "invalid_email"),
         ("email", 7, "string_type"),
         ("password", "7 chars", "string_too_short"),
         ("password", "x" * 129, "string_too_long"),

@@ -6,7 +6,7 @@ from unittest.mock import create_autospec
 import pytest
 from pydantic import SecretStr
 
-from floodlit.adapters.mail import MailError, MailMessage, create_mailer
+from floodlit.adapters.mail import MailError, MailMessage, RecipientRefusedError, create_mailer
 
 MESSAGE = MailMessage("ana@example.com", "Olá", "Plain text", "<p>HTML</p>")
 
@@ -50,3 +50,8 @@ def test_refusal_raises_mail_error(smtp_mailer, smtp_class):
 
     with pytest.raises(MailError):
         smtp_mailer.send(MESSAGE)
+
+
+def test_address_that_smtp_cannot_encode_is_a_refused_recipient(smtp_mailer):
+    with pytest.raises(RecipientRefusedError):
+        smtp_mailer.send(MailMessage("josé@example.com", "Subject", "Text", "<p>HTML</p>"))
