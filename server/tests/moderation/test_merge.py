@@ -1,14 +1,19 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import select
 
+from floodlit.accounts.models import Role
 from floodlit.core.database import Base, db
 from floodlit.follows.models import VenueFollow
 from floodlit.follows.operations import follow_venue
 from floodlit.moderation.merge import VENUE_REFERENCES
 from floodlit.notifications.kinds import NotificationKind
+from floodlit.photos.models import Photo
 from floodlit.series.models import Series
 from floodlit.venues.models import VenueExternalId, VenueManager, VenuePhoto, VenueStatus
 from floodlit.venues.queries import list_manager_ids
+from floodlit.venues.schemas import MAX_PHOTO_COUNT
 
 # `merge_venue` moves these through functions of their own.
 SEPARATELY_MOVED_COLUMNS = {
@@ -164,3 +169,50 @@ def test_second_merge_of_source_conflicts(source, target, merge):
     merge(source, target)
 
     assert merge(source, target).status_code == 409
+
+
+@pytest.fixture
+def full_galleries(source, target, create_user):
+    """The photo ids of the target, then of the source. Each venue has MAX_PHOTO_COUNT."""
+    uploader = create_user()
+    photos = [
+        Photo(id=uuid4(), uploader_id=uploader.id, url=f"{index}.jpg", thumbnail_url=f"{index}.jpg")
+        for index in range(2 * MAX_PHOTO_COUNT)
+    ]
+    db.session.add_all(photos)
+    db.session.flush()
+    for venue, venue_photos in (
+        (target, photos[:MAX_PHOTO_COUNT]),
+        (source, photos[MAX_PHOTO_COUNT:]),
+    ):
+        db.session.add_all(
+            VenuePhoto(venue_id=venue.id, photo_id=photo.id, sort_index=index)
+            for index, photo in enumerate(venue_photos, start=1)
+        )
+    return [str(photo.id) for photo in photos]
+
+
+def test_merge_keeps_photos_past_the_limit_in_order(source, target, merge, full_galleries):
+    assert [photo["id"] for photo in merge(source, target).json["photos"]] == full_galleries
+
+
+def test_photo_past_the_limit_can_be_removed_alone(
+    source, target, merge, full_galleries, venue_moderator_client, get_venue
+):
+    merge(source, target)
+
+    venue_moderator_client.delete(f"/api/v1/venues/{target.id}/photos/{full_galleries[-1]}")
+
+    assert [photo["id"] for photo in get_venue(target)["photos"]] == full_galleries[:-1]
+
+
+def test_venue_past_the_limit_takes_no_more_photos(
+    source, target, merge, full_galleries, create_user, create_client, upload_photo
+):
+    merge(source, target)
+    moderator = create_user(role=Role.MODERATOR)
+    body = {"photoIds": [upload_photo(moderator).json["id"]]}
+
+    response = create_client(moderator).post(f"/api/v1/venues/{target.id}/photos", json=body)
+
+    assert (response.json["code"], response.json["params"]) == ("too_many_photos", {"maxCount": 8})
