@@ -1,10 +1,12 @@
 """The language and formats of text that the server writes for a user."""
 
 import json
+from datetime import datetime
 from functools import cache, lru_cache
 from importlib.resources import files
 
 from babel import Locale, localedata
+from babel.dates import format_skeleton, format_time
 
 from floodlit.accounts.models import Language, User
 
@@ -29,3 +31,8 @@ def load_translations(package_name: str, language: str) -> dict[str, dict[str, s
     path = files(package_name) / "locales" / f"{language}.json"
     translations: dict[str, dict[str, str]] = json.loads(path.read_text(encoding="utf-8"))
     return translations
+
+
+def format_day_and_time(local_time: datetime, locale: Locale) -> tuple[str, str]:
+    day = format_skeleton("MMMEd", local_time, locale=locale)
+    return day, format_time(local_time, "short", locale=locale)

@@ -6,9 +6,8 @@ from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
 from babel import Locale
-from babel.dates import format_skeleton, format_time
 
-from floodlit.accounts.translations import load_translations
+from floodlit.accounts.translations import format_day_and_time, load_translations
 from floodlit.core.money import format_money
 from floodlit.notifications.kinds import NotificationKind
 
@@ -24,10 +23,9 @@ def get_translations(locale: Locale) -> dict[str, dict[str, str]]:
 
 # Babel's formatting would otherwise be most of the cost of an inbox page.
 @lru_cache(maxsize=8192)
-def _format_day_and_time(instant: str, time_zone: str, locale: Locale) -> tuple[str, str]:
+def _format_instant(instant: str, time_zone: str, locale: Locale) -> tuple[str, str]:
     local_time = datetime.fromisoformat(instant).astimezone(ZoneInfo(time_zone))
-    day = format_skeleton("MMMEd", local_time, locale=locale)
-    return day, format_time(local_time, "short", locale=locale)
+    return format_day_and_time(local_time, locale)
 
 
 _format_money = lru_cache(maxsize=1024)(format_money)
@@ -43,10 +41,10 @@ def _build_values(params: dict[str, Any], locale: Locale) -> dict[str, str]:
         "text": params.get("text") or "",
     }
     if "start" in params:
-        day, time = _format_day_and_time(params["start"], params["time_zone"], locale)
+        day, time = _format_instant(params["start"], params["time_zone"], locale)
         values |= {"start": f"{day}, {time}", "start_time": time}
     if "expires_at" in params:
-        _, time = _format_day_and_time(params["expires_at"], params["time_zone"], locale)
+        _, time = _format_instant(params["expires_at"], params["time_zone"], locale)
         values["expiry_time"] = time
     if "amount_minor" in params:
         values["amount"] = _format_money(params["amount_minor"], params["currency"], str(locale))

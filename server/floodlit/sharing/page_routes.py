@@ -3,6 +3,7 @@ from uuid import UUID
 from babel import Locale
 from flask import Blueprint, Response, render_template, request
 
+from floodlit.accounts.models import Language
 from floodlit.accounts.translations import resolve_locale
 from floodlit.core.errors import NotFoundError
 from floodlit.core.settings import get_settings
@@ -50,7 +51,9 @@ def _parse_id(text: str) -> UUID:
 
 
 def _get_locale() -> Locale:
-    language, _, region = (request.accept_languages.best or "").partition("-")
+    """Return the browser's most preferred language that has texts, with its region."""
+    tags = [tag for tag in request.accept_languages.values() if tag[:2].lower() in set(Language)]
+    language, _, region = (tags[0] if tags else "").partition("-")
     is_region_valid = len(region) == 2 and region.isascii() and region.isalpha()
     return resolve_locale(None, f"{language.lower()}-{region.upper() if is_region_valid else ''}")
 

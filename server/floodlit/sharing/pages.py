@@ -4,10 +4,9 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from babel import Locale
-from babel.dates import format_skeleton, format_time, get_timezone_name
 from sqlalchemy import bindparam
 
-from floodlit.accounts.translations import load_translations
+from floodlit.accounts.translations import format_day_and_time, load_translations
 from floodlit.core.clock import get_current_time
 from floodlit.core.errors import NotFoundError
 from floodlit.core.money import format_money
@@ -46,6 +45,7 @@ class Page:
     description: str
     facts: list[Fact]
     is_indexable: bool = True
+    credit: str | None = None
 
 
 def get_texts(locale: Locale, group: str) -> dict[str, str]:
@@ -59,11 +59,10 @@ def build_game_page(timeslot_id: UUID, locale: Locale) -> Page:
         raise NotFoundError("timeslot_not_found", f"timeslot_id={timeslot_id} does not exist")
     row = rows[0]
     game = TimeslotRow.model_validate(build_row_fields(row, row.time_zone, now))
-    zone_name = get_timezone_name(game.start, "short", locale=locale)
     facts = [
-        Fact(texts["when"], f"{_format_start(game, locale)} {zone_name}"),
+        Fact(texts["when"], texts["local_time"].format(start=_format_start(game, locale))),
         Fact(texts["where"], ", ".join(filter(None, [row.name, row.city_name]))),
-        Fact(texts["spots"], _describe_spots(game, locale)),
+        _describe_availability(game, locale),
         Fact(texts["price"], _describe_price(game, locale)),
     ]
     known_facts = [fact for fact in facts if fact.value]
@@ -94,6 +93,7 @@ def build_venue_page(venue_id: UUID, locale: Locale) -> Page:
         title=venue.name,
         description=texts["description"],
         facts=facts or [Fact(texts["games"], texts["no_games"])],
+        credit=venue.credit,
     )
 
 
@@ -102,18 +102,20 @@ def _get_title(game: TimeslotRow, locale: Locale) -> str:
 
 
 def _format_start(game: TimeslotRow, locale: Locale) -> str:
-    day = format_skeleton("MMMEd", game.start, locale=locale)
-    return f"{day[:1].upper()}{day[1:]}, {format_time(game.start, 'short', locale=locale)}"
+    day, time = format_day_and_time(game.start, locale)
+    return f"{day[:1].upper()}{day[1:]}, {time}"
 
 
-def _describe_spots(game: TimeslotRow, locale: Locale) -> str:
+def _describe_availability(game: TimeslotRow, locale: Locale) -> Fact:
     texts = get_texts(locale, "game")
-    if game.status is not TimeslotStatus.OPEN:
-        return texts[game.status]
+    if game.status in (TimeslotStatus.CANCELLED, TimeslotStatus.FINISHED):
+        return Fact(texts["status"], texts[game.status])
+    if game.start <= get_current_time():
+        return Fact(texts["status"], texts["started"])
     if game.spots_left is None:
-        return ""
-    key = "one_spot_left" if game.spots_left == 1 else "spots_left"
-    return texts[key].format(count=game.spots_left)
+        return Fact(texts["spots"], "")
+    key = {0: "full", 1: "one_spot_left"}.get(game.spots_left, "spots_left")
+    return Fact(texts["spots"], texts[key].format(count=game.spots_left))
 
 
 def _describe_price(game: TimeslotRow, locale: Locale) -> str:

@@ -81,7 +81,9 @@ def test_every_kind_renders(client, user, notify, language):
     assert {item["kind"] for item in items} == set(NotificationKind) - {"chat_message"}
 
 
-@pytest.mark.parametrize("package_name", ["floodlit.accounts", "floodlit.notifications"])
+@pytest.mark.parametrize(
+    "package_name", ["floodlit.accounts", "floodlit.notifications", "floodlit.sharing"]
+)
 @pytest.mark.parametrize("language", ["es", "pt"])
 def test_translations_have_keys_and_placeholders_of_english(package_name, language):
     def get_placeholders(translations):

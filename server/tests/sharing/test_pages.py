@@ -4,7 +4,6 @@ from uuid import uuid4
 import pytest
 from bs4 import BeautifulSoup
 
-from floodlit.core.clock import get_current_time
 from floodlit.timeslots.models import TimeslotSource
 from floodlit.venues.models import VenueStatus
 
@@ -32,7 +31,12 @@ def test_game_preview_has_local_time_venue_spots_and_price(
 
     description = get_preview_tag(get_page(f"/games/{timeslot.id}"), "description")
 
-    assert description == "Fri 4 Jun, 19:00 BST · Haggerston Park, London · 9 spots left · £6.50"
+    assert description.split(" · ") == [
+        "Fri 4 Jun, 19:00 (local time)",
+        "Haggerston Park, London",
+        "9 spots left",
+        "£6.50",
+    ]
 
 
 def test_game_page_names_no_player(create_timeslot, create_attendance, get_page):
@@ -69,10 +73,26 @@ def test_preview_image_is_served(create_timeslot, get_page, anonymous_client):
         assert response.mimetype == "image/png"
 
 
-def test_cancelled_game_says_so(create_timeslot, get_page):
-    timeslot = create_timeslot(cancelled_at=get_current_time())
+def test_spanish_page_shows_no_numeric_offset(create_timeslot, get_page):
+    timeslot = create_timeslot(starts_at=datetime(2028, 1, 4, 19, tzinfo=UTC))
 
-    assert "Cancelled" in get_page(f"/games/{timeslot.id}").dl.text
+    assert get_page(f"/games/{timeslot.id}", "es").dd.text == "Mar, 4 ene, 19:00 (hora local)"
+
+
+@pytest.mark.parametrize(
+    ("columns", "expected_text"),
+    [
+        ({"cancelled_at": datetime(2027, 6, 1, tzinfo=UTC)}, "Cancelled"),
+        ({"starts_at": datetime(2027, 6, 1, 11, 30, tzinfo=UTC)}, "Already started"),
+        ({"starts_at": datetime(2027, 5, 1, tzinfo=UTC)}, "Finished"),
+    ],
+)
+def test_closed_game_shows_its_status_instead_of_spots(
+    create_timeslot, get_page, columns, expected_text
+):
+    page = get_page(f"/games/{create_timeslot(**columns).id}")
+
+    assert [each.text for each in page.select("dt, dd")][4:6] == ["Status", expected_text]
 
 
 def test_imported_game_has_no_spots_or_price(create_timeslot, get_page):
@@ -89,7 +109,14 @@ def test_link_only_game_is_not_indexed(create_timeslot, get_page):
 
 @pytest.mark.parametrize(
     ("header", "expected"),
-    [("pt-BR,en;q=0.5", "pt"), ("ES-419", "es"), ("de", "en"), ("*", "en"), ("en-../x", "en")],
+    [
+        ("pt-BR,en;q=0.5", "pt"),
+        ("ES-419", "es"),
+        ("de", "en"),
+        ("de-DE,es;q=0.8,en;q=0.5", "es"),
+        ("*", "en"),
+        ("en-../x", "en"),
+    ],
 )
 def test_page_follows_browser_language(create_timeslot, get_page, header, expected):
     assert get_page(f"/games/{create_timeslot().id}", header).html["lang"] == expected
@@ -113,3 +140,9 @@ def test_unknown_game_gets_html_not_found(anonymous_client, timeslot_id):
     response = anonymous_client.get(f"/games/{timeslot_id}")
 
     assert (response.status_code, response.mimetype) == (404, "text/html")
+
+
+def test_imported_venue_page_has_its_credit(create_venue, get_page):
+    venue = create_venue(credit="© OpenStreetMap contributors")
+
+    assert "© OpenStreetMap contributors" in get_page(f"/venues/{venue.id}").main.text

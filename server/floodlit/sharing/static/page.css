@@ -8,10 +8,12 @@ dl > div { padding: 12px 0; }
 dl > div + div { border-top: 1px solid #2a2a35; }
 dt, .hint { color: #a1a1aa; font-size: 14px; line-height: 20px; }
 dd { font-weight: 600; }
-dd a { display: block; margin: -20px 0 -12px; padding: 20px 0 12px; color: inherit; text-decoration: none; }
+dd a { position: relative; display: block; margin: -32px 0 -12px; padding: 32px 24px 12px 0; color: inherit; text-decoration: none; }
+dd a::after { content: ''; position: absolute; top: calc(50% - 4px); right: 4px; width: 8px; height: 8px; border: solid #a1a1aa; border-width: 2px 2px 0 0; rotate: 45deg; }
+a:active { opacity: 0.7; }
 .brand { display: flex; align-items: center; gap: 10px; margin-bottom: auto; padding-bottom: 32px; font-size: 18px; font-weight: 700; }
 .brand img { width: 32px; height: 32px; }
 .badge { padding: 4px 8px; border-radius: 8px; background: #c4f13521; color: #c4f135; font-size: 12px; font-weight: 600; line-height: 16px; }
 .message { margin: 0 16px 24px; color: #a1a1aa; }
 .action { display: block; margin: 0 16px; padding: 12px; border-radius: 12px; background: #c4f135; color: #0f0f13; font-weight: 600; text-align: center; text-decoration: none; }
-.hint { margin: 12px 16px 0; text-align: center; }
+.hint { margin: 12px 16px 0; text-align: center; text-wrap: balance; }

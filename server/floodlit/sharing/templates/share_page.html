@@ -45,7 +45,11 @@
       <p class="message">{{ page.description }}</p>
       {% endif %}
       <a class="action" href="floodlit://{{ page.path }}">{{ texts.open }}</a>
+      {% if page.facts %}
       <p class="hint">{{ texts.hint }}</p>
+      {% endif %} {% if page.credit %}
+      <p class="hint">{{ page.credit }}</p>
+      {% endif %}
     </main>
   </body>
 </html>
