@@ -11,7 +11,7 @@ from floodlit.chat.schemas import ChatMessagePage, UnreadChatList
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import ForbiddenError, NotFoundError
-from floodlit.core.pagination import PageQuery, limit_to_page, split_page
+from floodlit.core.pagination import PageQuery, Pager
 from floodlit.core.sql import VIEWER_ID, fetch_rows
 from floodlit.timeslots.models import Timeslot
 
@@ -35,6 +35,7 @@ _MESSAGES_QUERY = (
     .join(Timeslot, Timeslot.id == Message.timeslot_id)
     .where(Message.timeslot_id == TIMESLOT_ID, _IS_VISIBLE)
 )
+_MESSAGES = Pager(_MESSAGES_QUERY, Message.created_at, Message.id, is_descending=True)
 
 _UNREAD_QUERY = (
     select(Message.timeslot_id, func.count().label("unread_count"))
@@ -55,12 +56,8 @@ _UNREAD_QUERY = (
 
 def find_messages(timeslot_id: UUID, viewer_id: UUID, query: PageQuery) -> ChatMessagePage:
     require_member(timeslot_id, viewer_id)
-    statement = limit_to_page(
-        _MESSAGES_QUERY, query, Message.created_at, Message.id, is_descending=True
-    )
-    rows = fetch_rows(statement, {"timeslot_id": timeslot_id, "viewer_id": viewer_id})
-    page_rows, next_cursor = split_page(rows, query, lambda row: (row.created_at, row.id))
-    items = [row._asdict() for row in page_rows]
+    rows, next_cursor = _MESSAGES.fetch_page(query, timeslot_id=timeslot_id, viewer_id=viewer_id)
+    items = [row._asdict() for row in rows]
     return ChatMessagePage.model_validate({"items": items, "next_cursor": next_cursor})
 
 

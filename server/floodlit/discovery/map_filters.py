@@ -38,13 +38,16 @@ _WEST, _SOUTH, _EAST, _NORTH = (
 )
 
 # The requested box: one row, or two when it crosses the antimeridian.
-_LONGITUDE_RANGES = union_all(
-    select(_WEST.label("west"), case((_WEST > _EAST, 180.0), else_=_EAST).label("east")),
-    select(literal(-180.0), _EAST).where(_WEST > _EAST),
-).subquery()
-VIEWPORT = select(
-    _LONGITUDE_RANGES, make_box(_LONGITUDE_RANGES.c.west, _SOUTH, _LONGITUDE_RANGES.c.east, _NORTH)
-).cte("viewport")
+_EDGES = union_all(
+    select(
+        _WEST.label("west"),
+        _SOUTH.label("south"),
+        case((_WEST > _EAST, 180.0), else_=_EAST).label("east"),
+        _NORTH.label("north"),
+    ),
+    select(literal(-180.0), _SOUTH, _EAST, _NORTH).where(_WEST > _EAST),
+).subquery("edges")
+VIEWPORT = select(_EDGES, make_box(*_EDGES.c)).cte("viewport")
 
 
 def build_box_condition(box: SQLColumnExpression[Any]) -> ColumnElement[bool]:
@@ -64,7 +67,8 @@ def build_range_condition(
     lat: SQLColumnExpression[Any], lng: SQLColumnExpression[Any]
 ) -> ColumnElement[bool]:
     """Whether the point is in a row of VIEWPORT, in the form that a B-tree answers."""
-    return lng.between(VIEWPORT.c.west, VIEWPORT.c.east) & lat.between(_SOUTH, _NORTH)
+    edges = VIEWPORT.c
+    return lng.between(edges.west, edges.east) & lat.between(edges.south, edges.north)
 
 
 def build_venue_conditions(filters: ActiveFilters) -> list[ColumnElement[bool]]:

@@ -6,9 +6,16 @@ from sqlalchemy.orm import joinedload
 from floodlit.core.database import db
 from floodlit.core.errors import NotFoundError
 from floodlit.core.locks import lock_workflows
-from floodlit.core.pagination import PageQuery, limit_to_page, split_page
+from floodlit.core.pagination import PageQuery, Pager
 from floodlit.imports.models import Feed
 from floodlit.imports.schemas import FeedDetail, FeedList
+
+_FEEDS = Pager(
+    select(Feed).options(joinedload(Feed.default_venue)),
+    Feed.created_at,
+    Feed.id,
+    is_descending=True,
+)
 
 
 def get_feed(feed_id: UUID) -> Feed:
@@ -28,9 +35,6 @@ def _require_feed(feed: Feed | None, feed_id: UUID) -> Feed:
 
 def list_feeds(query: PageQuery) -> FeedList:
     """Return a page of feeds, newest first."""
-    statement = select(Feed).options(joinedload(Feed.default_venue))
-    statement = limit_to_page(statement, query, Feed.created_at, Feed.id, is_descending=True)
-    feeds, next_cursor = split_page(
-        db.session.scalars(statement).all(), query, lambda feed: (feed.created_at, feed.id)
-    )
-    return FeedList(items=list(map(FeedDetail.model_validate, feeds)), next_cursor=next_cursor)
+    rows, next_cursor = _FEEDS.fetch_page(query)
+    items = [FeedDetail.model_validate(row.Feed) for row in rows]
+    return FeedList(items=items, next_cursor=next_cursor)

@@ -1,18 +1,16 @@
 """The moderators' queues, oldest first, and a venue's moderation record."""
 
-from datetime import UTC, datetime
-from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Float, Integer, bindparam, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Float, bindparam, func, or_, select
 from sqlalchemy.orm import Bundle, aliased
 
 from floodlit.accounts.models import User
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
-from floodlit.core.pagination import PageQuery, decode_cursor, split_page
-from floodlit.core.sql import AnySelect, aggregate_as_json_array, use_generic_plans
+from floodlit.core.pagination import PageQuery, Pager
+from floodlit.core.sql import NOW, AnySelect, aggregate_as_json_array, fetch_rows, use_generic_plans
 from floodlit.moderation.models import VenueAction
 from floodlit.moderation.schemas import (
     ModerationCounts,
@@ -40,9 +38,6 @@ NEARBY_VENUE_COUNT = 3
 ACTION_COUNT = 50
 MIN_METERS_PER_DEGREE = 110_000
 
-QueueModel = Venue | VenueReport | VenueClaim
-
-_FIRST_SORT_KEY = (datetime.min.replace(tzinfo=UTC), UUID(int=0))
 _CONTACT_COLUMNS = (User.id, User.display_name, User.photo_url, User.email)
 
 
@@ -126,31 +121,39 @@ _CLAIMS_STATEMENT = (
     .join_from(VenueClaim, Venue)
     .join(User, User.id == VenueClaim.user_id)
 )
+_PENDING_VENUES = Pager(_PENDING_VENUES_STATEMENT, Venue.created_at, Venue.id)
+_REPORTS = Pager(_REPORTS_STATEMENT, VenueReport.created_at, VenueReport.id)
+_CLAIMS = Pager(_CLAIMS_STATEMENT, VenueClaim.created_at, VenueClaim.id)
+
+_VENUE_ID = bindparam("venue_id", type_=Venue.id.type)
+_Subject = aliased(User)
+_MANAGERS_STATEMENT = (
+    select(*_CONTACT_COLUMNS)
+    .join(VenueManager)
+    .where(VenueManager.venue_id == _VENUE_ID)
+    .order_by(VenueManager.created_at)
+)
+_ACTIONS_STATEMENT = (
+    select(VenueAction.id, VenueAction.kind, VenueAction.note, VenueAction.created_at)
+    .add_columns(User.display_name.label("moderator_name"))
+    .add_columns(_Subject.display_name.label("subject_name"))
+    .join(User, User.id == VenueAction.moderator_id)
+    .outerjoin(_Subject, _Subject.id == VenueAction.subject_user_id)
+    .where(VenueAction.venue_id == _VENUE_ID)
+    .order_by(VenueAction.id.desc())
+    .limit(ACTION_COUNT)
+)
+_VENUE_MODERATION_STATEMENT = select(
+    aggregate_as_json_array(_MANAGERS_STATEMENT).label("managers"),
+    aggregate_as_json_array(_ACTIONS_STATEMENT).label("actions"),
+    func.count().label("future_game_count"),
+).where(Timeslot.venue_id == _VENUE_ID, Timeslot.starts_at > NOW, Timeslot.cancelled_at.is_(None))
 
 
-@cache
-def _build_page_statement(statement: AnySelect, model: type[QueueModel]) -> AnySelect:
-    """Built once, because SQLAlchemy would walk a new statement for its cache key on each call."""
-    lower_bound = tuple_(
-        bindparam("after_time", type_=model.created_at.type),
-        bindparam("after_id", type_=model.id.type),
-    )
-    return (
-        statement.where(tuple_(model.created_at, model.id) > lower_bound)
-        .order_by(model.created_at, model.id)
-        .limit(bindparam("row_limit", type_=Integer))
-    )
-
-
-def _fetch_page(statement: AnySelect, model: type[QueueModel], query: PageQuery) -> dict[str, Any]:
-    after_time, after_id = decode_cursor(query.cursor) if query.cursor else _FIRST_SORT_KEY
+def _fetch_page(pager: Pager, query: PageQuery) -> dict[str, Any]:
     use_generic_plans()
-    rows = db.session.execute(
-        _build_page_statement(statement, model),
-        {"after_time": after_time, "after_id": after_id, "row_limit": query.limit + 1},
-    ).all()
-    page_rows, next_cursor = split_page(rows, query, lambda row: (row.created_at, row.id))
-    return {"items": [row._asdict() for row in page_rows], "next_cursor": next_cursor}
+    rows, next_cursor = pager.fetch_page(query)
+    return {"items": [row._asdict() for row in rows], "next_cursor": next_cursor}
 
 
 def get_moderation_counts() -> ModerationCounts:
@@ -158,49 +161,18 @@ def get_moderation_counts() -> ModerationCounts:
 
 
 def list_pending_venues(query: PageQuery) -> PendingVenuePage:
-    return PendingVenuePage.model_validate(_fetch_page(_PENDING_VENUES_STATEMENT, Venue, query))
+    return PendingVenuePage.model_validate(_fetch_page(_PENDING_VENUES, query))
 
 
 def list_open_reports(query: PageQuery) -> OpenVenueReportPage:
-    return OpenVenueReportPage.model_validate(_fetch_page(_REPORTS_STATEMENT, VenueReport, query))
+    return OpenVenueReportPage.model_validate(_fetch_page(_REPORTS, query))
 
 
 def list_open_claims(query: PageQuery) -> OpenVenueClaimPage:
-    return OpenVenueClaimPage.model_validate(_fetch_page(_CLAIMS_STATEMENT, VenueClaim, query))
-
-
-def _count_upcoming_timeslots(venue_id: UUID) -> int:
-    statement = select(func.count()).where(
-        Timeslot.venue_id == venue_id,
-        Timeslot.starts_at > get_current_time(),
-        Timeslot.cancelled_at.is_(None),
-    )
-    return db.session.execute(statement).scalar_one()
+    return OpenVenueClaimPage.model_validate(_fetch_page(_CLAIMS, query))
 
 
 def get_venue_moderation(venue_id: UUID, moderator: User) -> VenueModeration:
-    venue = get_visible_venue(venue_id, moderator)
-    subject = aliased(User)
-    managers = (
-        select(*_CONTACT_COLUMNS)
-        .join(VenueManager)
-        .where(VenueManager.venue_id == venue.id)
-        .order_by(VenueManager.created_at)
-    )
-    actions = (
-        select(VenueAction.id, VenueAction.kind, VenueAction.note, VenueAction.created_at)
-        .add_columns(User.display_name.label("moderator_name"))
-        .add_columns(subject.display_name.label("subject_name"))
-        .join(User, User.id == VenueAction.moderator_id)
-        .outerjoin(subject, subject.id == VenueAction.subject_user_id)
-        .where(VenueAction.venue_id == venue.id)
-        .order_by(VenueAction.id.desc())
-        .limit(ACTION_COUNT)
-    )
-    return VenueModeration.model_validate(
-        {
-            "managers": db.session.execute(managers).all(),
-            "future_game_count": _count_upcoming_timeslots(venue.id),
-            "actions": db.session.execute(actions).all(),
-        }
-    )
+    parameters = {"venue_id": get_visible_venue(venue_id, moderator).id, "now": get_current_time()}
+    [row] = fetch_rows(_VENUE_MODERATION_STATEMENT, parameters)
+    return VenueModeration.model_validate(row._asdict())

@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, func, select
 from floodlit.accounts.models import User, UserSession
 from floodlit.accounts.translations import get_user_locale
 from floodlit.core.database import db
-from floodlit.core.pagination import PageQuery, limit_to_page, split_page
+from floodlit.core.pagination import PageQuery, Pager
 from floodlit.notifications.kinds import KIND_DEFINITIONS
 from floodlit.notifications.models import Notification, NotificationPreferences, PushToken
 from floodlit.notifications.schemas import InboxItem, InboxPage, NotificationSettings
@@ -25,18 +25,12 @@ _INBOX_QUERY = select(
     Notification.created_at,
     Notification.read_at.is_not(None),
 ).where(_IS_IN_INBOX)
+_INBOX = Pager(_INBOX_QUERY, Notification.created_at, Notification.id, is_descending=True)
 _UNREAD_COUNT_QUERY = select(func.count()).where(_IS_IN_INBOX, Notification.read_at.is_(None))
 
 
 def get_inbox_page(user: User, query: PageQuery) -> InboxPage:
-    statement = limit_to_page(
-        _INBOX_QUERY, query, Notification.created_at, Notification.id, is_descending=True
-    )
-    rows, next_cursor = split_page(
-        db.session.execute(statement, {"user_id": user.id}).all(),
-        query,
-        lambda row: (row.created_at, row.id),
-    )
+    rows, next_cursor = _INBOX.fetch_page(query, user_id=user.id)
     locale = get_user_locale(user)
     items = [
         InboxItem(
@@ -49,7 +43,7 @@ def get_inbox_page(user: User, query: PageQuery) -> InboxPage:
             is_read=is_read,
             **render_notification(kind, params, locale)._asdict(),
         )
-        for notification_id, kind, timeslot_id, venue_id, params, created_at, is_read in rows
+        for notification_id, kind, timeslot_id, venue_id, params, created_at, is_read, *_ in rows
     ]
     return InboxPage(items=items, next_cursor=next_cursor)
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from floodlit.adapters import get_adapters
 from floodlit.core.database import db
@@ -14,6 +14,17 @@ from floodlit.payouts.queries import has_active_payout_account
 from floodlit.timeslots.models import ACTIVE_STATES, Attendance, Timeslot, TimeslotKind
 from floodlit.venues.models import Venue, VenueStatus
 from floodlit.venues.queries import is_venue_manager
+
+_HAS_BOOKING = exists().where(
+    Attendance.timeslot_id == bindparam("timeslot_id"),
+    Attendance.state.in_(ACTIVE_STATES),
+    Attendance.user_id != bindparam("organizer_id"),
+)
+_HAS_PAYMENT = exists().where(
+    Payment.timeslot_id == bindparam("timeslot_id"),
+    IS_TAKING | (Payment.status == PaymentStatus.PENDING),
+)
+_PRICING_LOCK_QUERY = select(_HAS_BOOKING | _HAS_PAYMENT)
 
 
 def is_verified_manager(venue: Venue, user_id: UUID) -> bool:
@@ -48,15 +59,8 @@ def require_price_allowed(
 
 def is_pricing_locked(timeslot: Timeslot) -> bool:
     """Whether another player has a booking, or money that is kept or still in flight."""
-    has_booking = exists().where(
-        Attendance.timeslot_id == timeslot.id,
-        Attendance.state.in_(ACTIVE_STATES),
-        Attendance.user_id != timeslot.organizer_id,
-    )
-    has_payment = exists().where(
-        Payment.timeslot_id == timeslot.id, IS_TAKING | (Payment.status == PaymentStatus.PENDING)
-    )
-    return bool(db.session.scalar(select(has_booking | has_payment)))
+    parameters = {"timeslot_id": timeslot.id, "organizer_id": timeslot.organizer_id}
+    return bool(db.session.scalar(_PRICING_LOCK_QUERY, parameters))
 
 
 def require_pricing_unlocked(timeslot: Timeslot, price_minor: int, currency: str) -> None:

@@ -99,6 +99,11 @@ class Refund(Base):
             "next_attempt_at",
             postgresql_where=text("confirmed_at IS NULL"),
         ),
+        Index(
+            "ix_refunds_unconfirmed",
+            *("created_at", "id"),
+            postgresql_where=text("confirmed_at IS NULL"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -8,7 +8,8 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import NotFoundError
 from floodlit.core.money import get_currency_decimals
-from floodlit.core.pagination import PageQuery, limit_to_page, split_page
+from floodlit.core.pagination import PageQuery, Pager
+from floodlit.core.sql import VIEWER_ID
 from floodlit.core.time_zones import to_local_time
 from floodlit.payments.models import Payment, PaymentFailure
 from floodlit.payments.schemas import (
@@ -28,6 +29,17 @@ _PAYMENTS_QUERY = (
         joinedload(Payment.timeslot, innerjoin=True).joinedload(Timeslot.venue, innerjoin=True)
     )
 )
+_IS_SUBMITTED = (
+    Payment.settled_at.is_not(None)
+    | Payment.is_processing
+    | (Payment.failure == PaymentFailure.DECLINED)
+)
+_SUBMITTED_PAYMENTS = Pager(
+    _PAYMENTS_QUERY.where(Payment.user_id == VIEWER_ID, _IS_SUBMITTED),
+    Payment.created_at,
+    Payment.id,
+    is_descending=True,
+)
 
 
 def get_own_payment(payment_id: UUID, user_id: UUID) -> Payment:
@@ -42,17 +54,8 @@ def get_own_payment(payment_id: UUID, user_id: UUID) -> Payment:
 
 def find_payments(user_id: UUID, query: PageQuery) -> PaymentPage:
     """Return the payments in which a card was submitted, newest first."""
-    is_submitted = (
-        Payment.settled_at.is_not(None)
-        | Payment.is_processing
-        | (Payment.failure == PaymentFailure.DECLINED)
-    )
-    statement = _PAYMENTS_QUERY.where(Payment.user_id == user_id, is_submitted)
-    statement = limit_to_page(statement, query, Payment.created_at, Payment.id, is_descending=True)
-    payments, next_cursor = split_page(
-        db.session.scalars(statement).all(), query, lambda each: (each.created_at, each.id)
-    )
-    return PaymentPage(items=[_build_summary(each) for each in payments], next_cursor=next_cursor)
+    rows, next_cursor = _SUBMITTED_PAYMENTS.fetch_page(query, viewer_id=user_id)
+    return PaymentPage(items=[_build_summary(row.Payment) for row in rows], next_cursor=next_cursor)
 
 
 def build_payment_detail(payment: Payment) -> PaymentDetail:

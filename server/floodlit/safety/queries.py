@@ -1,20 +1,17 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, func, select
+from sqlalchemy import SQLColumnExpression, func, select
 from sqlalchemy.orm import aliased
 
 from floodlit.accounts.models import Role, User
 from floodlit.accounts.queries import PLAYER_COLUMNS
-from floodlit.accounts.schemas import PlayerSummary
 from floodlit.blocks.models import Block
-from floodlit.core.database import db
-from floodlit.core.pagination import PageQuery, limit_to_page, split_page
+from floodlit.core.pagination import PageQuery, Pager
+from floodlit.core.sql import VIEWER_ID, AnySelect
 from floodlit.safety.models import SafetyReport, SafetyResolution
 from floodlit.safety.schemas import (
-    RestrictedPlayer,
     RestrictedPlayerPage,
-    SafetyReportItem,
     SafetyReportPage,
 )
 
@@ -39,41 +36,43 @@ _OPEN_REPORTS_QUERY = (
     .join(SafetyReport.reporter.of_type(_reporter))
     .where(SafetyReport.resolved_at.is_(None))
 )
+_OPEN_REPORTS = Pager(_OPEN_REPORTS_QUERY, SafetyReport.created_at, SafetyReport.id)
+
+
+def _create_player_pager(players: AnySelect, time_column: SQLColumnExpression[Any]) -> Pager:
+    statement = players.add_columns(time_column.label("restricted_at"))
+    return Pager(
+        statement.where(User.deleted_at.is_(None)), time_column, User.id, is_descending=True
+    )
+
+
+_BLOCKED_PLAYERS = _create_player_pager(
+    select(*PLAYER_COLUMNS)
+    .join(Block, Block.blocked_id == User.id)
+    .where(Block.blocker_id == VIEWER_ID),
+    Block.created_at,
+)
+_SUSPENDED_PLAYERS = _create_player_pager(
+    select(*PLAYER_COLUMNS).where(User.suspended_at.is_not(None)), User.suspended_at
+)
 
 
 def get_open_report_page(query: PageQuery) -> SafetyReportPage:
-    statement = limit_to_page(_OPEN_REPORTS_QUERY, query, SafetyReport.created_at, SafetyReport.id)
-    rows, next_cursor = split_page(
-        db.session.execute(statement).all(), query, lambda row: (row.created_at, row.report_id)
-    )
-    items = [
-        SafetyReportItem.model_validate(
-            {**row._asdict(), "id": row.report_id, "player": PlayerSummary.model_validate(row)}
-        )
-        for row in rows
-    ]
-    return SafetyReportPage(items=items, next_cursor=next_cursor)
+    rows, next_cursor = _OPEN_REPORTS.fetch_page(query)
+    records = (row._asdict() for row in rows)
+    items = [{**record, "id": record["report_id"], "player": record} for record in records]
+    return SafetyReportPage.model_validate({"items": items, "next_cursor": next_cursor})
 
 
-def _get_restricted_page(
-    players: Select[*tuple[Any, ...]], time_column: SQLColumnExpression[Any], query: PageQuery
-) -> RestrictedPlayerPage:
-    statement = players.add_columns(time_column.label("restricted_at"))
-    statement = limit_to_page(statement, query, time_column, User.id, is_descending=True)
-    rows, next_cursor = split_page(
-        db.session.execute(statement.where(User.deleted_at.is_(None))).all(),
-        query,
-        lambda row: (row.restricted_at, row.id),
-    )
-    items = [RestrictedPlayer.model_validate(row) for row in rows]
-    return RestrictedPlayerPage(items=items, next_cursor=next_cursor)
+def _get_player_page(pager: Pager, query: PageQuery, **parameters: object) -> RestrictedPlayerPage:
+    rows, next_cursor = pager.fetch_page(query, **parameters)
+    items = [row._asdict() for row in rows]
+    return RestrictedPlayerPage.model_validate({"items": items, "next_cursor": next_cursor})
 
 
 def get_blocked_player_page(blocker_id: UUID, query: PageQuery) -> RestrictedPlayerPage:
-    players = select(*PLAYER_COLUMNS).join(Block, Block.blocked_id == User.id)
-    return _get_restricted_page(players.filter_by(blocker_id=blocker_id), Block.created_at, query)
+    return _get_player_page(_BLOCKED_PLAYERS, query, viewer_id=blocker_id)
 
 
 def get_suspended_player_page(query: PageQuery) -> RestrictedPlayerPage:
-    players = select(*PLAYER_COLUMNS).where(User.suspended_at.is_not(None))
-    return _get_restricted_page(players, User.suspended_at, query)
+    return _get_player_page(_SUSPENDED_PLAYERS, query)

@@ -24,6 +24,12 @@ from floodlit.venues.queries import is_venue_manager
 _UPCOMING_ROWS_QUERY = ROW_QUERY.join_from(Timeslot, Occurrence).where(
     Occurrence.series_id == bindparam("series_id"), Timeslot.starts_at > NOW
 )
+_TIMESLOT_SERIES_QUERY = (
+    select(Series).join(Occurrence).where(Occurrence.timeslot_id == bindparam("timeslot_id"))
+)
+_TAKINGS_QUERY = select(func.sum(Payment.amount_minor)).where(
+    Payment.timeslot_id == bindparam("timeslot_id"), IS_TAKING
+)
 
 
 def is_series_manager(series: Series, user_id: UUID) -> bool:
@@ -80,14 +86,11 @@ def list_venue_series(venue_id: UUID, manager: User, today: date) -> SeriesList:
 
 
 def get_timeslot_management(timeslot: Timeslot, user: User) -> TimeslotManagement:
-    series = db.session.scalar(
-        select(Series).join(Occurrence).where(Occurrence.timeslot_id == timeslot.id)
-    )
+    parameters = {"timeslot_id": timeslot.id}
+    series = db.session.scalar(_TIMESLOT_SERIES_QUERY, parameters)
     if series and not is_series_manager(series, user.id):
         series = None
-    takings_minor = db.session.scalar(
-        select(func.sum(Payment.amount_minor)).where(Payment.timeslot_id == timeslot.id, IS_TAKING)
-    )
+    takings_minor = db.session.scalar(_TAKINGS_QUERY, parameters)
     return TimeslotManagement.model_validate(
         {
             "series": series and _build_series_fields(series),

@@ -12,6 +12,7 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     UniqueConstraint,
+    literal_column,
     text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -88,6 +89,11 @@ class Timeslot(Base):
         ),
         Index("ix_timeslots_venue", "venue_id", "starts_at", "id"),
         Index("ix_timeslots_organizer", "organizer_id", "starts_at", "id"),
+        Index(
+            "ix_timeslots_priced",
+            *("organizer_id", "starts_at", "id"),
+            postgresql_where=text("price_minor > 0"),
+        ),
         Index(
             "ix_timeslots_reminder_due",
             "starts_at",
@@ -176,6 +182,10 @@ class Timeslot(Base):
     @property
     def free_spot_count(self) -> int:
         return (self.capacity or 0) - self.occupied_count
+
+
+# Inlined rather than bound, so that a prepared statement can use the partial index.
+IS_PRICED = Timeslot.price_minor > literal_column("0")
 
 
 class GuestRecord(TypedDict):

@@ -6,6 +6,7 @@ from floodlit.blocks.queries import build_block_condition
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, ForbiddenError
+from floodlit.core.sql import VIEWER_ID
 from floodlit.timeslots import rules
 from floodlit.timeslots.models import Attendance, Timeslot
 from floodlit.venues.models import VenueManager
@@ -24,9 +25,13 @@ def build_manager_condition(user_id: UUID | SQLColumnExpression[UUID]) -> Column
     return is_organizer | (Timeslot.is_venue_game & is_venue_manager)
 
 
+_MANAGER_QUERY = select(build_manager_condition(VIEWER_ID)).where(
+    Timeslot.id == bindparam("timeslot_id")
+)
+
+
 def require_manager(timeslot: Timeslot, user_id: UUID) -> None:
-    query = select(build_manager_condition(user_id)).where(Timeslot.id == timeslot.id)
-    if not db.session.scalar(query):
+    if not db.session.scalar(_MANAGER_QUERY, {"timeslot_id": timeslot.id, "viewer_id": user_id}):
         raise ForbiddenError(
             "organizer_required", f"user_id={user_id} does not manage timeslot_id={timeslot.id}"
         )

@@ -6,7 +6,6 @@ The statements take the parameters `viewer_id` and `now`.
 from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
@@ -130,11 +129,15 @@ SUMMARY_QUERY: AnySelect = (
     )
 )
 
-CARD_QUERY = SUMMARY_QUERY.add_columns(
-    aggregate_as_json_array(select_players(AttendanceState.GOING).limit(AVATAR_COUNT)).label(
-        "avatars"
-    )
-)
+_AVATARS = aggregate_as_json_array(select_players(AttendanceState.GOING).limit(AVATAR_COUNT))
+
+
+def select_cards(page: AnySelect, *, is_descending: bool = False) -> AnySelect:
+    """Select the cards of `page`, which has each timeslot's `id` and `starts_at`."""
+    keys = page.subquery("page")
+    order = [key.desc() if is_descending else key for key in (keys.c.starts_at, keys.c.id)]
+    cards = SUMMARY_QUERY.add_columns(_AVATARS.label("avatars"))
+    return cards.join(keys, keys.c.id == Timeslot.id).order_by(*order)
 
 
 def build_summary_fields(row: AnyRow, now: datetime) -> dict[str, Any]:
@@ -180,13 +183,9 @@ def _build_viewer_fields(fields: dict[str, Any], now: datetime) -> dict[str, Any
 
 
 def build_card_page(rows: Sequence[AnyRow], query: PageQuery, now: datetime) -> TimeslotPage:
-    """Return a page from rows of CARD_QUERY, of which there is one more if another page follows."""
-    page_rows, next_cursor = split_page(rows, query, _get_sort_key)
+    """Return a page from the rows of `select_cards`."""
+    page_rows, next_cursor = split_page(rows, query, ("starts_at", "id"))
     cards = [build_summary_fields(row, now) for row in page_rows]
     for card in cards:
         card.setdefault("distance_meters", None)
     return TimeslotPage.model_validate({"items": cards, "next_cursor": next_cursor})
-
-
-def _get_sort_key(row: AnyRow) -> tuple[datetime, UUID]:
-    return row.starts_at, row.id

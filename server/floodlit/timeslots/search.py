@@ -17,25 +17,28 @@ from sqlalchemy import (
     func,
     select,
     true,
-    tuple_,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from floodlit.core.clock import get_current_time
 from floodlit.core.errors import InvalidFieldError
 from floodlit.core.geography import make_point
-from floodlit.core.pagination import decode_cursor
+from floodlit.core.pagination import ROW_LIMIT, get_page_parameters, limit_to_page
 from floodlit.core.sql import NOW, AnySelect, build_word_patterns, fetch_rows, use_generic_plans
 from floodlit.core.time_zones import get_start_of_day, to_instant
 from floodlit.timeslots.grid import get_bounds, list_covering_cells
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.queries import CARD_QUERY, build_card_page, select_spots_left
+from floodlit.timeslots.queries import build_card_page, select_cards, select_spots_left
 from floodlit.timeslots.schemas import TimeslotPage, TimeslotSearchQuery
 from floodlit.venues.models import IS_LIVE, Venue
 
-_ROW_LIMIT = bindparam("row_limit", type_=Integer)
 _ORIGIN = make_point(bindparam("lat", type_=Float), bindparam("lng", type_=Float))
 _USE_SPHEROID = False
+
+_VENUE_ZONE_QUERY = select(Venue.time_zone).where(Venue.id == bindparam("venue_id"))
+_NEAREST_ZONE_QUERY = (
+    select(Venue.time_zone).where(IS_LIVE).order_by(Venue.location.op("<->")(_ORIGIN)).limit(1)
+)
 
 # A filter applies when the search has a value for its name.
 _FILTERS: dict[str, ColumnElement[bool]] = {
@@ -50,22 +53,10 @@ _FILTERS: dict[str, ColumnElement[bool]] = {
 
 
 def _select_matches(filter_names: frozenset[str]) -> AnySelect:
-    lower_bound = tuple_(
-        bindparam("after_time", type_=Timeslot.starts_at.type),
-        bindparam("after_id", type_=Timeslot.id.type),
+    matches = select(Timeslot.id, Timeslot.starts_at).where(
+        Timeslot.is_listed, *(_FILTERS[name] for name in sorted(filter_names))
     )
-    return (
-        select(Timeslot.id, Timeslot.starts_at)
-        .where(Timeslot.is_listed, tuple_(Timeslot.starts_at, Timeslot.id) > lower_bound)
-        .where(*(_FILTERS[name] for name in sorted(filter_names)))
-        .order_by(Timeslot.starts_at, Timeslot.id)
-        .limit(_ROW_LIMIT)
-    )
-
-
-def _select_cards(matches: AnySelect) -> AnySelect:
-    page = matches.subquery("page")
-    return CARD_QUERY.join(page, page.c.id == Timeslot.id).order_by(page.c.starts_at, page.c.id)
+    return limit_to_page(matches, Timeslot.starts_at, Timeslot.id)
 
 
 @cache
@@ -89,10 +80,10 @@ def _build_area_query(filter_names: frozenset[str]) -> AnySelect:
         select(cell_matches)
         .select_from(cells.join(cell_matches, true()))
         .order_by(cell_matches.c.starts_at, cell_matches.c.id)
-        .limit(_ROW_LIMIT)
+        .limit(ROW_LIMIT)
     )
     distance = cast(func.ST_Distance(Timeslot.location, _ORIGIN, _USE_SPHEROID), Integer)
-    return _select_cards(matches).add_columns(distance.label("distance_meters"))
+    return select_cards(matches).add_columns(distance.label("distance_meters"))
 
 
 @cache
@@ -104,7 +95,7 @@ def _build_venue_query(filter_names: frozenset[str]) -> AnySelect:
         .scalar_subquery()
     )
     matches = _select_matches(filter_names).where(Timeslot.venue_id == surviving_venue_id)
-    return _select_cards(matches)
+    return select_cards(matches)
 
 
 def _build_area_parameters(lat: float, lng: float, radius_meters: float) -> dict[str, Any]:
@@ -117,12 +108,8 @@ def _build_area_parameters(lat: float, lng: float, radius_meters: float) -> dict
 
 def _find_time_zone(query: TimeslotSearchQuery) -> str:
     """Return the zone of the searched venue, or of the venue nearest to the searched point."""
-    statement = select(Venue.time_zone).limit(1)
-    if query.venue_id:
-        statement = statement.where(Venue.id == query.venue_id)
-    else:
-        statement = statement.where(IS_LIVE).order_by(Venue.location.op("<->")(_ORIGIN))
-    rows = fetch_rows(statement, {"lat": query.lat, "lng": query.lng})
+    statement = _VENUE_ZONE_QUERY if query.venue_id else _NEAREST_ZONE_QUERY
+    rows = fetch_rows(statement, {"venue_id": query.venue_id, "lat": query.lat, "lng": query.lng})
     return rows[0].time_zone if rows else "UTC"
 
 
@@ -164,9 +151,7 @@ def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
         field = "lat" if query.lat is None else "lng"
         raise InvalidFieldError(field, "missing", "lat and lng are required without venueId")
 
-    lower_bound = (start_from, UUID(int=0))
-    if query.cursor:
-        lower_bound = max(lower_bound, decode_cursor(query.cursor))
-    parameters["after_time"], parameters["after_id"] = lower_bound
-    parameters.update(now=now, viewer_id=viewer_id, row_limit=query.limit + 1)
+    parameters |= get_page_parameters(query) | {"now": now, "viewer_id": viewer_id}
+    if parameters["cursor_time"] < start_from:
+        parameters.update(cursor_time=start_from, cursor_id=UUID(int=0))
     return build_card_page(fetch_rows(statement, parameters), query, now)
