@@ -1,8 +1,49 @@
+import sys
+from datetime import UTC, datetime
+
+import psycopg
+import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from geoalchemy2 import alembic_helpers
 
+from dev.services import create_database, drop_database, get_database_url
 from floodlit.core.database import Base, db
+
+INSERT_GAME_IN_TOKYO = """
+    WITH venue AS (
+        INSERT INTO venues (id, name, normalized_name, lat, lng, time_zone, currency, status,
+            created_at)
+        VALUES (gen_random_uuid(), 'Park', 'park', 35.7, 139.7, 'Asia/Tokyo', 'JPY', 'approved',
+            now())
+        RETURNING id
+    )
+    INSERT INTO timeslots (id, venue_id, is_venue_game, kind, search_title, starts_at, ends_at,
+        price_minor, currency, is_link_only, allows_guests, source, created_at, going_count,
+        held_count, waitlist_count, interested_count)
+    SELECT gen_random_uuid(), id, false, 'pickup', 'cup', '2030-05-01 10:00Z', '2030-05-01 11:00Z',
+        0, 'JPY', false, false, 'imported', now(), 0, 0, 0, 0
+    FROM venue
+    RETURNING to_jsonb(timeslots)
+"""
+
+
+@pytest.fixture
+def database_url():
+    database_url = get_database_url("_test_upgraded")
+    drop_database(database_url)
+    create_database(database_url)
+    yield database_url
+    drop_database(database_url)
+
+
+@pytest.fixture
+def upgrade_database(start_process, database_url):
+    def upgrade(revision):
+        command = [sys.executable, "-m", "flask", "--app", "floodlit.wsgi", "db", "upgrade"]
+        assert start_process([*command, revision], DATABASE_URL=database_url).wait() == 0
+
+    return upgrade
 
 
 def test_migrations_match_models():
@@ -11,3 +52,16 @@ def test_migrations_match_models():
     )
 
     assert compare_metadata(context, Base.metadata) == []
+
+
+def test_upgrade_adds_day_to_stored_game(database_url, upgrade_database):
+    upgrade_database("0018")
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        [stored_game] = connection.execute(INSERT_GAME_IN_TOKYO).fetchone()
+
+        upgrade_database("head")
+
+        query = "SELECT to_jsonb(timeslots), day_starts_at FROM timeslots"
+        upgraded_game, day_starts_at = connection.execute(query).fetchone()
+    assert upgraded_game.items() >= stored_game.items()
+    assert day_starts_at == datetime(2030, 4, 30, 15, tzinfo=UTC)

@@ -9,6 +9,7 @@ from uuid import UUID, uuid4
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
+from psycopg import RawCursor
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column
@@ -61,8 +62,15 @@ def init_database(app: Flask, settings: Settings) -> None:
         "max_overflow": 0,
         # Parameters include password hashes and codes, which must not reach the log.
         "hide_parameters": True,
-        # JIT compilation costs more than any of these short queries.
-        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        "paramstyle": "numeric_dollar",
+        "connect_args": {
+            "connect_timeout": 5,
+            # JIT compilation costs more than any of these short queries.
+            "options": "-c timezone=UTC -c jit=off",
+            # It takes PostgreSQL's own placeholders. The default cursor converts its `%(name)s`
+            # on each call of a statement over 4,096 bytes, which costs a fifth of a request.
+            "cursor_factory": RawCursor,
+        },
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

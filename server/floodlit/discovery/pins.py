@@ -1,7 +1,4 @@
-"""What the map shows in a bounding box, in one query.
-
-psycopg parses a statement of over 4,096 bytes anew on each call, which costs a fifth of a request.
-"""
+"""What the map shows in a bounding box, in one query."""
 
 from datetime import datetime
 from functools import cache

@@ -45,7 +45,13 @@ class Venue(Base):
         CheckConstraint("merged_into_id IS NULL OR status = 'rejected'", name="merged_is_rejected"),
         # Distances use the geography; bounding boxes, which follow parallels, use the plain point.
         Index("ix_venues_location", "location", postgresql_using="gist"),
-        Index("ix_venues_point", text("point(lng, lat)"), postgresql_using="spgist"),
+        Index(
+            "ix_venues_live_point",
+            text("point(lng, lat)"),
+            postgresql_using="spgist",
+            postgresql_include=["lat", "lng", "surface"],
+            postgresql_where=text("status IN ('approved', 'verified')"),
+        ),
         Index(
             "ix_venues_verified_point",
             text("point(lng, lat)"),

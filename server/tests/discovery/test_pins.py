@@ -1,9 +1,11 @@
 from datetime import UTC, datetime, timedelta
+from zoneinfo import ZoneInfo
 
 import pytest
 
 from floodlit.accounts.models import Role
 from floodlit.core.clock import get_current_time
+from floodlit.core.database import db
 from floodlit.venues.models import Surface, VenueStatus
 
 TOKYO = {"lat": 35.66, "lng": 139.7, "time_zone": "Asia/Tokyo"}
@@ -81,6 +83,54 @@ def test_today_filter_ends_at_venue_midnight(create_venue, create_game, get_pins
     create_game(create_venue(name="Earlier", **TOKYO), datetime(2030, 5, 1, 9, tzinfo=UTC))
 
     assert get_names(get_pins(hasSlotsToday="true", **TOKYO_BOX)) == ["Tonight"]
+
+
+@pytest.mark.parametrize("time_zone", ["Asia/Kathmandu", "Pacific/Kiritimati", "Pacific/Pago_Pago"])
+def test_today_filter_holds_until_last_minute_of_day(
+    create_venue, create_game, get_pins, time_machine, time_zone
+):
+    last_minute = datetime(2030, 5, 1, 23, 59, tzinfo=ZoneInfo(time_zone)).astimezone(UTC)
+    time_machine.move_to(last_minute)
+    create_game(create_venue(name="Late", time_zone=time_zone), last_minute + timedelta(seconds=59))
+
+    assert get_names(get_pins(hasSlotsToday="true")) == ["Late"]
+
+
+def test_today_filter_follows_moved_game(create_venue, create_game, get_pins, time_machine):
+    time_machine.move_to(datetime(2030, 5, 1, 10, tzinfo=UTC))
+    game = create_game(create_venue(name="Moved", **TOKYO), datetime(2030, 5, 1, 15, tzinfo=UTC))
+
+    game.starts_at = datetime(2030, 5, 1, 14, tzinfo=UTC)
+    db.session.commit()
+
+    assert get_names(get_pins(hasSlotsToday="true", **TOKYO_BOX)) == ["Moved"]
+
+
+def test_today_filter_follows_corrected_zone(create_venue, create_game, get_pins, time_machine):
+    time_machine.move_to(datetime(2030, 5, 1, 10, tzinfo=UTC))
+    venue = create_venue(name="Corrected", **TOKYO)
+    create_game(venue, datetime(2030, 5, 1, 15, tzinfo=UTC))
+
+    venue.time_zone = "Asia/Shanghai"
+    db.session.commit()
+
+    assert get_names(get_pins(hasSlotsToday="true", **TOKYO_BOX)) == ["Corrected"]
+
+
+def test_today_cluster_counts_each_matching_venue_once(
+    create_venue, create_game, get_pins, time_machine
+):
+    time_machine.move_to(datetime(2030, 5, 1, 10, tzinfo=UTC))
+    for surface in (Surface.SAND, Surface.SAND, Surface.GRASS):
+        venue = create_venue(surface=surface, **TOKYO)
+        create_game(venue, datetime(2030, 5, 1, 11, tzinfo=UTC))
+        create_game(venue, datetime(2030, 5, 1, 13, tzinfo=UTC))
+
+    response = get_pins(
+        hasSlotsToday="true", surface="sand", west=120, south=20, east=150, north=50
+    )
+
+    assert [cluster["count"] for cluster in response["clusters"]] == [2]
 
 
 def test_pending_venue_is_pinned_for_creator(create_venue, create_user, get_pins):
