@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 
 import recurring_ical_events
 from icalendar import Calendar, Component, vGeo
+from icalendar.timezone import tzp
 
 from floodlit.adapters.feeds import FeedError, FeedErrorCode
 from floodlit.imports.schemas import EventSkipReason
@@ -86,6 +87,8 @@ def parse_calendar(content: bytes, time_zone: ZoneInfo, now: datetime) -> Parsed
 
 
 def _read_event_components(content: bytes) -> list[Component]:
+    # This clears the library's cache of custom zones, whose names are unique only in one feed.
+    tzp.use_default()
     try:
         calendar = Calendar.from_ical(content)
     except ValueError as error:
@@ -138,7 +141,8 @@ def _validate_component(component: Component, zone: ZoneInfo) -> None:
         raise UnusableEventError(EventSkipReason.UNKNOWN_TIME_ZONE)
     # The expansion would swap the two, which moves the start.
     end = _get_time(component, "DTEND") if "DTEND" in component else start
-    if _to_instant(end, zone) < _to_instant(start, zone):
+    is_duration_negative = "DURATION" in component and component.get("DURATION").dt < timedelta(0)
+    if is_duration_negative or _to_instant(end, zone) < _to_instant(start, zone):
         raise UnusableEventError(EventSkipReason.UNREADABLE)
     rules = component.get("RRULE", [])
     for rule in rules if isinstance(rules, list) else [rules]:

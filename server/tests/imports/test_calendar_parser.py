@@ -57,6 +57,7 @@ def test_reads_each_form_of_start_time(name, value, expected_hour):
         (START | {"RRULE": "FREQ=SECONDLY"}, "too_frequent"),
         (START | {"RRULE": "FREQ=DAILY;BYMINUTE=0,1,2"}, "too_frequent"),
         (START | {"DTEND": "20300604T170000Z"}, "unreadable"),
+        (START | {"DURATION": "-PT1H"}, "unreadable"),
         ({"DTSTART": "tomorrow"}, "unreadable"),
         ({}, "unreadable"),
     ],
@@ -167,3 +168,19 @@ def test_incomplete_calendar_is_a_failed_fetch(content):
         parse_content(content)
 
     assert error.value.code == "not_a_calendar"
+
+
+def test_feeds_may_define_the_same_zone_name_differently():
+    """Outlook gives this name to any zone that it has no other name for."""
+    content = build_calendar({"UID": "a", "DTSTART;TZID=Customized Time Zone": "20300604T190000"})
+
+    def parse_start_hour(offset):
+        zone_lines = [
+            *("BEGIN:VTIMEZONE", "TZID:Customized Time Zone", "BEGIN:STANDARD"),
+            *("DTSTART:16010101T000000", f"TZOFFSETFROM:{offset}", f"TZOFFSETTO:{offset}"),
+            *("END:STANDARD", "END:VTIMEZONE", "BEGIN:VEVENT"),
+        ]
+        (event,) = parse_content(content.replace("BEGIN:VEVENT", "\r\n".join(zone_lines))).events
+        return event.starts_at.hour
+
+    assert [parse_start_hour(offset) for offset in ("+0100", "-0300")] == [18, 22]
