@@ -72,7 +72,10 @@ def _send_deliveries(
         tickets = client.send(messages)
     except PushError as error:
         logger.warning("push of message_count=%d failed: %s", len(messages), error)
-        return {delivery for delivery, _ in targets if error.is_retryable}
+        if error.is_retryable or len(deliveries) == 1:
+            return {delivery for delivery, _ in targets if error.is_retryable}
+        # One bad token makes Expo refuse the whole request, so each delivery gets its own.
+        return {failed for each in deliveries for failed in _send_deliveries(client, [each])}
 
     failed_deliveries = set()
     for (delivery, token), ticket in zip(targets, tickets, strict=True):

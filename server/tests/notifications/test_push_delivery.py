@@ -12,7 +12,7 @@ from floodlit.adapters.push import API_URL, ExpoPushClient, PushMessage
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.notifications.kinds import NotificationKind
-from floodlit.notifications.models import Notification, NotificationDelivery
+from floodlit.notifications.models import Notification, NotificationDelivery, PushTicket
 from floodlit.notifications.queries import get_push_tokens
 from floodlit.notifications.tasks import deliver_push, read_push_receipts
 
@@ -163,3 +163,25 @@ def test_changed_token_replaces_old_one(client, user):
     client.put(TOKEN_URL, json={"token": "ExponentPushToken[new]"})
 
     assert get_tokens(user) == ["ExponentPushToken[new]"]
+
+
+def test_message_that_expo_refuses_does_not_drop_its_batch(
+    user, notify, expo, create_user, create_client
+):
+    """Expo refuses a whole request that mixes the tokens of two projects."""
+    other_user = create_user()
+    create_client(other_user).put(TOKEN_URL, json={"token": "ExponentPushToken[other-project]"})
+    expo.reset()
+    expo.add_callback(
+        responses.POST,
+        SEND_URL,
+        lambda request: (
+            (400, {}, "") if b"other-project" in request.body else accept_messages(request)
+        ),
+    )
+    notify(other_user)
+    notify(user)
+
+    deliver_push.run()
+
+    assert db.session.scalars(select(PushTicket.token)).all() == [TOKEN]
