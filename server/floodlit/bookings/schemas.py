@@ -55,6 +55,9 @@ class TimeslotViewer(ViewerSummary):
     join_refusal: JoinRefusal | None
     max_guest_count: int = Field(description="0 when the viewer cannot add or change guests.")
     can_leave: bool
+    can_manage: bool = Field(
+        description="The organizer or a co-manager, who may copy the game and see its bookings."
+    )
     can_edit: bool
     can_cancel: bool = Field(description="Also allows removing an attendee.")
     amount_due_minor: int | None = Field(description="What the current hold costs.")

@@ -30,6 +30,7 @@ def build_viewer_fields(
         "join_refusal": refusal,
         "max_guest_count": 0 if refusal else _get_max_guest_count(row, state),
         "can_leave": can_leave,
+        "can_manage": row.is_manager,
         "can_edit": row.is_manager and is_open,
         "can_cancel": row.is_manager and rules.is_cancellable(row, now),
         "amount_due_minor": row.hold_price_minor * row.spot_count if is_holding else None,

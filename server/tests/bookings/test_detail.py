@@ -96,3 +96,15 @@ def test_venue_manager_may_edit_only_games_of_venue(
     timeslot = create_timeslot(venue=create_venue(managers=[manager]), is_venue_game=is_venue_game)
 
     assert get_detail(timeslot, manager)["viewer"]["canEdit"] is is_venue_game
+
+
+@pytest.mark.parametrize("is_venue_game", [True, False])
+def test_venue_manager_still_manages_only_a_cancelled_venue_game(
+    create_timeslot, create_venue, create_user, get_detail, is_venue_game
+):
+    manager = create_user()
+    timeslot = create_timeslot(
+        venue=create_venue([manager]), is_venue_game=is_venue_game, cancelled_at=get_current_time()
+    )
+
+    assert get_detail(timeslot, manager)["viewer"]["canManage"] is is_venue_game

@@ -2243,6 +2243,8 @@ export type TimeslotViewer = {
   /** 0 when the viewer cannot add or change guests. */
   maxGuestCount: number;
   canLeave: boolean;
+  /** The organizer or a co-manager, who may copy the game and see its bookings. */
+  canManage: boolean;
   canEdit: boolean;
   /** Also allows removing an attendee. */
   canCancel: boolean;
