@@ -26,21 +26,17 @@ from floodlit.timeslots.notifications import notify_about_timeslot
 def cancel_timeslots(timeslots: Sequence[Timeslot], reason: CancellationReason) -> None:
     """Cancel the locked timeslots, refund every payer and notify. A repeat does nothing."""
     timeslots = [timeslot for timeslot in timeslots if not timeslot.cancelled_at]
-    player_ids = _find_player_ids(timeslots)
+    for timeslot in timeslots:
+        _require_cancellable(timeslot)
+        timeslot.cancelled_at = get_current_time()
+        timeslot.cancellation_reason = reason
     is_below_minimum = reason is CancellationReason.TOO_FEW_PLAYERS
     kind = (
         NotificationKind.GAME_BELOW_MINIMUM if is_below_minimum else NotificationKind.GAME_CANCELLED
     )
-    with batch_notifications():
-        for timeslot in timeslots:
-            _require_cancellable(timeslot)
-            timeslot.cancelled_at = get_current_time()
-            timeslot.cancellation_reason = reason
-            spots.release_holds(timeslot)
-            recipient_ids = player_ids[timeslot.id]
-            if reason is not CancellationReason.ORGANIZER and timeslot.organizer_id:
-                recipient_ids.append(timeslot.organizer_id)
-            notify_about_timeslot(timeslot, recipient_ids, kind)
+    # Before the holds end, so that their players are told too.
+    _notify_players(timeslots, kind, is_by_organizer=reason is CancellationReason.ORGANIZER)
+    spots.release_holds(timeslots)
     refund_timeslots(timeslots)
 
 
@@ -60,19 +56,17 @@ def remove_attendee(timeslot: Timeslot, user_id: UUID) -> None:
     notify_about_timeslot(timeslot, [user_id], NotificationKind.REMOVED_FROM_GAME)
 
 
-def record_timeslot_moves(timeslots: Sequence[Timeslot]) -> None:
+def record_timeslot_moves(timeslots: Sequence[Timeslot], *, is_by_organizer: bool) -> None:
     """Apply the effects of the locked timeslots' new time or venue."""
     extend_refund_deadlines(timeslots)
-    player_ids = _find_player_ids(timeslots)
-    with batch_notifications():
-        for timeslot in timeslots:
-            timeslot.reminded_at = None
-            db.session.expire(timeslot, ["venue"])
-            notify_about_timeslot(timeslot, player_ids[timeslot.id], NotificationKind.GAME_CHANGED)
+    for timeslot in timeslots:
+        timeslot.reminded_at = None
+        db.session.expire(timeslot, ["venue"])
+    _notify_players(timeslots, NotificationKind.GAME_CHANGED, is_by_organizer=is_by_organizer)
 
 
 def record_timeslot_move(timeslot: Timeslot) -> None:
-    record_timeslot_moves([timeslot])
+    record_timeslot_moves([timeslot], is_by_organizer=True)
 
 
 def decide_minimum(timeslot: Timeslot) -> None:
@@ -88,9 +82,19 @@ def decide_minimum(timeslot: Timeslot) -> None:
         cancel_timeslot(timeslot, CancellationReason.TOO_FEW_PLAYERS)
     else:
         timeslot.confirmed_at = now
-        organizer_ids = [timeslot.organizer_id] if timeslot.organizer_id else []
-        recipient_ids = _find_player_ids([timeslot])[timeslot.id] + organizer_ids
-        notify_about_timeslot(timeslot, recipient_ids, NotificationKind.GAME_CONFIRMED)
+        _notify_players([timeslot], NotificationKind.GAME_CONFIRMED, is_by_organizer=False)
+
+
+def _notify_players(
+    timeslots: Sequence[Timeslot], kind: NotificationKind, *, is_by_organizer: bool
+) -> None:
+    """Notify each timeslot's players, and its organizer unless they made the change."""
+    player_ids = _find_player_ids(timeslots)
+    with batch_notifications():
+        for timeslot in timeslots:
+            if timeslot.organizer_id and not is_by_organizer:
+                player_ids[timeslot.id].append(timeslot.organizer_id)
+            notify_about_timeslot(timeslot, player_ids[timeslot.id], kind)
 
 
 def _find_player_ids(timeslots: Sequence[Timeslot]) -> defaultdict[UUID, list[UUID]]:

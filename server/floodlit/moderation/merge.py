@@ -91,7 +91,7 @@ def merge_venue(source_id: UUID, merge: VenueMerge, moderator: User) -> None:
         if getattr(target, column) is None:
             setattr(target, column, getattr(source, column))
     if _is_far_apart(source, target):
-        record_timeslot_moves(upcoming_timeslots)
+        record_timeslot_moves(upcoming_timeslots, is_by_organizer=False)
 
     source.status = VenueStatus.REJECTED
     source.merged_into_id = target.id

@@ -163,7 +163,9 @@ class ScenarioBuilder:
     def add_game_rows(self, week_count):
         free_game = self.create_game(starts_at=get_current_time() + timedelta(days=2))
         self.create_attendance(free_game, self.users["attendee"], AttendanceState.GOING)
-        self.create_paid_spot(self.create_game(price_minor=650), self.create_user())
+        paid_game = self.create_game(price_minor=650)
+        self.create_paid_spot(paid_game, self.create_user())
+        self.create_attendance(paid_game, state=AttendanceState.HELD)
         self.create_attendance(self.create_game(venue=self.create_venue(name="Another pitch")))
         past_game = self.create_game(
             price_minor=650, starts_at=get_current_time() - timedelta(days=5)

@@ -216,3 +216,13 @@ def test_venue_past_the_limit_takes_no_more_photos(
     response = create_client(moderator).post(f"/api/v1/venues/{target.id}/photos", json=body)
 
     assert (response.json["code"], response.json["params"]) == ("too_many_photos", {"maxCount": 8})
+
+
+def test_organizer_is_told_of_a_distant_target(
+    source, create_venue, merge, create_timeslot, get_notification_kinds
+):
+    timeslot = create_timeslot(venue=source)
+
+    merge(source, create_venue(lat=51.6))
+
+    assert get_notification_kinds(timeslot.organizer) == [NotificationKind.GAME_CHANGED]

@@ -8,7 +8,7 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.series.models import Series
-from floodlit.timeslots.models import CancellationReason
+from floodlit.timeslots.models import AttendanceState, CancellationReason
 from floodlit.venues.models import VenueStatus
 
 MODERATION = "/api/v1/moderation"
@@ -216,3 +216,12 @@ def test_report_without_category_needs_a_reason(create_venue, creator, create_cl
     response = create_client(creator).post(f"/api/v1/venues/{create_venue().id}/reports", json={})
 
     assert list(response.json["fieldErrors"]) == ["reason"]
+
+
+def test_rejecting_live_venue_ends_holds(create_timeslot, create_attendance, moderate_venue):
+    timeslot = create_timeslot(price_minor=650)
+    hold = create_attendance(timeslot, state=AttendanceState.HELD)
+
+    moderate_venue(timeslot.venue, "reject", reason="Built over")
+
+    assert (hold.state, timeslot.held_count) == (AttendanceState.LEFT, 0)
