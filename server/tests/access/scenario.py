@@ -122,7 +122,7 @@ class ScenarioBuilder:
         post_message(self.timeslot.id, player, "Hello")
         self.create_payout_account(player, PayoutAccountStatus.PENDING)
         for user in self.users.values():
-            self.notify(user)
+            self.create_notification(user)
             self.create_block(user, suspended_player)
         report = SafetyReport(
             reporter_id=self.users["attendee"].id,

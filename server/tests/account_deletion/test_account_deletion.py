@@ -8,6 +8,7 @@ from floodlit.core.database import Base, db
 from floodlit.photos.models import Photo
 from floodlit.series.models import Series
 from floodlit.timeslots.models import AttendanceState
+from floodlit.venues.models import VenueManager
 from floodlit.venues.queries import list_manager_ids
 
 CREDENTIALS = {"email": "zelda@example.com", "password": "correct horse"}
@@ -154,17 +155,30 @@ def test_past_attendance_is_anonymous(
     assert [attendee["displayName"] for attendee in detail["attendees"]] == [""]
 
 
-def test_venue_games_pass_to_other_manager_with_one_notice(
-    delete_account, user, create_user, create_venue, create_timeslot, get_notification_kinds
+def test_venue_games_pass_to_longest_serving_other_manager(
+    delete_account, user, create_user, create_venue, create_timeslot
 ):
-    other_manager = create_user()
-    venue = create_venue(managers=[user, other_manager])
-    timeslots = [create_timeslot(venue=venue, organizer=user, is_venue_game=True) for _ in range(2)]
+    senior_manager = create_user()
+    venue = create_venue(managers=[user, senior_manager])
+    db.session.add(VenueManager(venue_id=venue.id, user_id=create_user().id))
+    timeslot = create_timeslot(venue=venue, organizer=user, is_venue_game=True)
 
     delete_account()
 
-    assert {(each.organizer, each.cancelled_at) for each in timeslots} == {(other_manager, None)}
-    assert get_notification_kinds(other_manager) == ["venue_games_transferred"]
+    assert (timeslot.organizer, timeslot.cancelled_at) == (senior_manager, None)
+
+
+def test_successor_is_told_once_per_venue(
+    delete_account, user, create_user, create_venue, create_timeslot, get_notification_kinds
+):
+    successor = create_user()
+    venue = create_venue(managers=[user, successor])
+    for _ in range(2):
+        create_timeslot(venue=venue, organizer=user, is_venue_game=True)
+
+    delete_account()
+
+    assert get_notification_kinds(successor) == ["venue_games_transferred"]
 
 
 def test_venue_game_is_cancelled_without_other_manager(

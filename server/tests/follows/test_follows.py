@@ -36,12 +36,6 @@ def test_detail_reflects_unfollow(venue, follower, create_client):
     assert client.get(path).json["viewer"]["isFollowing"] is False
 
 
-def test_follower_hears_of_new_game(venue, follower, create_timeslot, get_notification_kinds):
-    notify_followers(create_timeslot(venue=venue), NEW_GAME)
-
-    assert get_notification_kinds(follower) == [NEW_GAME]
-
-
 def test_link_only_game_is_not_announced(venue, follower, create_timeslot, get_notification_kinds):
     notify_followers(create_timeslot(venue=venue, is_link_only=True), NEW_GAME)
 
@@ -63,5 +57,23 @@ def test_follower_blocked_by_organizer_is_not_told(
     create_block(timeslot.organizer, follower)
 
     notify_followers(timeslot, NEW_GAME)
+
+    assert get_notification_kinds(follower) == []
+
+
+def test_new_timeslot_notifies_follower(post_timeslot, venue, follower, get_notification_kinds):
+    post_timeslot(venue=venue)
+
+    assert get_notification_kinds(follower) == [NotificationKind.FOLLOWED_VENUE_GAME]
+
+
+def test_new_series_notifies_follower_once(post_series, venue, follower, get_notification_kinds):
+    post_series(venue=venue, weekdays=[2, 4])
+
+    assert get_notification_kinds(follower) == [NotificationKind.FOLLOWED_VENUE_SERIES]
+
+
+def test_link_only_series_notifies_nobody(post_series, venue, follower, get_notification_kinds):
+    post_series(venue=venue, isLinkOnly=True)
 
     assert get_notification_kinds(follower) == []

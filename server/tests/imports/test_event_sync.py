@@ -150,11 +150,11 @@ def test_events_at_one_new_place_share_a_venue(feed, import_events):
 
 
 def test_import_after_a_merge_does_not_bring_the_duplicate_back(
-    feed, create_venue, import_events, list_timeslots, merge_venue_by_request
+    feed, create_venue, import_events, list_timeslots, merge_venues
 ):
     survivor = create_venue(lat=VENUE_LAT)
     import_events(feed, build_event(4, meters_north=400))
-    merge_venue_by_request(list_timeslots()[0].venue, survivor)
+    merge_venues(list_timeslots()[0].venue, survivor)
 
     import_events(feed, build_event(4, meters_north=400), build_event(5, meters_north=400))
 

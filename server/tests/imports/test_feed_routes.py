@@ -1,6 +1,5 @@
 import pytest
 
-from floodlit.accounts.models import Role
 from floodlit.venues.models import VenueStatus
 
 FEEDS_URL = "/api/v1/moderation/feeds"
@@ -13,28 +12,18 @@ FEED_SETTINGS = {
 EVENT = {"UID": "a", "DTSTART": "20300604T180000Z", "GEO": "51.533;-0.067"}
 
 
-@pytest.fixture
-def create_moderator_client(create_client, create_user):
-    return lambda: create_client(create_user(role=Role.MODERATOR))
+def test_new_feed_is_listed_with_a_run_requested(moderator_client):
+    moderator_client.post(FEEDS_URL, json=FEED_SETTINGS)
 
-
-@pytest.fixture
-def client(create_moderator_client):
-    return create_moderator_client()
-
-
-def test_new_feed_is_listed_with_a_run_requested(client):
-    client.post(FEEDS_URL, json=FEED_SETTINGS)
-
-    (feed,) = client.get(FEEDS_URL).json["items"]
+    (feed,) = moderator_client.get(FEEDS_URL).json["items"]
     assert (feed["name"], feed["isRunning"], feed["lastRun"]) == ("Hackney Kickabout", True, None)
 
 
 @pytest.mark.parametrize(
     "url", ["webcal://feeds.example/a.ics", " feeds.example/a.ics ", "HTTPS://Feeds.Example/a.ics"]
 )
-def test_pasted_address_is_normalized(client, url):
-    response = client.post(FEEDS_URL, json=FEED_SETTINGS | {"url": url})
+def test_pasted_address_is_normalized(moderator_client, url):
+    response = moderator_client.post(FEEDS_URL, json=FEED_SETTINGS | {"url": url})
 
     assert response.json["url"] == "https://feeds.example/a.ics"
 
@@ -48,62 +37,60 @@ def test_pasted_address_is_normalized(client, url):
         ("timeZone", "London", "unknown_time_zone"),
     ],
 )
-def test_invalid_setting_names_its_field(client, field, value, expected_code):
-    response = client.post(FEEDS_URL, json=FEED_SETTINGS | {field: value})
+def test_invalid_setting_names_its_field(moderator_client, field, value, expected_code):
+    response = moderator_client.post(FEEDS_URL, json=FEED_SETTINGS | {field: value})
 
     assert response.json["fieldErrors"][field]["code"] == expected_code
 
 
-def test_two_feeds_cannot_share_a_url(client, create_feed):
+def test_two_feeds_cannot_share_a_url(moderator_client, create_feed):
     create_feed(url=FEED_SETTINGS["url"])
 
-    assert client.post(FEEDS_URL, json=FEED_SETTINGS).json["code"] == "feed_url_taken"
+    assert moderator_client.post(FEEDS_URL, json=FEED_SETTINGS).json["code"] == "feed_url_taken"
 
 
-def test_default_venue_must_be_live(client, create_venue):
+def test_default_venue_must_be_live(moderator_client, create_venue):
     venue = create_venue(status=VenueStatus.PENDING)
 
-    response = client.post(FEEDS_URL, json=FEED_SETTINGS | {"defaultVenueId": str(venue.id)})
+    response = moderator_client.post(
+        FEEDS_URL, json=FEED_SETTINGS | {"defaultVenueId": str(venue.id)}
+    )
 
     assert response.json["code"] == "venue_not_live"
 
 
-def test_edit_sets_the_default_venue(client, create_feed, create_venue):
+def test_edit_sets_the_default_venue(moderator_client, create_feed, create_venue):
     settings = FEED_SETTINGS | {"defaultVenueId": str(create_venue(name="The Cage").id)}
 
-    response = client.put(f"{FEEDS_URL}/{create_feed().id}", json=settings)
+    response = moderator_client.put(f"{FEEDS_URL}/{create_feed().id}", json=settings)
 
     assert response.json["defaultVenue"]["name"] == "The Cage"
 
 
-def test_pause_marks_the_feed(client, create_feed):
-    assert client.post(f"{FEEDS_URL}/{create_feed().id}/pause").json["isPaused"]
+def test_pause_marks_the_feed(moderator_client, create_feed):
+    assert moderator_client.post(f"{FEEDS_URL}/{create_feed().id}/pause").json["isPaused"]
 
 
-def test_resume_requests_a_run(client, create_feed):
-    feed = client.post(f"{FEEDS_URL}/{create_feed(is_paused=True).id}/resume").json
+def test_resume_requests_a_run(moderator_client, create_feed):
+    feed = moderator_client.post(f"{FEEDS_URL}/{create_feed(is_paused=True).id}/resume").json
 
     assert (feed["isPaused"], feed["isRunning"]) == (False, True)
 
 
-def test_paused_feed_can_be_run_once(client, create_feed):
-    feed = client.post(f"{FEEDS_URL}/{create_feed(is_paused=True).id}/run").json
+def test_paused_feed_can_be_run_once(moderator_client, create_feed):
+    feed = moderator_client.post(f"{FEEDS_URL}/{create_feed(is_paused=True).id}/run").json
 
     assert (feed["isPaused"], feed["isRunning"]) == (True, True)
 
 
 def test_removing_a_feed_cancels_its_upcoming_events(
-    create_feed, import_events, list_timeslots, create_moderator_client
+    create_feed, import_events, list_timeslots, moderator_client
 ):
     import_events(feed := create_feed(), EVENT)
 
-    create_moderator_client().delete(f"{FEEDS_URL}/{feed.id}")
+    moderator_client.delete(f"{FEEDS_URL}/{feed.id}")
 
     assert [each.cancellation_reason for each in list_timeslots()] == ["source"]
-
-
-def test_player_cannot_list_feeds(create_client, create_user):
-    assert create_client(create_user()).get(FEEDS_URL).status_code == 403
 
 
 @pytest.mark.parametrize(("method", "path"), [("put", "attendance"), ("post", "checkout")])

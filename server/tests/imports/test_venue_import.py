@@ -85,10 +85,10 @@ def test_id_prefix_separates_data_sets(import_venue_file):
 
 
 def test_import_after_a_merge_does_not_bring_the_duplicate_back(
-    import_venue_file, list_venues, create_venue, merge_venue_by_request
+    import_venue_file, list_venues, create_venue, merge_venues
 ):
     import_venue_file(HAGGERSTON)
-    merge_venue_by_request(list_venues()[0], create_venue(name="The Cage", lat=51.536))
+    merge_venues(list_venues()[0], create_venue(name="The Cage", lat=51.536))
 
     import_venue_file(HAGGERSTON)
 

@@ -21,9 +21,9 @@ def player(create_user):
 
 
 @pytest.fixture
-def claim_path(venue, player, create_client, venue_moderator_client):
+def claim_path(venue, player, create_client, moderator_client):
     create_client(player).put(f"/api/v1/venues/{venue.id}/claim", json={"message": "I run it"})
-    [claim] = venue_moderator_client.get(f"{MODERATION}/venue-claims").json["items"]
+    [claim] = moderator_client.get(f"{MODERATION}/venue-claims").json["items"]
     return f"{MODERATION}/venue-claims/{claim['id']}"
 
 
@@ -46,10 +46,10 @@ def test_manager_is_added_by_email_as_typed(venue, player, moderate_venue):
     assert (list_manager_ids(venue.id), player.role) == ([player.id], Role.VENUE_MANAGER)
 
 
-def test_removed_manager_is_a_player_again(venue, player, moderate_venue, venue_moderator_client):
+def test_removed_manager_is_a_player_again(venue, player, moderate_venue, moderator_client):
     moderate_venue(venue, "verify", managerIds=[str(player.id)])
 
-    venue_moderator_client.delete(f"{MODERATION}/venues/{venue.id}/managers/{player.id}")
+    moderator_client.delete(f"{MODERATION}/venues/{venue.id}/managers/{player.id}")
 
     assert (list_manager_ids(venue.id), player.role) == ([], Role.PLAYER)
 
@@ -62,21 +62,19 @@ def test_unverifying_removes_managers(create_venue, player, moderate_venue):
     assert (venue.status, list_manager_ids(venue.id)) == (VenueStatus.APPROVED, [])
 
 
-def test_approved_claim_verifies_venue(venue, player, claim_path, venue_moderator_client):
-    venue_moderator_client.post(f"{claim_path}/approve")
+def test_approved_claim_verifies_venue(venue, player, claim_path, moderator_client):
+    moderator_client.post(f"{claim_path}/approve")
 
     assert (venue.status, list_manager_ids(venue.id)) == (VenueStatus.VERIFIED, [player.id])
 
 
-def test_rejected_claimant_is_told(
-    player, claim_path, venue_moderator_client, get_notification_kinds
-):
-    venue_moderator_client.post(f"{claim_path}/reject", json={"reason": "No proof"})
+def test_rejected_claimant_is_told(player, claim_path, moderator_client, get_notification_kinds):
+    moderator_client.post(f"{claim_path}/reject", json={"reason": "No proof"})
 
     assert get_notification_kinds(player) == [NotificationKind.VENUE_CLAIM_REJECTED]
 
 
-def test_second_decision_on_claim_conflicts(claim_path, venue_moderator_client):
-    venue_moderator_client.post(f"{claim_path}/reject", json={"reason": "No proof"})
+def test_second_decision_on_claim_conflicts(claim_path, moderator_client):
+    moderator_client.post(f"{claim_path}/reject", json={"reason": "No proof"})
 
-    assert venue_moderator_client.post(f"{claim_path}/approve").status_code == 409
+    assert moderator_client.post(f"{claim_path}/approve").status_code == 409

@@ -32,14 +32,6 @@ def source(create_venue):
 
 
 @pytest.fixture
-def merge(moderate_venue):
-    def merge_venues(source, target, **options):
-        return moderate_venue(source, "merge", targetVenueId=str(target.id), **options)
-
-    return merge_venues
-
-
-@pytest.fixture
 def get_venue(create_client, create_user):
     return lambda venue: create_client(create_user()).get(f"/api/v1/venues/{venue.id}").json
 
@@ -57,58 +49,58 @@ def test_merge_covers_every_foreign_key_to_venues():
     assert referencing_columns == moved_columns | SEPARATELY_MOVED_COLUMNS
 
 
-def test_games_move_to_target(source, target, merge, create_timeslot):
+def test_games_move_to_target(source, target, merge_venues, create_timeslot):
     games = [create_timeslot(venue=source) for _ in range(2)]
 
-    merge(source, target)
+    merge_venues(source, target)
 
     assert [game.venue_id for game in games] == [target.id, target.id]
 
 
-def test_series_moves_to_target(source, target, merge, post_series):
+def test_series_moves_to_target(source, target, merge_venues, post_series):
     post_series(venue=source)
 
-    merge(source, target)
+    merge_venues(source, target)
 
     assert db.session.scalars(select(Series.venue_id)).all() == [target.id]
 
 
-def test_old_id_resolves_through_two_merges(source, target, merge, create_venue, get_venue):
+def test_old_id_resolves_through_two_merges(source, target, merge_venues, create_venue, get_venue):
     survivor = create_venue(name="Venue C")
 
-    merge(source, target)
-    merge(target, survivor)
+    merge_venues(source, target)
+    merge_venues(target, survivor)
 
     assert get_venue(source)["id"] == str(survivor.id)
 
 
-def test_source_leaves_the_map(source, target, merge, get_pins):
-    merge(source, target)
+def test_source_leaves_the_map(source, target, merge_venues, get_pins):
+    merge_venues(source, target)
 
     assert [pin["name"] for pin in get_pins()["pins"]] == ["Venue A"]
 
 
-def test_external_id_moves_to_target(source, target, merge):
+def test_external_id_moves_to_target(source, target, merge_venues):
     external_id = VenueExternalId(external_place_id="way/1", venue_id=source.id)
     db.session.add(external_id)
 
-    merge(source, target)
+    merge_venues(source, target)
 
     assert external_id.venue_id == target.id
 
 
-def test_follower_of_both_follows_target_once(source, target, merge, create_user):
+def test_follower_of_both_follows_target_once(source, target, merge_venues, create_user):
     user = create_user()
     for venue in (source, target):
         follow_venue(venue.id, user)
 
-    merge(source, target)
+    merge_venues(source, target)
 
     assert db.session.scalars(select(VenueFollow.venue_id)).all() == [target.id]
 
 
 def test_photo_becomes_cover_of_target_without_one(
-    create_venue, target, merge, create_user, create_client, upload_photo
+    create_venue, target, merge_venues, create_user, create_client, upload_photo
 ):
     creator = create_user()
     source = create_venue(status=VenueStatus.PENDING, created_by_id=creator.id)
@@ -117,21 +109,25 @@ def test_photo_becomes_cover_of_target_without_one(
         f"/api/v1/venues/{source.id}/photos", json={"photoIds": [photo["id"]]}
     )
 
-    survivor = merge(source, target).json
+    survivor = merge_venues(source, target).json
 
     assert (survivor["photos"], survivor["thumbnailUrl"]) == ([photo], photo["thumbnailUrl"])
 
 
-def test_managers_and_verification_stay_behind_by_default(create_venue, create_user, target, merge):
-    merge(create_venue(managers=[create_user()]), target)
+def test_managers_and_verification_stay_behind_by_default(
+    create_venue, create_user, target, merge_venues
+):
+    merge_venues(create_venue(managers=[create_user()]), target)
 
     assert (target.status, list_manager_ids(target.id)) == (VenueStatus.APPROVED, [])
 
 
-def test_managers_and_verification_move_when_confirmed(create_venue, create_user, target, merge):
+def test_managers_and_verification_move_when_confirmed(
+    create_venue, create_user, target, merge_venues
+):
     manager = create_user()
 
-    merge(create_venue(managers=[manager]), target, transferManagers=True)
+    merge_venues(create_venue(managers=[manager]), target, transferManagers=True)
 
     assert (target.status, list_manager_ids(target.id)) == (VenueStatus.VERIFIED, [manager.id])
 
@@ -142,7 +138,7 @@ def test_managers_and_verification_move_when_confirmed(create_venue, create_user
 def test_players_are_told_only_of_a_distant_target(
     source,
     create_venue,
-    merge,
+    merge_venues,
     create_timeslot,
     create_attendance,
     get_notification_kinds,
@@ -151,24 +147,24 @@ def test_players_are_told_only_of_a_distant_target(
 ):
     attendance = create_attendance(create_timeslot(venue=source))
 
-    merge(source, create_venue(lat=target_lat))
+    merge_venues(source, create_venue(lat=target_lat))
 
     assert get_notification_kinds(attendance.user) == expected_kinds
 
 
 @pytest.mark.parametrize("status", [VenueStatus.PENDING, VenueStatus.REJECTED])
-def test_target_must_be_live(source, create_venue, merge, status):
-    assert merge(source, create_venue(status=status)).json["code"] == "merge_target_invalid"
+def test_target_must_be_live(source, create_venue, merge_venues, status):
+    assert merge_venues(source, create_venue(status=status)).json["code"] == "merge_target_invalid"
 
 
-def test_venue_cannot_merge_into_itself(source, merge):
-    assert merge(source, source).json["code"] == "merge_target_invalid"
+def test_venue_cannot_merge_into_itself(source, merge_venues):
+    assert merge_venues(source, source).json["code"] == "merge_target_invalid"
 
 
-def test_second_merge_of_source_conflicts(source, target, merge):
-    merge(source, target)
+def test_second_merge_of_source_conflicts(source, target, merge_venues):
+    merge_venues(source, target)
 
-    assert merge(source, target).status_code == 409
+    assert merge_venues(source, target).status_code == 409
 
 
 @pytest.fixture
@@ -192,24 +188,24 @@ def full_galleries(source, target, create_user):
     return [str(photo.id) for photo in photos]
 
 
-def test_merge_keeps_photos_past_the_limit_in_order(source, target, merge, full_galleries):
-    assert [photo["id"] for photo in merge(source, target).json["photos"]] == full_galleries
+def test_merge_keeps_photos_past_the_limit_in_order(source, target, merge_venues, full_galleries):
+    assert [photo["id"] for photo in merge_venues(source, target).json["photos"]] == full_galleries
 
 
 def test_photo_past_the_limit_can_be_removed_alone(
-    source, target, merge, full_galleries, venue_moderator_client, get_venue
+    source, target, merge_venues, full_galleries, moderator_client, get_venue
 ):
-    merge(source, target)
+    merge_venues(source, target)
 
-    venue_moderator_client.delete(f"/api/v1/venues/{target.id}/photos/{full_galleries[-1]}")
+    moderator_client.delete(f"/api/v1/venues/{target.id}/photos/{full_galleries[-1]}")
 
     assert [photo["id"] for photo in get_venue(target)["photos"]] == full_galleries[:-1]
 
 
 def test_venue_past_the_limit_takes_no_more_photos(
-    source, target, merge, full_galleries, create_user, create_client, upload_photo
+    source, target, merge_venues, full_galleries, create_user, create_client, upload_photo
 ):
-    merge(source, target)
+    merge_venues(source, target)
     moderator = create_user(role=Role.MODERATOR)
     body = {"photoIds": [upload_photo(moderator).json["id"]]}
 
@@ -219,10 +215,10 @@ def test_venue_past_the_limit_takes_no_more_photos(
 
 
 def test_organizer_is_told_of_a_distant_target(
-    source, create_venue, merge, create_timeslot, get_notification_kinds
+    source, create_venue, merge_venues, create_timeslot, get_notification_kinds
 ):
     timeslot = create_timeslot(venue=source)
 
-    merge(source, create_venue(lat=51.6))
+    merge_venues(source, create_venue(lat=51.6))
 
     assert get_notification_kinds(timeslot.organizer) == [NotificationKind.GAME_CHANGED]

@@ -32,12 +32,10 @@ def test_player_cannot_moderate(pending_venue, creator, create_client):
     assert response.status_code == 403
 
 
-def test_queue_shows_creator_and_likely_duplicate(
-    pending_venue, create_venue, venue_moderator_client
-):
+def test_queue_shows_creator_and_likely_duplicate(pending_venue, create_venue, moderator_client):
     create_venue(name="Haggerston Park", lat=51.5334)
 
-    [item] = venue_moderator_client.get(f"{MODERATION}/venues").json["items"]
+    [item] = moderator_client.get(f"{MODERATION}/venues").json["items"]
 
     assert item["creatorName"] == "Maya Okafor"
     assert [(venue["name"], venue["isDuplicate"]) for venue in item["nearbyVenues"]] == [
@@ -45,22 +43,22 @@ def test_queue_shows_creator_and_likely_duplicate(
     ]
 
 
-def test_queue_finds_a_nearby_venue_across_the_antimeridian(create_venue, venue_moderator_client):
+def test_queue_finds_a_nearby_venue_across_the_antimeridian(create_venue, moderator_client):
     create_venue(lat=-16.8, lng=179.999, status=VenueStatus.PENDING)
     create_venue(name="Across the line", lat=-16.8, lng=-179.998)
     create_venue(name="Beyond 400 m", lat=-16.803, lng=179.996)
 
-    [item] = venue_moderator_client.get(f"{MODERATION}/venues").json["items"]
+    [item] = moderator_client.get(f"{MODERATION}/venues").json["items"]
 
     assert [venue["name"] for venue in item["nearbyVenues"]] == ["Across the line"]
 
 
-def test_queue_pages_oldest_first(create_venue, venue_moderator_client):
+def test_queue_pages_oldest_first(create_venue, moderator_client):
     for name in ("First", "Second"):
         create_venue(name=name, status=VenueStatus.PENDING)
-    first_page = venue_moderator_client.get(f"{MODERATION}/venues?limit=1").json
+    first_page = moderator_client.get(f"{MODERATION}/venues?limit=1").json
 
-    second_page = venue_moderator_client.get(
+    second_page = moderator_client.get(
         f"{MODERATION}/venues", query_string={"cursor": first_page["nextCursor"]}
     ).json
 
@@ -88,10 +86,10 @@ def test_creator_is_told_the_decision(
     assert get_notification_kinds(creator) == [expected_kind]
 
 
-def test_action_records_moderator_and_reason(pending_venue, moderate_venue, venue_moderator_client):
+def test_action_records_moderator_and_reason(pending_venue, moderate_venue, moderator_client):
     moderate_venue(pending_venue, "reject", reason="Private garden")
 
-    [action] = venue_moderator_client.get(f"{MODERATION}/venues/{pending_venue.id}").json["actions"]
+    [action] = moderator_client.get(f"{MODERATION}/venues/{pending_venue.id}").json["actions"]
 
     assert (action["kind"], action["moderatorName"], action["note"]) == (
         "rejected",
@@ -164,18 +162,18 @@ def test_rejecting_live_venue_ends_its_series(create_venue, post_series, moderat
     assert db.session.scalars(select(Series.next_date)).all() == [None]
 
 
-def test_edit_corrects_zone_and_currency_as_typed(pending_venue, venue_moderator_client):
+def test_edit_corrects_zone_and_currency_as_typed(pending_venue, moderator_client):
     body = {"timeZone": "america/new york", "currency": "usd"}
 
-    venue = venue_moderator_client.patch(f"{MODERATION}/venues/{pending_venue.id}", json=body).json
+    venue = moderator_client.patch(f"{MODERATION}/venues/{pending_venue.id}", json=body).json
 
     assert (venue["timeZone"], venue["currency"]) == ("America/New_York", "USD")
 
 
-def test_move_to_another_zone_derives_locality(pending_venue, venue_moderator_client):
+def test_move_to_another_zone_derives_locality(pending_venue, moderator_client):
     body = {"lat": 40.41, "lng": -3.69}
 
-    venue = venue_moderator_client.patch(f"{MODERATION}/venues/{pending_venue.id}", json=body).json
+    venue = moderator_client.patch(f"{MODERATION}/venues/{pending_venue.id}", json=body).json
 
     assert (venue["timeZone"], venue["currency"], venue["cityName"]) == (
         "Europe/Madrid",
@@ -185,10 +183,10 @@ def test_move_to_another_zone_derives_locality(pending_venue, venue_moderator_cl
 
 
 @pytest.fixture
-def open_report(create_venue, creator, create_client, venue_moderator_client):
+def open_report(create_venue, creator, create_client, moderator_client):
     path = f"/api/v1/venues/{create_venue().id}/reports"
     create_client(creator).post(path, json={"category": "closed", "reason": "Gate is locked"})
-    return venue_moderator_client.get(f"{MODERATION}/venue-reports").json["items"][0]
+    return moderator_client.get(f"{MODERATION}/venue-reports").json["items"][0]
 
 
 def test_report_enters_the_queue(open_report):
@@ -199,17 +197,17 @@ def test_report_enters_the_queue(open_report):
     )
 
 
-def test_resolved_report_leaves_the_count(open_report, venue_moderator_client):
-    venue_moderator_client.post(f"{MODERATION}/venue-reports/{open_report['id']}/resolve")
+def test_resolved_report_leaves_the_count(open_report, moderator_client):
+    moderator_client.post(f"{MODERATION}/venue-reports/{open_report['id']}/resolve")
 
-    assert venue_moderator_client.get(f"{MODERATION}/counts").json["openReportCount"] == 0
+    assert moderator_client.get(f"{MODERATION}/counts").json["openReportCount"] == 0
 
 
-def test_resolving_twice_conflicts(open_report, venue_moderator_client):
+def test_resolving_twice_conflicts(open_report, moderator_client):
     path = f"{MODERATION}/venue-reports/{open_report['id']}/resolve"
-    venue_moderator_client.post(path)
+    moderator_client.post(path)
 
-    assert venue_moderator_client.post(path).json["code"] == "report_already_resolved"
+    assert moderator_client.post(path).json["code"] == "report_already_resolved"
 
 
 def test_report_without_category_needs_a_reason(create_venue, creator, create_client):

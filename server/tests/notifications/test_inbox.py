@@ -30,51 +30,51 @@ def get_unread_count(client):
     return client.get(f"{INBOX_URL}/unread-count").json["count"]
 
 
-def test_item_shows_start_in_zone_of_venue(client, user, notify):
-    notify(user, time_zone="Europe/Madrid")
+def test_item_shows_start_in_zone_of_venue(client, user, create_notification):
+    create_notification(user, time_zone="Europe/Madrid")
 
     assert get_items(client)[0]["body"].endswith("Monday 7s at Haggerston Park, Mon 12 Jan, 20:00.")
 
 
-def test_clock_format_follows_region(client, user, notify):
+def test_clock_format_follows_region(client, user, create_notification):
     user.device_locale = "en-US"
-    notify(user, NotificationKind.GAME_REMINDER)
+    create_notification(user, NotificationKind.GAME_REMINDER)
 
     assert get_items(client)[0]["title"].split() == ["Kick-off", "at", "7:00", "PM"]
 
 
-def test_existing_item_follows_language_change(client, user, notify):
-    notify(user)
+def test_existing_item_follows_language_change(client, user, create_notification):
+    create_notification(user)
 
     client.patch("/api/v1/me", json={"language": "es"})
 
     assert get_items(client)[0]["title"] == "¡Tienes plaza!"
 
 
-def test_amount_uses_decimals_of_currency(client, user, notify):
-    notify(user, NotificationKind.PAYMENT_RECEIPT, amount_minor=1500, currency="JPY")
+def test_amount_uses_decimals_of_currency(client, user, create_notification):
+    create_notification(user, NotificationKind.PAYMENT_RECEIPT, amount_minor=1500, currency="JPY")
 
     assert get_items(client)[0]["title"] == "You paid JP¥1,500"
 
 
-def test_braces_in_title_stay_text(client, user, notify):
-    notify(user, title="{venue} {0.__class__}")
+def test_braces_in_title_stay_text(client, user, create_notification):
+    create_notification(user, title="{venue} {0.__class__}")
 
     assert "{venue} {0.__class__} at Haggerston Park" in get_items(client)[0]["body"]
 
 
-def test_rejection_gives_reason(client, user, notify):
-    notify(user, NotificationKind.VENUE_REJECTED, text="Private ground")
+def test_rejection_gives_reason(client, user, create_notification):
+    create_notification(user, NotificationKind.VENUE_REJECTED, text="Private ground")
 
     assert get_items(client)[0]["body"].endswith("Reason: Private ground")
 
 
 @pytest.mark.parametrize("language", Language)
-def test_every_kind_renders(client, user, notify, language):
+def test_every_kind_renders(client, user, create_notification, language):
     user.language = language
     params = {"expires_at": datetime(2099, 1, 12, tzinfo=UTC), "text": "Text", "sender_name": "Tom"}
     for kind in NotificationKind:
-        notify(user, kind, amount_minor=650, currency="GBP", **params)
+        create_notification(user, kind, amount_minor=650, currency="GBP", **params)
 
     items = client.get(INBOX_URL, query_string={"limit": 100}).json["items"]
 
@@ -98,9 +98,9 @@ def test_translations_have_keys_and_placeholders_of_english(package_name, langua
     assert get_placeholders(load_translations(package_name, language)) == expected_placeholders
 
 
-def test_pages_are_newest_first(client, user, notify):
-    notify(user, NotificationKind.GAME_CHANGED)
-    notify(user, NotificationKind.GAME_CANCELLED)
+def test_pages_are_newest_first(client, user, create_notification):
+    create_notification(user, NotificationKind.GAME_CHANGED)
+    create_notification(user, NotificationKind.GAME_CANCELLED)
 
     first_page = client.get(INBOX_URL, query_string={"limit": 1}).json
     second_page = client.get(INBOX_URL, query_string={"cursor": first_page["nextCursor"]}).json
@@ -109,60 +109,62 @@ def test_pages_are_newest_first(client, user, notify):
     assert kinds == ["game_cancelled", "game_changed"]
 
 
-def test_inbox_omits_other_users(client, create_user, notify):
-    notify(create_user())
+def test_inbox_omits_other_users(client, create_user, create_notification):
+    create_notification(create_user())
 
     assert get_items(client) == []
 
 
-def test_marking_inbox_read_leaves_newer_item_unread(client, user, notify):
-    notify(user)
+def test_marking_inbox_read_leaves_newer_item_unread(client, user, create_notification):
+    create_notification(user)
     seen_item = get_items(client)[0]
-    notify(user)
+    create_notification(user)
 
     client.put(f"{INBOX_URL}/read", json={"until": seen_item["createdAt"]})
 
     assert get_unread_count(client) == 1
 
 
-def test_marking_one_item_read(client, user, notify):
-    notify(user)
+def test_marking_one_item_read(client, user, create_notification):
+    create_notification(user)
 
     client.put(f"{INBOX_URL}/{get_items(client)[0]['id']}/read")
 
     assert get_items(client)[0]["isRead"] is True
 
 
-def test_stranger_cannot_mark_item_read(client, user, notify, create_client, create_user):
-    notify(user)
+def test_stranger_cannot_mark_item_read(
+    client, user, create_notification, create_client, create_user
+):
+    create_notification(user)
 
     create_client(create_user()).put(f"{INBOX_URL}/{get_items(client)[0]['id']}/read")
 
     assert get_unread_count(client) == 1
 
 
-def test_deduplication_key_notifies_once(client, user, notify):
-    notify(user, deduplication_key="series:1")
-    notify(user, deduplication_key="series:1")
+def test_deduplication_key_notifies_once(client, user, create_notification):
+    create_notification(user, deduplication_key="series:1")
+    create_notification(user, deduplication_key="series:1")
 
     assert get_unread_count(client) == 1
 
 
-def test_deleted_user_is_not_notified(create_user, notify, get_notification_kinds):
+def test_deleted_user_is_not_notified(create_user, create_notification, get_notification_kinds):
     deleted_user = create_user(deleted_at=get_current_time())
 
-    notify(deleted_user)
+    create_notification(deleted_user)
 
     assert get_notification_kinds(deleted_user) == []
 
 
-def test_missing_param_fails_in_causing_transaction(user, notify):
+def test_missing_param_fails_in_causing_transaction(user, create_notification):
     with pytest.raises(KeyError, match="amount"):
-        notify(user, NotificationKind.PAYMENT_RECEIPT)
+        create_notification(user, NotificationKind.PAYMENT_RECEIPT)
 
 
-def test_item_is_deleted_after_90_days(client, user, notify, time_machine):
-    notify(user)
+def test_item_is_deleted_after_90_days(client, user, create_notification, time_machine):
+    create_notification(user)
     time_machine.move_to(get_current_time() + timedelta(days=91))
 
     delete_old_notifications.run()

@@ -62,23 +62,23 @@ def test_rolled_back_promotion_notifies_nobody(
     assert (deliver_subjects(), get_notification_kinds(user)) == ([], [])
 
 
-def test_simultaneous_workers_send_one_mail(user, notify, mailer, run_concurrently):
-    notify(user)
+def test_simultaneous_workers_send_one_mail(user, create_notification, mailer, run_concurrently):
+    create_notification(user)
 
     run_concurrently([deliver_mail.run] * 4)
 
     assert len(mailer.list_messages(user.email)) == 1
 
 
-def test_mail_uses_language_of_recipient(user, notify, deliver_subjects):
+def test_mail_uses_language_of_recipient(user, create_notification, deliver_subjects):
     user.language = Language.PT
-    notify(user, NotificationKind.GAME_CANCELLED)
+    create_notification(user, NotificationKind.GAME_CANCELLED)
 
     assert deliver_subjects() == ["Jogo cancelado"]
 
 
-def test_markup_and_line_break_in_title_stay_text(user, notify, mailer):
-    notify(user, title="<b>Cup</b>\r\nBcc: bo@example.com")
+def test_markup_and_line_break_in_title_stay_text(user, create_notification, mailer):
+    create_notification(user, title="<b>Cup</b>\r\nBcc: bo@example.com")
 
     deliver_mail.run()
 
@@ -88,9 +88,9 @@ def test_markup_and_line_break_in_title_stay_text(user, notify, mailer):
     assert message.subject == "You’re in!"
 
 
-def test_mail_links_to_game(user, notify, mailer, create_timeslot):
+def test_mail_links_to_game(user, create_notification, mailer, create_timeslot):
     timeslot = create_timeslot()
-    notify(user, timeslot_id=timeslot.id)
+    create_notification(user, timeslot_id=timeslot.id)
 
     deliver_mail.run()
 
@@ -98,8 +98,10 @@ def test_mail_links_to_game(user, notify, mailer, create_timeslot):
     assert f"https://floodlit.example/games/{timeslot.id}" in message.body
 
 
-def test_failed_mail_is_retried_after_delay(user, notify, mailer, deliver_subjects, time_machine):
-    notify(user)
+def test_failed_mail_is_retried_after_delay(
+    user, create_notification, mailer, deliver_subjects, time_machine
+):
+    create_notification(user)
     with pytest.MonkeyPatch.context() as patch:
         patch.setattr(mailer, "send", Mock(side_effect=MailError))
         deliver_mail.run()
@@ -110,9 +112,11 @@ def test_failed_mail_is_retried_after_delay(user, notify, mailer, deliver_subjec
     assert deliver_subjects() == ["You’re in!"]
 
 
-def test_refused_recipient_does_not_delay_others(create_user, notify, mailer, monkeypatch):
-    notify(create_user())
-    notify(create_user())
+def test_refused_recipient_does_not_delay_others(
+    create_user, create_notification, mailer, monkeypatch
+):
+    create_notification(create_user())
+    create_notification(create_user())
     monkeypatch.setattr(mailer, "send", Mock(side_effect=[RecipientRefusedError, None]))
 
     deliver_mail.run()
@@ -120,17 +124,19 @@ def test_refused_recipient_does_not_delay_others(create_user, notify, mailer, mo
     assert mailer.send.call_count == 2
 
 
-def test_turning_mail_off_keeps_only_receipts(user, notify, create_client, deliver_subjects):
+def test_turning_mail_off_keeps_only_receipts(
+    user, create_notification, create_client, deliver_subjects
+):
     create_client(user).put(
         "/api/v1/me/notification-settings", json={"mutedCategories": [], "isMailEnabled": False}
     )
-    notify(user)
-    notify(user, NotificationKind.PAYMENT_RECEIPT, amount_minor=650, currency="GBP")
+    create_notification(user)
+    create_notification(user, NotificationKind.PAYMENT_RECEIPT, amount_minor=650, currency="GBP")
 
     assert deliver_subjects() == ["You paid £6.50"]
 
 
-def test_expired_offer_is_not_sent(user, notify, deliver_subjects):
-    notify(user, NotificationKind.SPOT_OFFERED, expires_at=get_current_time())
+def test_expired_offer_is_not_sent(user, create_notification, deliver_subjects):
+    create_notification(user, NotificationKind.SPOT_OFFERED, expires_at=get_current_time())
 
     assert deliver_subjects() == []

@@ -59,9 +59,9 @@ def count_pending_pushes():
     return db.session.scalar(select(func.count()).where(NotificationDelivery.channel == "push"))
 
 
-def test_push_names_its_game(user, notify, expo):
+def test_push_names_its_game(user, create_notification, expo):
     timeslot_id = uuid4()
-    notify(user, timeslot_id=timeslot_id)
+    create_notification(user, timeslot_id=timeslot_id)
 
     deliver_push.run()
 
@@ -70,8 +70,8 @@ def test_push_names_its_game(user, notify, expo):
     assert message["data"]["timeslotId"] == str(timeslot_id)
 
 
-def test_push_is_sent_once(user, notify, expo):
-    notify(user)
+def test_push_is_sent_once(user, create_notification, expo):
+    create_notification(user)
 
     deliver_push.run()
     deliver_push.run()
@@ -79,18 +79,20 @@ def test_push_is_sent_once(user, notify, expo):
     assert len(get_sent_messages(expo)) == 1
 
 
-def test_muted_category_reaches_inbox_only(client, user, notify, expo, get_notification_kinds):
+def test_muted_category_reaches_inbox_only(
+    client, user, create_notification, expo, get_notification_kinds
+):
     settings = {"mutedCategories": ["spots"], "isMailEnabled": True}
     client.put("/api/v1/me/notification-settings", json=settings)
-    notify(user)
+    create_notification(user)
 
     deliver_push.run()
 
     assert (get_sent_messages(expo), get_notification_kinds(user)) == ([], ["waitlist_promoted"])
 
 
-def test_chat_text_is_not_stored_after_push(user, notify):
-    notify(user, NotificationKind.CHAT_MESSAGE, sender_name="Tom", text="Bring bibs")
+def test_chat_text_is_not_stored_after_push(user, create_notification):
+    create_notification(user, NotificationKind.CHAT_MESSAGE, sender_name="Tom", text="Bring bibs")
 
     deliver_push.run()
 
@@ -104,18 +106,20 @@ def test_request_has_at_most_100_messages(adapters, expo):
 
 
 @pytest.mark.parametrize(("status", "expected_pending_count"), [(429, 1), (503, 1), (400, 0)])
-def test_only_temporary_refusal_is_retried(user, notify, expo, status, expected_pending_count):
+def test_only_temporary_refusal_is_retried(
+    user, create_notification, expo, status, expected_pending_count
+):
     expo.replace(responses.POST, SEND_URL, status=status)
-    notify(user)
+    create_notification(user)
 
     deliver_push.run()
 
     assert count_pending_pushes() == expected_pending_count
 
 
-def test_retries_end_after_twelve_failures(user, notify, expo, time_machine):
+def test_retries_end_after_twelve_failures(user, create_notification, expo, time_machine):
     expo.replace(responses.POST, SEND_URL, status=503)
-    notify(user)
+    create_notification(user)
 
     for _ in range(13):
         deliver_push.run()
@@ -124,19 +128,19 @@ def test_retries_end_after_twelve_failures(user, notify, expo, time_machine):
     assert len(expo.calls) == 12
 
 
-def test_unregistered_ticket_drops_token(user, notify, expo):
+def test_unregistered_ticket_drops_token(user, create_notification, expo):
     expo.replace(responses.POST, SEND_URL, json={"data": [UNREGISTERED_RESULT]})
-    notify(user)
+    create_notification(user)
 
     deliver_push.run()
 
     assert get_tokens(user) == []
 
 
-def test_unregistered_receipt_drops_token(user, notify, expo, time_machine):
+def test_unregistered_receipt_drops_token(user, create_notification, expo, time_machine):
     expo.replace(responses.POST, SEND_URL, json={"data": [{"status": "ok", "id": "ticket"}]})
     expo.post(f"{API_URL}/getReceipts", json={"data": {"ticket": UNREGISTERED_RESULT}})
-    notify(user)
+    create_notification(user)
     deliver_push.run()
     time_machine.move_to(get_current_time() + timedelta(minutes=16))
 
@@ -166,7 +170,7 @@ def test_changed_token_replaces_old_one(client, user):
 
 
 def test_message_that_expo_refuses_does_not_drop_its_batch(
-    user, notify, expo, create_user, create_client
+    user, create_notification, expo, create_user, create_client
 ):
     """Expo refuses a whole request that mixes the tokens of two projects."""
     other_user = create_user()
@@ -179,8 +183,8 @@ def test_message_that_expo_refuses_does_not_drop_its_batch(
             (400, {}, "") if b"other-project" in request.body else accept_messages(request)
         ),
     )
-    notify(other_user)
-    notify(user)
+    create_notification(other_user)
+    create_notification(user)
 
     deliver_push.run()
 

@@ -1,5 +1,6 @@
 """Answers that the fake processor never gives."""
 
+from contextlib import nullcontext
 from datetime import timedelta
 from uuid import uuid4
 
@@ -73,12 +74,17 @@ def test_wrong_api_key_is_not_a_missing_charge():
         gateway.find_charge(PAYMENT_ID)
 
 
+@pytest.mark.parametrize(
+    ("status", "expectation"),
+    [("processing", nullcontext()), ("requires_payment_method", pytest.raises(GatewayError))],
+)
 @responses.activate
-def test_refused_cancellation_of_processing_charge_is_no_error():
+def test_refused_cancellation_is_an_error_only_while_the_form_is_open(status, expectation):
     responses.post(f"{PAYMENT_URL}/cancel", status=400, json=build_error_body("IR_16"))
-    responses.get(PAYMENT_URL, json=build_payment_body(status="processing"))
+    responses.get(PAYMENT_URL, json=build_payment_body(status=status))
 
-    assert gateway.cancel_charge(PAYMENT_ID) is None
+    with expectation:
+        gateway.cancel_charge(PAYMENT_ID)
 
 
 def test_repeated_creation_returns_first_charge(processor, adapters):

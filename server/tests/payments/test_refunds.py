@@ -42,7 +42,7 @@ def set_refund_status(processor, payment):
     return set_status
 
 
-def leave(payment):
+def leave_as_payer(payment):
     leave_timeslot(payment.timeslot_id, payment.attendance.user)
 
 
@@ -67,8 +67,8 @@ def test_move_extends_refund_only_for_earlier_payers(
     later_payment = create_payment(timeslot)
     move_before_start(minutes=1)
 
-    leave(payment)
-    leave(later_payment)
+    leave_as_payer(payment)
+    leave_as_payer(later_payment)
 
     assert (get_refunded_minor(payment), get_refunded_minor(later_payment)) == (650, 0)
 
@@ -85,7 +85,7 @@ def test_removed_player_is_refunded_even_after_start(
 
 def test_cancel_refunds_late_leaver(timeslot, payment, move_before_start, get_refunded_minor):
     move_before_start(hours=1)
-    leave(payment)
+    leave_as_payer(payment)
 
     cancel_timeslot(lock_timeslot(timeslot.id), CancellationReason.ORGANIZER)
 
@@ -124,7 +124,7 @@ def test_pending_refund_is_confirmed_only_by_processor(
     payment, set_refund_status, run_task, processor, deliver_webhook
 ):
     set_refund_status("pending")
-    leave(payment)
+    leave_as_payer(payment)
     run_task(submit_due_refunds)
     assert payment.status is PaymentStatus.SETTLED
 
@@ -140,7 +140,7 @@ def test_failed_refund_is_retried_under_new_id(
     payment, set_refund_status, clock, get_refunded_minor
 ):
     set_refund_status("failed")
-    leave(payment)
+    leave_as_payer(payment)
     assert get_refunded_minor(payment) == 0
 
     set_refund_status("succeeded")
@@ -150,7 +150,7 @@ def test_failed_refund_is_retried_under_new_id(
 
 
 def test_refund_is_retried_after_outage(payment, clock, run_task, get_refunded_minor):
-    leave(payment)
+    leave_as_payer(payment)
     with responses.RequestsMock():
         run_task(submit_due_refunds)
     assert payment.refund.failure_count == 1
@@ -162,7 +162,7 @@ def test_refund_is_retried_after_outage(payment, clock, run_task, get_refunded_m
 
 @pytest.mark.parametrize("is_own_id", [True, False], ids=["answer_lost", "made_by_operator"])
 def test_refund_that_processor_already_made_is_confirmed(payment, processor, run_task, is_own_id):
-    leave(payment)
+    leave_as_payer(payment)
     db.session.flush()
     processor.create_refund(str(payment.id), payment.refund.processor_id if is_own_id else "manual")
 
@@ -173,7 +173,7 @@ def test_refund_that_processor_already_made_is_confirmed(payment, processor, run
 
 
 def test_confirmed_refund_is_notified(payment, run_task, get_notification_kinds):
-    leave(payment)
+    leave_as_payer(payment)
 
     run_task(submit_due_refunds)
 

@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 
-from floodlit.accounts.models import Role
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.payments.models import Payment, PaymentStatus
@@ -16,11 +15,6 @@ def organizer(create_user):
 @pytest.fixture
 def organizer_client(create_client, organizer):
     return create_client(organizer)
-
-
-@pytest.fixture
-def moderator_client(create_client, create_user):
-    return create_client(create_user(role=Role.MODERATOR))
 
 
 @pytest.fixture

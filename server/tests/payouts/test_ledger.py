@@ -65,19 +65,23 @@ def test_another_user_sees_no_takings(create_takings, create_client, create_user
     assert client.get("/api/v1/me/ledger").json["items"] == []
 
 
-def test_payout_reduces_the_owed_amount_and_notifies(
-    organizer,
-    active_account,
-    create_takings,
-    organizer_client,
-    moderator_client,
-    get_notification_kinds,
+def test_payout_reduces_the_owed_amount(
+    organizer, active_account, create_takings, organizer_client, moderator_client
 ):
     create_takings(650)
 
     record_payout(moderator_client, organizer, 400)
 
     assert get_balances(organizer_client) == {"GBP": (0, 250, 400)}
+
+
+def test_organizer_is_told_of_a_payout(
+    organizer, active_account, create_takings, moderator_client, get_notification_kinds
+):
+    create_takings(650)
+
+    record_payout(moderator_client, organizer, 400)
+
     assert get_notification_kinds(organizer) == [NotificationKind.PAYOUT_RECORDED]
 
 

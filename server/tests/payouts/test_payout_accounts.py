@@ -54,12 +54,17 @@ def test_pending_account_is_not_active(organizer, pending_account):
     assert not has_active_payout_account(organizer.id)
 
 
-def test_activation_enables_the_account_and_notifies(
+def test_activation_enables_the_account(organizer, pending_account, moderator_client):
+    activate_account(moderator_client, organizer)
+
+    assert has_active_payout_account(organizer.id)
+
+
+def test_organizer_is_told_of_activation(
     organizer, pending_account, moderator_client, get_notification_kinds
 ):
     activate_account(moderator_client, organizer)
 
-    assert has_active_payout_account(organizer.id)
     assert get_notification_kinds(organizer) == [NotificationKind.PAYOUT_ACCOUNT_ACTIVATED]
 
 

@@ -30,11 +30,6 @@ def message(timeslot, create_attendance, player):
 
 
 @pytest.fixture
-def moderator_client(create_client, create_user):
-    return create_client(create_user(role=Role.MODERATOR))
-
-
-@pytest.fixture
 def report_player(create_client, create_user, player):
     def report(reporter=None):
         client = create_client(reporter or create_user())
