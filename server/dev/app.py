@@ -4,12 +4,12 @@ from flask import Flask
 from flask_cors import CORS
 from pydantic import SecretStr
 
-from dev.fakes.feeds import create_dev_feed_client
-from dev.fakes.google_identity import create_dev_google_identity
-from dev.fakes.mail import create_dev_mailer
-from dev.fakes.payments import create_dev_payment_gateway
-from dev.fakes.photos import create_dev_photo_store
-from dev.fakes.push import create_dev_push_client
+from dev.fakes.feeds import FakeFeedClient
+from dev.fakes.google_identity import FakeGoogleIdentity
+from dev.fakes.mail import MailCatcher
+from dev.fakes.payments import connect_gateway
+from dev.fakes.photos import PHOTO_DIRECTORY, LocalPhotoStore
+from dev.fakes.push import PushCatcher
 from dev.services import get_database_url, get_redis_url
 from floodlit.adapters import Adapters
 from floodlit.app import create_app
@@ -32,12 +32,12 @@ def create_dev_settings() -> Settings:
 def create_dev_app() -> Flask:
     settings = create_dev_settings()
     adapters = Adapters(
-        feed_client=create_dev_feed_client(settings),
-        google_identity=create_dev_google_identity(settings),
-        mailer=create_dev_mailer(settings),
-        payment_gateway=create_dev_payment_gateway(settings),
-        photo_store=create_dev_photo_store(settings),
-        push_client=create_dev_push_client(settings),
+        feed_client=FakeFeedClient(settings),
+        google_identity=FakeGoogleIdentity(),
+        mailer=MailCatcher(settings),
+        payment_gateway=connect_gateway(settings.public_url),
+        photo_store=LocalPhotoStore(PHOTO_DIRECTORY, f"{settings.public_url}/dev/photos"),
+        push_client=PushCatcher(settings),
     )
     app = create_app(settings, adapters)
     for module in import_modules("dev", "routes"):

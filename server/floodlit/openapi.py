@@ -24,11 +24,11 @@ from floodlit.core.routing import ApiView
 def build_signature(view: ApiView) -> Callable[[], None]:
     """Return a function with the annotations and docstring that flask-openapi3 reads."""
 
-    def signature() -> None: ...
+    def view_stub() -> None: ...
 
-    signature.__doc__ = view.function.__doc__
-    signature.__annotations__ = {"path": view.path_schema, **view.input_schemas}
-    return signature
+    view_stub.__doc__ = view.function.__doc__
+    view_stub.__annotations__ = {"path": view.path_schema, **view.input_schemas}
+    return view_stub
 
 
 def build_socket_schemas() -> dict[str, Any]:

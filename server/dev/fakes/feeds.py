@@ -100,7 +100,3 @@ class FakeFeedClient:
             return SAMPLE_FEEDS[path]().encode()
         code = FeedErrorCode.REFUSED if path.startswith("/private") else FeedErrorCode.NOT_FOUND
         raise FeedError(code, f"the fake has no feed at path={path}")
-
-
-def create_dev_feed_client(settings: Settings) -> FakeFeedClient:
-    return FakeFeedClient(settings)

@@ -1,5 +1,4 @@
 from floodlit.adapters.google_identity import GoogleAccount, InvalidGoogleTokenError
-from floodlit.core.settings import Settings
 
 
 class FakeGoogleIdentity:
@@ -9,7 +8,3 @@ class FakeGoogleIdentity:
         if "@" not in id_token:
             raise InvalidGoogleTokenError("idToken is not an email address")
         return GoogleAccount(subject=f"subject-{id_token}", email=id_token)
-
-
-def create_dev_google_identity(settings: Settings) -> FakeGoogleIdentity:
-    return FakeGoogleIdentity()

@@ -29,7 +29,3 @@ class MailCatcher:
         """Return the messages to one address, newest first."""
         entries = self.redis.lrange(self.key_prefix + to.strip().lower(), 0, -1)
         return [MailMessage(**json.loads(entry)) for entry in entries]
-
-
-def create_dev_mailer(settings: Settings) -> MailCatcher:
-    return MailCatcher(settings)

@@ -2,8 +2,6 @@
 
 from pathlib import Path
 
-from floodlit.core.settings import Settings
-
 PHOTO_DIRECTORY = Path(__file__).parents[2] / "instance" / "photos"
 
 
@@ -22,7 +20,3 @@ class LocalPhotoStore:
 
     def delete_object(self, key: str) -> None:
         (self.directory / key).unlink(missing_ok=True)
-
-
-def create_dev_photo_store(settings: Settings) -> LocalPhotoStore:
-    return LocalPhotoStore(PHOTO_DIRECTORY, f"{settings.public_url}/dev/photos")

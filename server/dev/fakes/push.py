@@ -32,7 +32,3 @@ class PushCatcher:
         """Return the messages to one token, newest first."""
         entries = self.redis.lrange(self.key_prefix + token, 0, -1)
         return [PushMessage(**json.loads(entry)) for entry in entries]
-
-
-def create_dev_push_client(settings: Settings) -> PushCatcher:
-    return PushCatcher(settings)

@@ -7,7 +7,7 @@ from uuid import NAMESPACE_URL, uuid5
 from dev.challenge_session import ChallengeSession, build_player, build_teams
 from dev.seed.accounts import get_seed_players, get_seed_user
 from dev.seed.timeslots import list_seeded_timeslots
-from dev.seed.venues import get_venue_id
+from dev.seed.venues import find_live_venue
 from floodlit.accounts.models import User
 from floodlit.challenges.models import Challenge
 from floodlit.challenges.operations import submit_event
@@ -16,7 +16,6 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.timeslots import spots
 from floodlit.timeslots.models import AttendanceState, Timeslot
-from floodlit.venues.models import Venue
 
 SCORES = ((2, 1), (0, 1), (1, 1), (3, 0), (1, 2), (1, 0), (0, 2))
 LIVE_PLAYER_COUNT = 12
@@ -49,8 +48,8 @@ def seed_finished_challenge(timeslot: Timeslot) -> None:
 def seed_live_challenge() -> None:
     now = get_current_time()
     timeslot_id = uuid5(NAMESPACE_URL, f"floodlit:live-challenge:{now.date()}")
-    venue = db.session.get(Venue, get_venue_id("Coram's Fields"))
-    if db.session.get(Timeslot, timeslot_id) or not (venue and venue.is_live):
+    venue = find_live_venue("Coram's Fields")
+    if db.session.get(Timeslot, timeslot_id) or venue is None:
         return
     organizer = get_seed_user("organizer")
     starts_at = now.replace(minute=now.minute // 15 * 15, second=0, microsecond=0)

@@ -6,14 +6,13 @@ from typing import Any
 from uuid import NAMESPACE_URL, uuid5
 
 from dev.seed.accounts import get_seed_players, get_seed_user
-from dev.seed.venues import get_venue_id
+from dev.seed.venues import find_live_venue
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.series.generation import generate_timeslots
 from floodlit.series.models import Series
 from floodlit.timeslots import spots
 from floodlit.timeslots.models import TimeslotKind
-from floodlit.venues.models import Venue
 
 BOOKED_TIMESLOT_COUNT = 3
 
@@ -47,8 +46,8 @@ def seed_series() -> None:
     today = get_current_time().date()
     for login, venue_name, title, weekdays, local_start_time, price_minor in SERIES:
         series_id = uuid5(NAMESPACE_URL, f"floodlit:series:{title}")
-        venue = db.session.get(Venue, get_venue_id(venue_name))
-        if db.session.get(Series, series_id) or not (venue and venue.is_live):
+        venue = find_live_venue(venue_name)
+        if db.session.get(Series, series_id) or venue is None:
             continue
         series = Series(
             id=series_id,

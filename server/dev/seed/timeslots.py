@@ -11,7 +11,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from dev.seed.accounts import get_seed_players, get_seed_user
-from dev.seed.venues import get_venue_id
+from dev.seed.venues import find_live_venue
 from floodlit.accounts.models import User
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
@@ -110,8 +110,8 @@ def seed_timeslots() -> None:
     other_players = [player for player in get_seed_players() if player.id not in login_ids]
 
     for timeslot_id, row, day in list_occurrences():
-        venue = db.session.get(Venue, get_venue_id(row["venue"]))
-        if db.session.get(Timeslot, timeslot_id) or not (venue and venue.is_live):
+        venue = find_live_venue(row["venue"])
+        if db.session.get(Timeslot, timeslot_id) or venue is None:
             continue
         random = Random(timeslot_id.int)
         players = random.sample(other_players, len(other_players))

@@ -1,20 +1,16 @@
 """Venues at real places. Their surfaces, fees and statuses are invented."""
 
 import csv
-import json
 from dataclasses import asdict
 from pathlib import Path
 from uuid import NAMESPACE_URL, UUID, uuid5
 
-from sqlalchemy import select
-
-from floodlit.accounts.models import User
+from dev.seed.accounts import get_seed_user_id
 from floodlit.cities.localities import find_locality
 from floodlit.core.database import db
-from floodlit.venues.models import LIVE_STATUSES, Surface, Venue, VenueManager, VenueStatus
+from floodlit.venues.models import Surface, Venue, VenueManager, VenueStatus
 
 VENUES_PATH = Path(__file__).with_suffix(".csv")
-LOGINS_PATH = Path(__file__).parents[3] / "dev" / "logins.json"
 MANAGED_VENUE_NAMES = ("Haggerston Park", "Mile End Stadium")
 
 
@@ -27,15 +23,14 @@ def read_venue_rows() -> list[dict[str, str]]:
         return list(csv.DictReader(venues_file))
 
 
-def list_seeded_venues() -> list[Venue]:
-    """Return the seeded venues that are still live, in the file's order."""
-    venues = (db.session.get(Venue, get_venue_id(row["name"])) for row in read_venue_rows())
-    return [venue for venue in venues if venue and venue.status in LIVE_STATUSES]
+def find_live_venue(name: str) -> Venue | None:
+    """Return the seeded venue, unless a developer has rejected or merged it."""
+    venue = db.session.get(Venue, get_venue_id(name))
+    return venue if venue and venue.is_live else None
 
 
 def seed_venues() -> None:
-    manager_email = json.loads(LOGINS_PATH.read_text())["manager"]["email"]
-    manager_id = db.session.scalar(select(User.id).where(User.email == manager_email))
+    manager_id = get_seed_user_id("manager")
     for row in read_venue_rows():
         venue_id = get_venue_id(row["name"])
         if db.session.get(Venue, venue_id):
@@ -55,5 +50,5 @@ def seed_venues() -> None:
             )
         )
         db.session.flush()
-        if manager_id and row["name"] in MANAGED_VENUE_NAMES:
+        if row["name"] in MANAGED_VENUE_NAMES:
             db.session.add(VenueManager(venue_id=venue_id, user_id=manager_id))

@@ -13,7 +13,7 @@ from floodlit.core.models import IdempotencyKey
 from floodlit.follows.operations import delete_follows
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.notifications.models import Notification, NotificationDelivery
-from floodlit.notifications.operations import erase_notifications
+from floodlit.notifications.recipients import erase_notifications
 from floodlit.photos.operations import delete_profile_photo
 from floodlit.safety.operations import erase_safety_data
 from floodlit.safety.withdrawal import withdraw_from_timeslots

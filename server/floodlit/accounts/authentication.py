@@ -6,6 +6,7 @@ from flask import g, request
 from sqlalchemy import bindparam, select
 
 from floodlit.accounts.models import Role, User, UserSession
+from floodlit.accounts.queries import lock_user
 from floodlit.core.database import db
 from floodlit.core.errors import ForbiddenError, UnauthorizedError
 from floodlit.core.routing import is_session_required
@@ -57,6 +58,10 @@ def authenticate_request() -> None:
 def get_current_user() -> User:
     user: User = g.user
     return user
+
+
+def lock_current_user() -> User:
+    return lock_user(get_current_user().id)
 
 
 def get_current_session_id() -> UUID:

@@ -1,13 +1,16 @@
-from floodlit.accounts.authentication import get_current_session_id, get_current_user
+from floodlit.accounts.authentication import (
+    get_current_session_id,
+    get_current_user,
+    lock_current_user,
+)
 from floodlit.accounts.codes import require_mailer, send_code
-from floodlit.accounts.models import CodePurpose, User
+from floodlit.accounts.models import CodePurpose
 from floodlit.accounts.operations import (
     confirm_email,
     replace_email,
     replace_password,
     update_profile,
 )
-from floodlit.accounts.queries import lock_user
 from floodlit.accounts.rate_limits import CODE_MAIL_LIMIT, PASSWORD_ATTEMPT_LIMIT
 from floodlit.accounts.schemas import (
     EmailChange,
@@ -20,10 +23,6 @@ from floodlit.core.rate_limits import limiter
 from floodlit.core.routing import ApiBlueprint
 
 blueprint = ApiBlueprint(__name__)
-
-
-def lock_current_user() -> User:
-    return lock_user(get_current_user().id)
 
 
 @blueprint.get("/me")

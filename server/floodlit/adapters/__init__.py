@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from flask import current_app
 
-from floodlit.adapters.feeds import FeedClient, create_feed_client
+from floodlit.adapters.feeds import FeedClient, HttpFeedClient
 from floodlit.adapters.google_identity import GoogleIdentity, create_google_identity
 from floodlit.adapters.mail import Mailer, create_mailer
 from floodlit.adapters.payments import PaymentGateway, create_payment_gateway
@@ -25,7 +25,7 @@ class Adapters:
 
 def create_adapters(settings: Settings) -> Adapters:
     return Adapters(
-        feed_client=create_feed_client(settings),
+        feed_client=HttpFeedClient(),
         google_identity=create_google_identity(settings),
         mailer=create_mailer(settings),
         payment_gateway=create_payment_gateway(settings),

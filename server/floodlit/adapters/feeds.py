@@ -13,8 +13,6 @@ import requests
 import urllib3
 from requests.adapters import HTTPAdapter
 
-from floodlit.core.settings import Settings
-
 MAX_FEED_BYTES = 10 * 1024 * 1024
 MAX_REDIRECT_COUNT = 5
 SOCKET_TIMEOUT_SECONDS = 15
@@ -145,7 +143,3 @@ def _read_body(response: requests.Response, deadline: float) -> bytes:
             raise FeedError(FeedErrorCode.TOO_LARGE, f"body exceeds max_bytes={MAX_FEED_BYTES}")
         _get_remaining_seconds(deadline)
     return bytes(body)
-
-
-def create_feed_client(_settings: Settings) -> FeedClient:
-    return HttpFeedClient()

@@ -15,7 +15,3 @@ def build_block_condition(blocker_id: UserIdExpression, blocked_id: UserIdExpres
 
 def has_blocked(blocker_id: UUID, blocked_id: UUID) -> bool:
     return bool(db.session.scalar(select(build_block_condition(blocker_id, blocked_id))))
-
-
-def get_blocker_ids(blocked_id: UUID) -> set[UUID]:
-    return set(db.session.scalars(select(Block.blocker_id).where(Block.blocked_id == blocked_id)))

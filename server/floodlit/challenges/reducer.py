@@ -81,7 +81,7 @@ def _get_live_match(state: ChallengeState) -> ChallengeMatch:
     return state.matches[-1]
 
 
-def _require_interval(state: ChallengeState) -> None:
+def _require_between_matches(state: ChallengeState) -> None:
     _require(state.matches[-1].status is MatchStatus.ENDED)
     _require(state.phase is not ChallengePhase.DONE)
 
@@ -183,21 +183,21 @@ def _end_match(state: ChallengeState, action: actions.EndMatchAction) -> Challen
 
 
 def _start_match(state: ChallengeState, action: actions.StartMatchAction) -> ChallengeState:
-    _require_interval(state)
+    _require_between_matches(state)
     if state.phase is ChallengePhase.LEAGUE:
         _require(len(state.matches) < MAX_LEAGUE_MATCH_COUNT, RejectionCode.MATCH_LIMIT_REACHED)
     return _push_undo_entry(_append_match(state, action), action, UndoType.MATCH_STARTED)
 
 
 def _end_league(state: ChallengeState, action: actions.EndLeagueAction) -> ChallengeState:
-    _require_interval(state)
+    _require_between_matches(state)
     _require(state.phase is ChallengePhase.LEAGUE)
     phase = ChallengePhase.PLAYOFFS if state.playoffs else ChallengePhase.DONE
     return _push_undo_entry(_update_state(state, phase=phase), action, UndoType.LEAGUE_ENDED)
 
 
 def _add_player(state: ChallengeState, action: actions.AddPlayerAction) -> ChallengeState:
-    _require_interval(state)
+    _require_between_matches(state)
     players = [player for team in state.teams for player in team.players]
     used_ids = {player.id for player in players} | {player.user_id for player in players}
     new_ids = {action.player.id, action.player.user_id or action.player.id}

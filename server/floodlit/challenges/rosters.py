@@ -1,4 +1,4 @@
-"""Keeps the users in a roster true: the phone's copy may be days old."""
+"""Updates the users in a roster from their accounts: the phone's copy may be days old."""
 
 from uuid import UUID
 
@@ -22,7 +22,7 @@ def _get_action_players(action: ChallengeAction) -> list[ChallengePlayer]:
 def resolve_players(timeslot_id: UUID, action: ChallengeAction) -> None:
     """Overwrite each user's name and photo in `action` with the account's current ones.
 
-    A user who never booked the game becomes a walk-in, so that no stranger's record changes.
+    A user who never booked the game becomes a walk-in, so that their record does not change.
     """
     players = _get_action_players(action)
     if not players:

@@ -54,7 +54,7 @@ def _tally_team(team_id: UUID, matches: Iterable[ChallengeMatch]) -> TeamStandin
     )
 
 
-def _get_primary_key(standing: TeamStanding) -> tuple[int, int, int]:
+def _get_ranking_key(standing: TeamStanding) -> tuple[int, int, int]:
     return -standing.points, standing.goals_against - standing.goals_for, -standing.goals_for
 
 
@@ -68,10 +68,10 @@ def get_standings(state: ChallengeState) -> list[TeamStanding]:
     standings = [_tally_team(team.id, matches) for team in state.teams]
 
     def get_sort_key(standing: TeamStanding) -> tuple[int, ...]:
-        primary_key = _get_primary_key(standing)
-        tied_ids = {other.team_id for other in standings if _get_primary_key(other) == primary_key}
+        ranking_key = _get_ranking_key(standing)
+        tied_ids = {other.team_id for other in standings if _get_ranking_key(other) == ranking_key}
         tied_matches = [match for match in matches if _is_between(match, tied_ids)]
-        return *primary_key, -_tally_team(standing.team_id, tied_matches).points, standing.played
+        return *ranking_key, -_tally_team(standing.team_id, tied_matches).points, standing.played
 
     return sorted(standings, key=get_sort_key)
 

@@ -13,15 +13,14 @@ from floodlit.adapters.feeds import FeedError, FeedErrorCode
 from floodlit.imports.schemas import EventSkipReason
 from floodlit.imports.text import clean_line, convert_to_plain_text, truncate_text
 from floodlit.imports.urls import parse_web_url
+from floodlit.organizing.schemas import MAX_NOTES_LENGTH, MAX_TITLE_LENGTH
+from floodlit.organizing.validation import MAX_DURATION
 
 DEFAULT_DURATION = timedelta(minutes=90)
-MAX_DURATION = timedelta(hours=24)
 RECURRENCE_WINDOW = timedelta(days=60)
 SINGLE_EVENT_WINDOW = timedelta(days=365)
 MAX_OCCURRENCE_COUNT = 120
 MAX_EVENT_COUNT = 2000
-MAX_TITLE_LENGTH = 60
-MAX_NOTES_LENGTH = 500
 MAX_MARKUP_LENGTH = 10_000
 SUPPORTED_FREQUENCIES = {"DAILY", "WEEKLY", "MONTHLY", "YEARLY"}
 

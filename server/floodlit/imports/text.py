@@ -6,9 +6,8 @@ import unicodedata
 from bs4 import BeautifulSoup
 from markdown_it import MarkdownIt
 
-from floodlit.venues.schemas import MAX_NAME_LENGTH
+from floodlit.venues.schemas import MAX_NAME_LENGTH, MIN_NAME_LENGTH
 
-MIN_NAME_LENGTH = 3
 DEFAULT_VENUE_NAME = "Soccer pitch"
 
 _CONTROL_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1b\x7f]")
@@ -35,7 +34,7 @@ def convert_to_plain_text(markup: str) -> str:
 def choose_venue_name(
     source_name: str, area_name: str | None, default_name: str = DEFAULT_VENUE_NAME
 ) -> tuple[str, bool]:
-    """Return a valid venue name, and whether it was generated for want of `source_name`."""
+    """Return a valid venue name, and whether `source_name` was too short to be it."""
     name = clean_line(source_name)
     is_generated = len(name) < MIN_NAME_LENGTH
     if is_generated:

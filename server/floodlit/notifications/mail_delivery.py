@@ -28,7 +28,7 @@ def _mail_notification(notification: Notification) -> None:
 
 
 def send_next_mail() -> bool:
-    """Send the mail that has been due longest. Return whether to go on with another."""
+    """Send the mail that has been due longest. Return whether to continue."""
     deliveries = outbox.lock_due_deliveries(Channel.MAIL, limit=1)
     if not deliveries:
         return False

@@ -1,18 +1,16 @@
+"""Creates notifications."""
+
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
-from datetime import datetime
 from typing import Any, Unpack
 from uuid import UUID, uuid4
 
 from pydantic_core import to_jsonable_python
 from sqlalchemy import (
-    ColumnElement,
     bindparam,
-    delete,
     func,
     literal_column,
     select,
-    update,
 )
 from sqlalchemy.dialects.postgresql import JSONB, insert
 
@@ -26,10 +24,7 @@ from floodlit.notifications.models import (
     Notification,
     NotificationDelivery,
     NotificationParams,
-    NotificationPreferences,
-    PushToken,
 )
-from floodlit.notifications.schemas import NotificationSettings
 from floodlit.notifications.tasks import deliver_mail, deliver_push
 from floodlit.notifications.texts import render_notification
 
@@ -109,45 +104,3 @@ def _insert_rows(rows: list[dict[str, Any]]) -> None:
         db.session.execute(insert(NotificationDelivery), deliveries)
     for channel in {delivery["channel"] for delivery in deliveries}:
         enqueue_after_commit(_DELIVERY_TASKS[channel])
-
-
-def _mark_read(user_id: UUID, condition: ColumnElement[bool]) -> None:
-    db.session.execute(
-        update(Notification)
-        .where(Notification.user_id == user_id, Notification.read_at.is_(None), condition)
-        .values(read_at=get_current_time())
-    )
-
-
-def mark_read_by_id(user_id: UUID, notification_id: UUID) -> None:
-    _mark_read(user_id, Notification.id == notification_id)
-
-
-def mark_read_until(user_id: UUID, until: datetime) -> None:
-    _mark_read(user_id, Notification.created_at <= until)
-
-
-def save_settings(user_id: UUID, settings: NotificationSettings) -> None:
-    values = dict(settings)
-    db.session.execute(
-        insert(NotificationPreferences)
-        .values(user_id=user_id, **values)
-        .on_conflict_do_update(index_elements=["user_id"], set_=values)
-    )
-
-
-def save_push_token(session_id: UUID, token: str) -> None:
-    """Make `token` the session's only token, taking it from any earlier session on that phone."""
-    db.session.execute(delete(PushToken).where(PushToken.session_id == session_id))
-    db.session.execute(
-        insert(PushToken)
-        .values(token=token, session_id=session_id)
-        .on_conflict_do_update(index_elements=["token"], set_={"session_id": session_id})
-    )
-
-
-def erase_notifications(user_id: UUID) -> None:
-    db.session.execute(delete(Notification).where(Notification.user_id == user_id))
-    db.session.execute(
-        delete(NotificationPreferences).where(NotificationPreferences.user_id == user_id)
-    )

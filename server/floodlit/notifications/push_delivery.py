@@ -86,7 +86,7 @@ def _send_deliveries(
 
 
 def send_push_batch() -> bool:
-    """Send one batch of due push messages. Return whether to go on with another."""
+    """Send one batch of due push messages. Return whether to continue."""
     deliveries = outbox.lock_due_deliveries(Channel.PUSH, MAX_MESSAGES_PER_REQUEST)
     client = get_adapters().push_client
     if not deliveries:
@@ -103,7 +103,7 @@ def send_push_batch() -> bool:
 
 
 def read_receipt_batch(client: PushClient) -> bool:
-    """Read one batch of receipts and drop dead tokens. Return whether to go on with another."""
+    """Read one batch of receipts and drop dead tokens. Return whether to continue."""
     now = get_current_time()
     db.session.execute(delete(PushTicket).where(PushTicket.created_at < now - RECEIPT_LIFETIME))
     query = (

@@ -3,16 +3,16 @@ from uuid import UUID
 from floodlit.accounts.authentication import get_current_session_id, get_current_user
 from floodlit.core.pagination import PageQuery
 from floodlit.core.routing import ApiBlueprint
-from floodlit.notifications.operations import (
-    mark_read_by_id,
-    mark_read_until,
-    save_push_token,
-    save_settings,
-)
 from floodlit.notifications.queries import (
     count_unread_notifications,
     get_inbox_page,
     get_settings_by_user,
+)
+from floodlit.notifications.recipients import (
+    mark_read_by_id,
+    mark_read_until,
+    save_push_token,
+    save_settings,
 )
 from floodlit.notifications.schemas import (
     InboxPage,

@@ -14,9 +14,16 @@ from floodlit.timeslots.rules import TimeslotStatus
 from floodlit.timeslots.schemas import PlayerAvatar
 from floodlit.venues.schemas import VenueSummary
 
+MAX_TITLE_LENGTH = 60
+MAX_NOTES_LENGTH = 500
+
 PlayerCount = Annotated[int, Field(ge=2, le=60)]
-Title = Annotated[str, Field(max_length=60), AfterValidator(lambda text: text or None)]
-Notes = Annotated[str, Field(max_length=500), AfterValidator(lambda text: text or None)]
+Title = Annotated[
+    str, Field(max_length=MAX_TITLE_LENGTH), AfterValidator(lambda text: text or None)
+]
+Notes = Annotated[
+    str, Field(max_length=MAX_NOTES_LENGTH), AfterValidator(lambda text: text or None)
+]
 LeadMinutes = Annotated[
     int, Field(ge=1, le=7 * 24 * 60, description="From the minimum's deadline to the start.")
 ]

@@ -90,7 +90,7 @@ class Payment(Base):
 
 
 class Refund(Base):
-    """The duty to return a whole payment. It is retried until the processor confirms it."""
+    """A whole payment that is owed back. It is retried until the processor confirms it."""
 
     __tablename__ = "refunds"
     __table_args__ = (

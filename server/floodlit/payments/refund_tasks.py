@@ -32,7 +32,7 @@ def submit_due_refunds() -> None:
 
 
 def _submit_next_refund() -> bool:
-    """Return whether to go on with another."""
+    """Return whether to continue."""
     refund = _claim_due_refund()
     if refund is None:
         return False

@@ -21,7 +21,7 @@ def reconcile_due_payments() -> None:
 
 
 def _reconcile_next_payment() -> bool:
-    """Return whether to go on with another."""
+    """Return whether to continue."""
     payment = _claim_due_payment()
     if payment is None:
         return False

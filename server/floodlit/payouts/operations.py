@@ -1,4 +1,4 @@
-"""The caller commits."""
+"""Changes to payout accounts, and new payouts. The caller commits."""
 
 from uuid import UUID
 

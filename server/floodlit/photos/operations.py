@@ -69,7 +69,7 @@ def attach_photos(photo_ids: Collection[UUID], uploader: User, field: str) -> li
 
 
 def expire_photos(*conditions: ColumnElement[bool]) -> None:
-    """Hand the matching photos to the next clean-up."""
+    """Mark the matching photos for `delete_expired_photos`."""
     db.session.execute(update(Photo).where(*conditions).values(expires_at=get_current_time()))
 
 

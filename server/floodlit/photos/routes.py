@@ -1,7 +1,6 @@
 from io import SEEK_END
 
-from floodlit.accounts.authentication import get_current_user
-from floodlit.accounts.queries import lock_user
+from floodlit.accounts.authentication import get_current_user, lock_current_user
 from floodlit.accounts.schemas import Me
 from floodlit.core.errors import TooLargeError
 from floodlit.core.rate_limits import limiter
@@ -30,13 +29,13 @@ def upload_photo(form: PhotoUpload) -> UploadedPhoto:
 
 @blueprint.put("/me/photo")
 def set_profile_photo(body: ProfilePhotoUpdate) -> Me:
-    user = lock_user(get_current_user().id)
+    user = lock_current_user()
     operations.set_profile_photo(user, body.photo_id)
     return Me.model_validate(user)
 
 
 @blueprint.delete("/me/photo")
 def delete_profile_photo() -> Me:
-    user = lock_user(get_current_user().id)
+    user = lock_current_user()
     operations.delete_profile_photo(user)
     return Me.model_validate(user)

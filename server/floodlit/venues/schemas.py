@@ -9,6 +9,7 @@ from floodlit.core.schemas import RequestSchema, Schema
 from floodlit.photos.schemas import UploadedPhoto
 from floodlit.venues.models import ReportCategory, Surface, VenueStatus
 
+MIN_NAME_LENGTH = 3
 MAX_NAME_LENGTH = 80
 MAX_PHOTO_COUNT = 8
 MAX_MESSAGE_LENGTH = 500
@@ -19,7 +20,9 @@ def _collapse_whitespace(value: object) -> object:
 
 
 VenueName = Annotated[
-    str, Field(min_length=3, max_length=MAX_NAME_LENGTH), BeforeValidator(_collapse_whitespace)
+    str,
+    Field(min_length=MIN_NAME_LENGTH, max_length=MAX_NAME_LENGTH),
+    BeforeValidator(_collapse_whitespace),
 ]
 
 

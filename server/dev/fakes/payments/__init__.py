@@ -2,7 +2,6 @@
 
 from dev.fakes.payments.processor import API_KEY, URL_PREFIX, WEBHOOK_SECRET
 from floodlit.adapters.payments.hyperswitch import HyperswitchGateway
-from floodlit.core.settings import Settings
 
 
 def connect_gateway(origin: str) -> HyperswitchGateway:
@@ -10,7 +9,3 @@ def connect_gateway(origin: str) -> HyperswitchGateway:
     gateway = HyperswitchGateway(origin + URL_PREFIX, API_KEY, WEBHOOK_SECRET)
     gateway.session.trust_env = False  # The origin is this computer, so no proxy applies.
     return gateway
-
-
-def create_dev_payment_gateway(settings: Settings) -> HyperswitchGateway:
-    return connect_gateway(settings.public_url)
