@@ -12,6 +12,7 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     UniqueConstraint,
+    literal_column,
     text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -79,15 +80,20 @@ class Timeslot(Base):
             postgresql_include=["location", "kind", "skill_min", "skill_max", "search_text"],
             postgresql_where=_IS_LISTED,
         ),
-        # For the map's "games today" filter, over areas of many cells.
+        # For the map's "games today" filter.
         Index(
-            "ix_timeslots_listed_start",
-            "starts_at",
-            postgresql_include=["lat", "lng", "venue_id"],
+            "ix_timeslots_day",
+            *("day_starts_at", "lng", "lat", "starts_at"),
+            postgresql_include=["venue_id"],
             postgresql_where=_IS_LISTED,
         ),
         Index("ix_timeslots_venue", "venue_id", "starts_at", "id"),
         Index("ix_timeslots_organizer", "organizer_id", "starts_at", "id"),
+        Index(
+            "ix_timeslots_priced",
+            *("organizer_id", "starts_at", "id"),
+            postgresql_where=text("price_minor > 0"),
+        ),
         Index(
             "ix_timeslots_reminder_due",
             "starts_at",
@@ -148,6 +154,8 @@ class Timeslot(Base):
     lng: Mapped[float] = mapped_column(server_default=FetchedValue(), deferred=True)
     # search_title and the venue's name.
     search_text: Mapped[str] = mapped_column(server_default=FetchedValue(), deferred=True)
+    # The midnight before starts_at, in the venue's time zone.
+    day_starts_at: Mapped[datetime] = mapped_column(server_default=FetchedValue(), deferred=True)
 
     venue: Mapped[Venue] = relationship()
     organizer: Mapped[User | None] = relationship()
@@ -174,6 +182,10 @@ class Timeslot(Base):
     @property
     def free_spot_count(self) -> int:
         return (self.capacity or 0) - self.occupied_count
+
+
+# Inlined rather than bound, so that a prepared statement can use the partial index.
+IS_PRICED = Timeslot.price_minor > literal_column("0")
 
 
 class GuestRecord(TypedDict):

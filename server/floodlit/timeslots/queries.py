@@ -6,7 +6,6 @@ The statements take the parameters `viewer_id` and `now`.
 from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
@@ -22,6 +21,7 @@ from floodlit.accounts.models import User
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, split_page
 from floodlit.core.sql import NOW, VIEWER_ID, AnyRow, AnySelect, aggregate_as_json_array
+from floodlit.core.time_zones import to_local_time
 from floodlit.timeslots import rules
 from floodlit.timeslots.models import (
     Attendance,
@@ -129,11 +129,15 @@ SUMMARY_QUERY: AnySelect = (
     )
 )
 
-CARD_QUERY = SUMMARY_QUERY.add_columns(
-    aggregate_as_json_array(select_players(AttendanceState.GOING).limit(AVATAR_COUNT)).label(
-        "avatars"
-    )
-)
+_AVATARS = aggregate_as_json_array(select_players(AttendanceState.GOING).limit(AVATAR_COUNT))
+
+
+def select_cards(page: AnySelect, *, is_descending: bool = False) -> AnySelect:
+    """Select the cards of `page`, which has each timeslot's `id` and `starts_at`."""
+    keys = page.subquery("page")
+    order = [key.desc() if is_descending else key for key in (keys.c.starts_at, keys.c.id)]
+    cards = SUMMARY_QUERY.add_columns(_AVATARS.label("avatars"))
+    return cards.join(keys, keys.c.id == Timeslot.id).order_by(*order)
 
 
 def build_summary_fields(row: AnyRow, now: datetime) -> dict[str, Any]:
@@ -144,8 +148,8 @@ def build_summary_fields(row: AnyRow, now: datetime) -> dict[str, Any]:
     spots_left = None if is_imported else fields["capacity"] - going_count - fields["held_count"]
     fields.update(
         status=rules.get_status(row, spots_left, now),
-        start=rules.to_local_time(fields["starts_at"], fields["time_zone"]),
-        end=rules.to_local_time(fields["ends_at"], fields["time_zone"]),
+        start=to_local_time(fields["starts_at"], fields["time_zone"]),
+        end=to_local_time(fields["ends_at"], fields["time_zone"]),
         spots_left=spots_left,
         players_needed=None if minimum is None else max(minimum - going_count, 0),
         price_minor=None if is_imported else fields["price_minor"],
@@ -173,20 +177,15 @@ def _build_viewer_fields(fields: dict[str, Any], now: datetime) -> dict[str, Any
         "is_interested": fields["is_interested"],
         "is_organizer": fields["is_organizer"],
         "waitlist_position": fields["waitlist_position"],
-        "hold_expires_at": hold_expires_at
-        and rules.to_local_time(hold_expires_at, fields["time_zone"]),
+        "hold_expires_at": hold_expires_at and to_local_time(hold_expires_at, fields["time_zone"]),
         "is_offer": bool(hold_expires_at and fields["is_offer"]),
     }
 
 
 def build_card_page(rows: Sequence[AnyRow], query: PageQuery, now: datetime) -> TimeslotPage:
-    """Return a page from rows of CARD_QUERY, of which there is one more if another page follows."""
-    page_rows, next_cursor = split_page(rows, query, _get_sort_key)
+    """Return a page from the rows of `select_cards`."""
+    page_rows, next_cursor = split_page(rows, query, ("starts_at", "id"))
     cards = [build_summary_fields(row, now) for row in page_rows]
     for card in cards:
         card.setdefault("distance_meters", None)
     return TimeslotPage.model_validate({"items": cards, "next_cursor": next_cursor})
-
-
-def _get_sort_key(row: AnyRow) -> tuple[datetime, UUID]:
-    return row.starts_at, row.id
