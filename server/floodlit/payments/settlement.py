@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from floodlit.adapters.payments.gateway import Charge, ChargeStatus
+from floodlit.blocks.queries import has_blocked
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.notifications.kinds import NotificationKind
@@ -16,7 +17,6 @@ from floodlit.payments.rules import get_retry_time
 from floodlit.timeslots import spots
 from floodlit.timeslots.models import AttendanceState
 from floodlit.timeslots.notifications import notify_about_timeslot
-from floodlit.timeslots.permissions import is_excluded
 from floodlit.timeslots.rules import get_closure
 
 logger = logging.getLogger(__name__)
@@ -116,7 +116,8 @@ def _can_take_spot(payment: Payment, now: datetime) -> bool:
     is_player_eligible = not (
         attendance.user.deleted_at
         or attendance.user.suspended_at
-        or is_excluded(timeslot, attendance)
+        or attendance.is_removed
+        or (timeslot.organizer_id and has_blocked(timeslot.organizer_id, payment.user_id))
     )
     is_spot_available = get_closure(timeslot, now) is None and spots.has_room(timeslot, attendance)
     return is_same_booking and is_player_eligible and is_spot_available

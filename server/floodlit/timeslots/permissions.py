@@ -2,16 +2,13 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, exists, select
 
-from floodlit.blocks.queries import build_block_condition
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, ForbiddenError
 from floodlit.core.sql import VIEWER_ID
 from floodlit.timeslots import rules
-from floodlit.timeslots.models import Attendance, Timeslot
+from floodlit.timeslots.models import Timeslot
 from floodlit.venues.models import VenueManager
-
-_BLOCK_QUERY = select(build_block_condition(bindparam("organizer_id"), bindparam("user_id")))
 
 
 def build_manager_condition(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
@@ -41,20 +38,3 @@ def require_open(timeslot: Timeslot) -> None:
     """Refuse an imported, cancelled or started timeslot."""
     if closure := rules.get_closure(timeslot, get_current_time()):
         raise ConflictError(closure, f"timeslot_id={timeslot.id} is closed: {closure}")
-
-
-def is_excluded(timeslot: Timeslot, attendance: Attendance) -> bool:
-    """Whether the organizer has removed or blocked the player."""
-    if attendance.is_removed:
-        return True
-    parameters = {"organizer_id": timeslot.organizer_id, "user_id": attendance.user_id}
-    return bool(db.session.connection().scalar(_BLOCK_QUERY, parameters))
-
-
-def require_bookable(timeslot: Timeslot, attendance: Attendance) -> None:
-    require_open(timeslot)
-    if not attendance.is_active and is_excluded(timeslot, attendance):
-        raise ForbiddenError(
-            rules.JoinRefusal.NOT_ALLOWED,
-            f"user_id={attendance.user_id} may not join timeslot_id={timeslot.id}",
-        )

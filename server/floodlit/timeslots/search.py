@@ -24,7 +24,7 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.errors import InvalidFieldError
 from floodlit.core.geography import make_point
 from floodlit.core.pagination import ROW_LIMIT, get_page_parameters, limit_to_page
-from floodlit.core.sql import NOW, AnySelect, build_word_patterns, fetch_rows, use_generic_plans
+from floodlit.core.sql import NOW, AnySelect, build_word_patterns, fetch_rows, hide_value
 from floodlit.core.time_zones import get_start_of_day, to_instant
 from floodlit.timeslots.grid import get_bounds, list_covering_cells
 from floodlit.timeslots.models import Timeslot
@@ -62,9 +62,9 @@ def _select_matches(filter_names: frozenset[str]) -> AnySelect:
 @cache
 def _build_area_query(filter_names: frozenset[str]) -> AnySelect:
     """Read at most one page from each cell's index range, then merge those pages."""
-    cells = (
-        func.unnest(bindparam("cells", type_=ARRAY(Integer))).table_valued("cell").render_derived()
-    )
+    # With few cells, PostgreSQL would otherwise plan each search anew, to the same plan.
+    cell_numbers = hide_value(bindparam("cells", type_=ARRAY(Integer)))
+    cells = func.unnest(cell_numbers).table_valued("cell").render_derived()
     cell_matches = (
         _select_matches(filter_names)
         .where(
@@ -145,8 +145,6 @@ def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
         statement = _build_area_query(filter_names)
         parameters |= _build_area_parameters(query.lat, query.lng, query.radius_km * 1000)
         start_from = max(start_from, now)
-        # With few cells, PostgreSQL would otherwise plan each search anew, to the same plan.
-        use_generic_plans()
     else:
         field = "lat" if query.lat is None else "lng"
         raise InvalidFieldError(field, "missing", "lat and lng are required without venueId")
