@@ -18,3 +18,14 @@ export function showErrorMessage(message: string): void {
 export function showError(error: unknown): void {
   showErrorMessage(translateError(error));
 }
+
+/** Flash the error of the mutation `request`, or else `successMessage`. Resolves to its result. */
+export async function showMutationResult<Result extends { error?: unknown }>(
+  request: Promise<Result>,
+  successMessage: string,
+): Promise<Result> {
+  const result = await request;
+  if (result.error) showError(result.error);
+  else showSuccess(successMessage);
+  return result;
+}
