@@ -64,6 +64,6 @@ export async function submitCard(page: Page, cardNumber: string): Promise<void> 
   await form.getByLabel('Card number').fill(cardNumber);
   await form.getByLabel('Expiry').fill('0839');
   await form.getByLabel('CVC').fill('123');
-  // A click into a cross-origin frame is lost while a closing sheet still covers it.
+  // Enter does not depend on the button's position on the screen, as a click does.
   await form.getByRole('button', { name: /^Pay/ }).press('Enter');
 }
