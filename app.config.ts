@@ -21,9 +21,15 @@ function getVariable(name: string): string | undefined {
 
 function checkReleaseVariables(): void {
   const profile = getVariable('EAS_BUILD_PROFILE') ?? '';
+  if (!RELEASE_PROFILES.includes(profile)) return;
   const missingNames = RELEASE_VARIABLES.filter((name) => !getVariable(name));
-  if (RELEASE_PROFILES.includes(profile) && missingNames.length > 0) {
+  if (missingNames.length > 0) {
     throw new Error(`EAS_BUILD_PROFILE=${profile} requires ${missingNames.join(', ')}`);
+  }
+  // Both platforms block cleartext requests in a release build.
+  const apiUrl = getVariable('EXPO_PUBLIC_API_URL');
+  if (!apiUrl?.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl} does not start with https://`);
   }
 }
 

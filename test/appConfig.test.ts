@@ -17,6 +17,17 @@ it('refuses a release build without a Maps key', () => {
   expect(() => createConfigWith(variables)).toThrow('requires GOOGLE_MAPS_IOS_API_KEY');
 });
 
+it('refuses a release build with a cleartext API address', () => {
+  const variables = {
+    EAS_BUILD_PROFILE: 'preview',
+    EXPO_PUBLIC_API_URL: 'http://api.example.org',
+    GOOGLE_MAPS_ANDROID_API_KEY: 'android-key',
+    GOOGLE_MAPS_IOS_API_KEY: 'ios-key',
+  };
+
+  expect(() => createConfigWith(variables)).toThrow('does not start with https://');
+});
+
 it('leaves out the Firebase plugins unless both files are set', () => {
   const { plugins } = createConfigWith({ GOOGLE_SERVICES_JSON: 'google-services.json' });
 

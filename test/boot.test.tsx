@@ -1,7 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { getLinkingURL } from 'expo-linking';
 import { getItemAsync } from 'expo-secure-store';
+import { Linking } from 'react-native';
 
 import { httpClient } from '@/shared/api/httpClient';
 
@@ -127,3 +128,13 @@ it.each(['floodlit://games/timeslot-id', 'https://floodlit.example/games/timeslo
     );
   },
 );
+
+it('discards the state of a screen when a link opens it with other params', async () => {
+  bootApp({}, { launchUrl: 'floodlit://reset-password?email=first@example.com' });
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'draft@example.com');
+
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+  await act(async () => handleUrl({ url: 'floodlit://reset-password?email=second@example.com' }));
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('second@example.com');
+});

@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 
 import type { RootRoutes } from '@/shared/navigation';
 import { colors } from '@/shared/theme';
@@ -23,6 +23,20 @@ const THEME = {
   colors: { ...DarkTheme.colors, primary: colors.lime, background: colors.screen },
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, which competes with maps and dragging.
+  fullScreenGestureEnabled: false,
+};
+
+/**
+ * A link or a notification for another game replaces the params of an open screen of the same name.
+ * The key discards that screen's state, such as a chat draft or the previous game's data.
+ */
+function renderKeyedScreen(screen: { route: { params?: object }; children: ReactElement }) {
+  return <Fragment key={JSON.stringify(screen.route.params)}>{screen.children}</Fragment>;
+}
+
 export function RootNavigator() {
   const access = getAccess(useSession());
   const navigationRef = useNavigationContainerRef<RootRoutes>();
@@ -38,7 +52,7 @@ export function RootNavigator() {
       onReady={() => setIsReady(true)}
     >
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {access === 'signedIn' && <Stack.Screen name="Tabs" component={TabNavigator} />}
           {STACK_SCREENS.filter((screen) => screen.access === access).map(
             ({ name, component, isModal }) => (
@@ -46,6 +60,7 @@ export function RootNavigator() {
                 key={name}
                 name={name}
                 component={component}
+                layout={renderKeyedScreen}
                 // A native modal would cover sheets and flash messages on iOS.
                 options={{ animation: isModal ? 'slide_from_bottom' : 'default' }}
               />

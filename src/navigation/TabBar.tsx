@@ -77,7 +77,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       role="tablist"
       className="flex-row items-center border-t border-card bg-tabBar pt-1"
-      style={{ paddingBottom: Math.max(insets.bottom - 8, 6) }}
+      style={{ paddingBottom: Math.max(insets.bottom, 6) }}
     >
       {tabButtons.slice(0, 2)}
       <Pressable

@@ -6,6 +6,7 @@ const buildConfigSchema = z.object({
   googleWebClientId: z.string().optional(),
   googleIosClientId: z.string().optional(),
   isCrashlyticsEnabled: z.boolean().default(false),
+  hasIosGoogleMapsKey: z.boolean().default(false),
 });
 
 export type BuildConfig = z.infer<typeof buildConfigSchema>;

@@ -43,8 +43,9 @@ export const imagePicker: ImagePickerAdapter = {
 
     // One at a time: each decoded photo takes tens of megabytes.
     const images: PickedImage[] = [];
-    for (const asset of result.assets.slice(0, selectionLimit))
+    for (const asset of result.assets.slice(0, selectionLimit)) {
       images.push(await resizeToJpeg(asset));
+    }
     return { status: 'picked', images };
   },
 };

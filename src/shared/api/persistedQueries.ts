@@ -1,9 +1,15 @@
-import { isFulfilled, type Middleware } from '@reduxjs/toolkit';
-import { QueryStatus, type QueryCacheKey } from '@reduxjs/toolkit/query';
+import {
+  isFulfilled,
+  type Middleware,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query';
 
 import { baseApi } from './baseApi';
 
 type ApiState = ReturnType<typeof baseApi.reducer>;
+type ApiDispatch = ThunkDispatch<{ api: ApiState }, unknown, UnknownAction>;
 type Queries = ApiState['queries'];
 
 const RETENTION_SECONDS = 7 * 24 * 60 * 60;
@@ -60,21 +66,18 @@ export function pickPersistedQueries(queries: Queries): Queries {
 }
 
 /** Frees results past their endpoint's count that no screen uses. RTK Query evicts only by age. */
-export const cacheEvictionMiddleware: Middleware<object, { api: ApiState }> =
+export const cacheEvictionMiddleware: Middleware<object, { api: ApiState }, ApiDispatch> =
   ({ dispatch, getState }) =>
   (next) =>
   (action) => {
     const result = next(action);
     if (!isFulfilled(action)) return result;
-    const { queries, subscriptions } = getState().api;
-    for (const { cacheKey, query } of partitionEntries(queries).excessEntries) {
-      const isInUse =
-        query.status === QueryStatus.pending ||
-        Object.keys(subscriptions[cacheKey] ?? {}).length > 0;
-      if (!isInUse)
-        dispatch(
-          baseApi.internalActions.removeQueryResult({ queryCacheKey: cacheKey as QueryCacheKey }),
-        );
+    for (const { query } of partitionEntries(getState().api.queries).excessEntries) {
+      // Removal would abort the request.
+      if (query.status === QueryStatus.pending) continue;
+      // The type of `baseApi` has none of the endpoints that are injected into it.
+      const [endpointName, args] = [query.endpointName as never, query.originalArgs as never];
+      dispatch(baseApi.util.removeQueryData(endpointName, args, { onlyIfUnused: true }));
     }
     return result;
   };

@@ -1,6 +1,6 @@
-import { en } from './locales/en';
-import { es } from './locales/es';
-import { pt } from './locales/pt';
+import * as en from './locales/en';
+import * as es from './locales/es';
+import * as pt from './locales/pt';
 
 export const resources = { en, es, pt };
 

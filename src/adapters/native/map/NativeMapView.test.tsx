@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 import { Text } from 'react-native';
+import MapView from 'react-native-maps';
 
 import { NativeMapView } from './NativeMapView';
 import { NativeMarker } from './NativeMarker';
@@ -9,19 +11,26 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: View, Marker: View };
 });
 
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
+
 const REGION = { lat: 51.5, lng: -0.1, latSpan: 0.05, lngSpan: 0.08 };
 const MARKER_PROPS = { lat: 51.5, lng: -0.1, width: 44, height: 44, accessibilityLabel: 'Pin' };
 
 function renderMap() {
   const onRegionChange = jest.fn();
+  const mapRef = createRef();
   render(
     <NativeMapView
+      ref={mapRef}
       accessibilityLabel="Map"
       initialRegion={REGION}
       onRegionChange={onRegionChange}
     />,
   );
-  return { onRegionChange, map: screen.getByLabelText('Map') };
+  return { mapRef, onRegionChange, map: screen.getByLabelText('Map') };
 }
 
 it('reports the initial region once the map is ready', () => {
@@ -43,6 +52,20 @@ it('reports a positive span across the antimeridian', () => {
   });
 
   expect(onRegionChange).toHaveBeenCalledWith({ lat: -17, lng: 180, latSpan: 4, lngSpan: 4 });
+});
+
+it('moves with a duration of 0 under reduced motion, the only one that iOS does not animate', () => {
+  const { mapRef } = renderMap();
+  const animateToRegion = jest.fn();
+  Object.assign(screen.UNSAFE_getByType(MapView).instance, { animateToRegion });
+
+  mapRef.current.animateToRegion(REGION);
+
+  expect(animateToRegion).toHaveBeenCalledWith(expect.anything(), 0);
+});
+
+it('does not cover the pins while the tiles load', () => {
+  expect(renderMap().map).not.toHaveProp('loadingEnabled');
 });
 
 it('never tracks an image marker', () => {

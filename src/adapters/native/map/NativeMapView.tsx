@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { PROVIDER_DEFAULT, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
@@ -7,14 +6,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '@/shared/theme';
 
 import type { MapRegion, MapViewProps } from '../../map';
+import { getBuildConfig } from '../buildConfig';
 import { darkMapStyle } from './darkMapStyle';
 
 const ANIMATION_DURATION_MS = 400;
 
 /** An iOS build made without a Maps key does not contain the Google provider. */
 function getProvider() {
-  const hasGoogleMaps =
-    Platform.OS === 'android' || Constants.expoConfig?.extra?.hasIosGoogleMapsKey === true;
+  const hasGoogleMaps = Platform.OS === 'android' || getBuildConfig().hasIosGoogleMapsKey;
   return hasGoogleMaps ? PROVIDER_GOOGLE : PROVIDER_DEFAULT;
 }
 
@@ -49,7 +48,7 @@ export function NativeMapView({
     animateToRegion: (region) =>
       mapRef.current?.animateToRegion(
         convertToNativeRegion(region),
-        isMotionReduced ? 1 : ANIMATION_DURATION_MS,
+        isMotionReduced ? 0 : ANIMATION_DURATION_MS,
       ),
   }));
 
@@ -70,9 +69,8 @@ export function NativeMapView({
       initialRegion={convertToNativeRegion(initialRegion)}
       customMapStyle={darkMapStyle}
       userInterfaceStyle="dark"
-      loadingEnabled
+      // No loadingEnabled: on Android its cover waits for the tiles, and so hides the pins offline.
       loadingBackgroundColor={colors.screen}
-      loadingIndicatorColor={colors.lime}
       // Android throws when padding is set before the map exists.
       mapPadding={isReady ? mapPadding : undefined}
       liteMode={!isInteractive}

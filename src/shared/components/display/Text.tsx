@@ -1,4 +1,8 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import {
   colors,
@@ -36,16 +40,24 @@ export function Text({
   color = 'primary',
   weight,
   isTabular = false,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: TextProps) {
-  const { weight: variantWeight, ...metrics } = typeScale[variant];
+  const { fontScale } = useWindowDimensions();
+  const { fontSize, lineHeight, letterSpacing, weight: variantWeight } = typeScale[variant];
+  const maxScale = maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant];
+  const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      // Android's own scaling applies maxFontSizeMultiplier to fontSize but not to lineHeight.
+      allowFontScaling={false}
       style={[
-        metrics,
         {
+          fontSize: fontSize * scale,
+          lineHeight: lineHeight * scale,
+          letterSpacing,
           color: colors[color],
           fontFamily: fontFamilies[weight ?? variantWeight],
         },

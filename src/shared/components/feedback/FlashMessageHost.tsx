@@ -19,7 +19,7 @@ function MessageCard({ message }: MessageComponentProps) {
       style={{ marginTop: top + 8 }}
     >
       <MessageIcon type={message.type} />
-      <Text role="alert" aria-live="assertive" variant="small" weight="medium" className="flex-1">
+      <Text role="alert" variant="small" weight="medium" className="flex-1">
         {message.message}
       </Text>
     </View>

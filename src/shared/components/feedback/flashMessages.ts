@@ -1,17 +1,24 @@
-import { showMessage } from 'react-native-flash-message';
+import { AccessibilityInfo } from 'react-native';
+import { showMessage, type MessageOptions } from 'react-native-flash-message';
 
 import { translateError } from '@/shared/i18n';
 
+function flashMessage(options: MessageOptions): void {
+  showMessage(options);
+  // iOS has no live regions, so VoiceOver would not read the message.
+  AccessibilityInfo.announceForAccessibility(options.message);
+}
+
 export function showSuccess(message: string): void {
-  showMessage({ message, type: 'success' });
+  flashMessage({ message, type: 'success' });
 }
 
 export function showInfo(message: string): void {
-  showMessage({ message, type: 'info' });
+  flashMessage({ message, type: 'info' });
 }
 
 export function showErrorMessage(message: string): void {
-  showMessage({ message, type: 'danger', duration: 5000 });
+  flashMessage({ message, type: 'danger', duration: 5000 });
 }
 
 /** Flash the translation of the API error `error`. */

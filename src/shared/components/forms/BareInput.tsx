@@ -1,8 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, type ComponentType, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, fontFamilies, typeScale } from '@/shared/theme';
+import { colors, fontFamilies, getTint, typeScale } from '@/shared/theme';
 
 import { IsInsideSheetContext } from '../sheets/SheetContext';
 
@@ -20,6 +20,9 @@ const INPUT_STYLE = {
   outlineWidth: 0,
 } as const;
 
+// iOS lightens the highlight by itself. Android paints it as given, behind white text.
+const SELECTION_COLOR = Platform.OS === 'android' ? getTint('lime', 0.35) : colors.lime;
+
 /** A themed text input with no box. It fills a row. */
 export function BareInput({ style, ...inputProps }: BareInputProps) {
   const Input = (
@@ -29,7 +32,9 @@ export function BareInput({ style, ...inputProps }: BareInputProps) {
     <Input
       keyboardAppearance="dark"
       placeholderTextColor={colors.secondary}
-      selectionColor={colors.lime}
+      cursorColor={colors.lime}
+      selectionColor={SELECTION_COLOR}
+      selectionHandleColor={colors.lime}
       maxFontSizeMultiplier={1.7}
       style={[INPUT_STYLE, style]}
       {...inputProps}

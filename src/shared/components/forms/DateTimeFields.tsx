@@ -10,7 +10,9 @@ import type { FieldProps } from './Field';
 import { SelectField } from './SelectField';
 
 // A time of day is picked on a date without a daylight-saving change, so that every time exists.
-const TIME_REFERENCE_DATE = '2001-01-01';
+// The date is in the future, because Hermes applies a zone's current offset to past dates and the
+// system's picker applies the historical one.
+const TIME_REFERENCE_DATE = `${new Date().getFullYear() + 1}-01-01`;
 
 type ValueFieldProps = FieldProps & {
   value: string | null;

@@ -35,15 +35,12 @@ export function Stepper({
           isDisabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Text
-          weight="semibold"
-          isTabular
-          aria-live="polite"
-          className="-mx-3 flex-1 text-center"
-          style={{ pointerEvents: 'none' }}
-        >
-          {formatValue(value)}
-        </Text>
+        {/* The value overlaps both buttons, and Android ignores pointerEvents on a Text. */}
+        <View className="-mx-3 flex-1" style={{ pointerEvents: 'none' }}>
+          <Text weight="semibold" isTabular aria-live="polite" className="text-center">
+            {formatValue(value)}
+          </Text>
+        </View>
         <IconButton
           variant="plain"
           icon="add"

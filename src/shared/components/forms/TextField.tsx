@@ -7,7 +7,11 @@ import { Icon, type IconName } from '../display/Icon';
 import { BareInput, type BareInputProps } from './BareInput';
 import { Field, type FieldProps } from './Field';
 
-const MULTILINE_STYLE = { minHeight: 96, textAlignVertical: 'top' } as const;
+const MULTILINE_PROPS = {
+  style: { minHeight: 96, textAlignVertical: 'top' },
+  // iOS scrolls a multiline input above the keyboard only if the input itself does not scroll.
+  scrollEnabled: false,
+} as const;
 
 export type TextFieldProps = FieldProps & BareInputProps & { icon?: IconName };
 
@@ -38,7 +42,6 @@ export function TextField({
         <BareInput
           aria-label={label}
           secureTextEntry={secureTextEntry && !isRevealed}
-          style={inputProps.multiline && MULTILINE_STYLE}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -47,6 +50,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          {...(inputProps.multiline && MULTILINE_PROPS)}
           {...inputProps}
         />
         {secureTextEntry && (

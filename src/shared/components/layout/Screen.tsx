@@ -35,7 +35,7 @@ export function Screen({
 }: ScreenProps) {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, hero ? top : 0);
   const scrollOffset = useSharedValue(0);
   const headerBackgroundStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), HEADER_FADE_RANGE, [0, 1], 'clamp'),

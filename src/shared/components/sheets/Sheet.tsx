@@ -6,13 +6,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii } from '@/shared/theme';
 
 import { Text } from '../display/Text';
 import { IsInsideSheetContext } from './SheetContext';
+import { useCloseOnNavigation } from './useCloseOnNavigation';
 
 const BACKGROUND_STYLE = {
   backgroundColor: colors.card,
@@ -38,7 +39,7 @@ function SheetBackdrop(backdropProps: BottomSheetBackdropProps) {
 
 export type SheetProps = {
   isOpen: boolean;
-  /** Called when the user dismisses the sheet, not when `isOpen` becomes false. */
+  /** Called when the user dismisses the sheet or leaves its screen, not when `isOpen` becomes false. */
   onClose: () => void;
   title?: string;
   /** Shown at the right of the title. */
@@ -57,18 +58,16 @@ export function Sheet({ isOpen, onClose, title, trailing, height, children }: Sh
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    if (isOpen) {
+      // The sheet rises above the keyboard only for an input of its own.
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useCloseOnNavigation(isOpen, onClose);
 
   function handleDismiss() {
     if (!isPresentedRef.current) return;

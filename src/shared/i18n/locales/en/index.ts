@@ -1,41 +1,19 @@
-import auth from './auth.json';
-import challenge from './challenge.json';
-import chat from './chat.json';
-import checkout from './checkout.json';
-import common from './common.json';
-import games from './games.json';
-import imports from './imports.json';
-import manager from './manager.json';
-import map from './map.json';
-import moderation from './moderation.json';
-import navigation from './navigation.json';
-import notifications from './notifications.json';
-import organize from './organize.json';
-import payouts from './payouts.json';
-import players from './players.json';
-import profile from './profile.json';
-import safety from './safety.json';
-import timeslot from './timeslot.json';
-import venues from './venues.json';
-
-export const en = {
-  auth,
-  challenge,
-  chat,
-  checkout,
-  common,
-  games,
-  imports,
-  manager,
-  map,
-  moderation,
-  navigation,
-  notifications,
-  organize,
-  payouts,
-  players,
-  profile,
-  safety,
-  timeslot,
-  venues,
-};
+export { default as auth } from './auth.json';
+export { default as challenge } from './challenge.json';
+export { default as chat } from './chat.json';
+export { default as checkout } from './checkout.json';
+export { default as common } from './common.json';
+export { default as games } from './games.json';
+export { default as imports } from './imports.json';
+export { default as manager } from './manager.json';
+export { default as map } from './map.json';
+export { default as moderation } from './moderation.json';
+export { default as navigation } from './navigation.json';
+export { default as notifications } from './notifications.json';
+export { default as organize } from './organize.json';
+export { default as payouts } from './payouts.json';
+export { default as players } from './players.json';
+export { default as profile } from './profile.json';
+export { default as safety } from './safety.json';
+export { default as timeslot } from './timeslot.json';
+export { default as venues } from './venues.json';
