@@ -7,7 +7,7 @@ import {
   type MigrationManifest,
 } from 'redux-persist';
 
-import { baseApi, pickPersistedQueries, tokenRejected } from '@/shared/api';
+import { baseApi, pickPersistedQueries, retainingApiReducer, tokenRejected } from '@/shared/api';
 
 import { sessionSlice, signedOut } from './sessionSlice';
 
@@ -30,7 +30,7 @@ const persistedApiReducer = persistReducer(
     transforms: [createTransform(pickPersistedQueries, null, { whitelist: ['queries'] })],
     migrate: async (state) => (state?._persist.version === QUERY_CACHE_VERSION ? state : undefined),
   },
-  baseApi.reducer,
+  retainingApiReducer,
 ) as unknown as typeof baseApi.reducer;
 
 export const rootReducer = combineSlices(sessionSlice, {

@@ -1,7 +1,12 @@
 export { hasErrorCode, isApiError, isOutcomeUnknown, type ApiError } from './apiError';
-export { tokenRejected, type ApiRequest } from './axiosBaseQuery';
+export { tokenRejected } from './axiosBaseQuery';
 export { baseApi, type TagType } from './baseApi';
 export { createPagedQuery, type PagedQueryResult } from './createPagedQuery';
 export { API_URL } from './httpClient';
-export { cacheEvictionMiddleware, persistEndpoint, pickPersistedQueries } from './persistedQueries';
+export {
+  cacheEvictionMiddleware,
+  persistEndpoint,
+  pickPersistedQueries,
+  retainingApiReducer,
+} from './persistedQueries';
 export { useRefetchOnScreenFocus } from './useRefetchOnScreenFocus';

@@ -1,3 +1,4 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
 import { createTestStore, stubEndpoint } from '@test';
 
 import { api } from './generated';
@@ -8,6 +9,10 @@ import {
 } from './persistedQueries';
 
 persistEndpoint(api.endpoints.getTimeslot, 2);
+api.enhanceEndpoints({ endpoints: { getTimeslot: { providesTags: ['Timeslot'] } } });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 function buildQuery(overrides) {
   return {
@@ -52,7 +57,6 @@ it.each(['pending', 'rejected'])(
 );
 
 it('evicts the oldest result that no screen uses', async () => {
-  jest.useFakeTimers();
   stubEndpoint('getTimeslot', {});
   const store = createTestStore();
 
@@ -71,5 +75,56 @@ it('evicts the oldest result that no screen uses', async () => {
     { timeslotId: 'recent' },
     { timeslotId: 'newest' },
   ]);
-  jest.useRealTimers();
+});
+
+describe('a result that no screen uses', () => {
+  const ARGS = { timeslotId: 'timeslot-id' };
+
+  async function cacheUnusedResult() {
+    stubEndpoint('getTimeslot', { title: 'Sunday 5s' });
+    const store = createTestStore();
+    const subscription = store.dispatch(api.endpoints.getTimeslot.initiate(ARGS));
+    await subscription;
+    subscription.unsubscribe();
+    return store;
+  }
+
+  function getCachedTitle(store) {
+    return api.endpoints.getTimeslot.select(ARGS)(store.getState()).data?.title;
+  }
+
+  function dispatchListenerAction(store, name) {
+    setupListeners(store.dispatch, (dispatch, actions) => dispatch(actions[name]()));
+  }
+
+  it.each([
+    ['a return to the foreground', (store) => dispatchListenerAction(store, 'onFocus')],
+    ['a reconnect', (store) => dispatchListenerAction(store, 'onOnline')],
+    ['an invalidation', (store) => store.dispatch(api.util.invalidateTags(['Timeslot']))],
+    ['an hour', () => jest.advanceTimersByTimeAsync(3_600_000)],
+  ])('is kept after %s', async (_name, triggerRemoval) => {
+    const store = await cacheUnusedResult();
+
+    await triggerRemoval(store);
+
+    expect(getCachedTitle(store)).toBe('Sunday 5s');
+  });
+
+  it('is fetched again by the next screen that uses it', async () => {
+    const store = await cacheUnusedResult();
+    store.dispatch(api.util.invalidateTags(['Timeslot']));
+    stubEndpoint('getTimeslot', { title: 'Sunday 7s' });
+
+    await store.dispatch(api.endpoints.getTimeslot.initiate(ARGS));
+
+    expect(getCachedTitle(store)).toBe('Sunday 7s');
+  });
+
+  it('is removed by a reset', async () => {
+    const store = await cacheUnusedResult();
+
+    store.dispatch(api.util.resetApiState());
+
+    expect(getCachedTitle(store)).toBeUndefined();
+  });
 });

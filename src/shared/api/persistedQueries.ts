@@ -12,7 +12,6 @@ type ApiState = ReturnType<typeof baseApi.reducer>;
 type ApiDispatch = ThunkDispatch<{ api: ApiState }, unknown, UnknownAction>;
 type Queries = ApiState['queries'];
 
-const RETENTION_SECONDS = 7 * 24 * 60 * 60;
 /** Android reads at most 2 MB from one AsyncStorage row; escaping and UTF-8 add to this count. */
 export const MAX_PERSISTED_CHARACTERS = 600_000;
 
@@ -21,7 +20,6 @@ const maxEntryCounts = new Map<string, number>();
 /** Keeps the endpoint's newest `maxEntryCount` results for offline use, across restarts. */
 export function persistEndpoint({ name }: { name: string }, maxEntryCount: number): void {
   maxEntryCounts.set(name, maxEntryCount);
-  baseApi.enhanceEndpoints({ endpoints: { [name]: { keepUnusedDataFor: RETENTION_SECONDS } } });
 }
 
 /** Splits the persisted endpoints' results, newest first, at each endpoint's entry count. */
@@ -47,6 +45,11 @@ function partitionEntries(queries: Queries) {
   return { retainedEntries, excessEntries };
 }
 
+/** A query that is restored as pending would never be fetched again. */
+function markAsFulfilled(query: Queries[string]): Queries[string] {
+  return { ...query, status: QueryStatus.fulfilled, error: undefined } as Queries[string];
+}
+
 /** Returns the newest results that fit each endpoint's count and the total size limit. */
 export function pickPersistedQueries(queries: Queries): Queries {
   let remainingCharacters = MAX_PERSISTED_CHARACTERS;
@@ -55,17 +58,28 @@ export function pickPersistedQueries(queries: Queries): Queries {
     const characterCount = cacheKey.length + JSON.stringify(query).length;
     if (characterCount > remainingCharacters) continue;
     remainingCharacters -= characterCount;
-    // A query that is restored as pending would never be fetched again.
-    persistedQueries[cacheKey] = {
-      ...query,
-      status: QueryStatus.fulfilled,
-      error: undefined,
-    } as Queries[string];
+    persistedQueries[cacheKey] = markAsFulfilled(query);
   }
   return persistedQueries;
 }
 
-/** Frees results past their endpoint's count that no screen uses. RTK Query evicts only by age. */
+/**
+ * The API's reducer, except that results within their endpoint's count leave only on a reset. RTK
+ * Query removes a result that no screen uses on focus, on reconnect, on invalidation and by age.
+ */
+export const retainingApiReducer: typeof baseApi.reducer = (state, action) => {
+  const nextState = baseApi.reducer(state, action);
+  if (!state || state.queries === nextState.queries || baseApi.util.resetApiState.match(action)) {
+    return nextState;
+  }
+  const removedEntries = partitionEntries(state.queries)
+    .retainedEntries.filter(({ cacheKey }) => !(cacheKey in nextState.queries))
+    .map(({ cacheKey, query }) => [cacheKey, markAsFulfilled(query)]);
+  if (removedEntries.length === 0) return nextState;
+  return { ...nextState, queries: { ...nextState.queries, ...Object.fromEntries(removedEntries) } };
+};
+
+/** Frees the results past their endpoint's count that no screen uses. */
 export const cacheEvictionMiddleware: Middleware<object, { api: ApiState }, ApiDispatch> =
   ({ dispatch, getState }) =>
   (next) =>
