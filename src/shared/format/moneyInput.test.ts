@@ -1,4 +1,8 @@
+import { setLanguage } from '@/shared/i18n';
+
 import { formatMoneyInput, parseMoneyInput } from './moneyInput';
+
+afterEach(() => setLanguage('en'));
 
 it.each([
   ['6,50', 2, 650],
@@ -33,7 +37,23 @@ it.each([
   expect(parseMoneyInput(text, decimals)).toBeNull();
 });
 
-it.each([0, 2, 3])('reads back every amount that it formats with %i decimals', (decimals) => {
+it.each([
+  ['en', '1234.50'],
+  ['pt', '1234,50'],
+])('formats an amount in %s as %s', (language, expectedText) => {
+  setLanguage(language);
+
+  expect(formatMoneyInput(123450, 2)).toBe(expectedText);
+});
+
+it.each([
+  ['en', 0],
+  ['en', 2],
+  ['en', 3],
+  ['pt', 2],
+  ['pt', 3],
+])('reads back every amount that it formats in %s with %i decimals', (language, decimals) => {
+  setLanguage(language);
   const amounts = Array.from({ length: 2000 }, (_, index) => index * 499_979);
 
   const parsedAmounts = amounts.map((amount) =>

@@ -1,3 +1,7 @@
+import { getLanguage } from '@/shared/i18n';
+
+import { getFormatLocale } from './locale';
+
 const NON_AMOUNT_PATTERN = /^[^\d.,-]+|[^\d.,]+$|[\s'’]/g;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 const DECIMAL_PATTERN = /^(.*)([.,])(\d*)$/;
@@ -26,7 +30,12 @@ export function parseMoneyInput(text: string, decimals: number): number | null {
   return wholeUnits * 10 ** decimals + (isGrouping ? 0 : Number(fraction.padEnd(decimals, '0')));
 }
 
-/** Return the text that `parseMoneyInput` reads as `amountMinor`. */
+/** Return the text that `parseMoneyInput` reads as `amountMinor`, with the locale's separator. */
 export function formatMoneyInput(amountMinor: number, decimals: number): string {
-  return amountMinor === 0 ? '' : (amountMinor / 10 ** decimals).toFixed(decimals);
+  if (amountMinor === 0) return '';
+  return new Intl.NumberFormat(getFormatLocale(getLanguage()).tag, {
+    useGrouping: false,
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  }).format(amountMinor / 10 ** decimals);
 }

@@ -37,3 +37,9 @@ it('translates field errors by field name', () => {
     lat: 'Check this field.',
   });
 });
+
+it('reports a minimum length of 1 as a missing value', () => {
+  expect(translateError({ code: 'string_too_short', params: { min_length: 1 } })).toBe(
+    i18n.t('errors.missing'),
+  );
+});

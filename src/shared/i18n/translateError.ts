@@ -15,6 +15,10 @@ const fieldErrorsSchema = z.object({
 function translateCode(error: unknown, defaultValue: string): string {
   const { data } = codedErrorSchema.safeParse(error);
   if (!data) return defaultValue;
+  // The server reports an empty required text as one below its minimum length.
+  if (data.code === 'string_too_short' && data.params?.min_length === 1) {
+    return i18n.t('errors.missing');
+  }
   const count = data.params?.count;
   return i18n.t(`errors.${data.code}`, {
     ns: namespaces,
