@@ -7,7 +7,7 @@ import { execa } from 'execa';
 
 import { LOOPBACK_HOST, ROOT_DIRECTORY, SERVER_DIRECTORY } from './environment';
 
-export type Environment = Record<string, string>;
+type Environment = Record<string, string>;
 
 export const EXPO_ENVIRONMENT: Environment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 

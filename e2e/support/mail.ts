@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { sendRequest } from './apiClient';
 
-export type Mail = { subject: string; body: string };
+type Mail = { subject: string; body: string };
 
 /** Wait until `minimumCount` messages have reached `to`, and return the newest. */
 export async function readLatestMail(to: string, minimumCount = 1): Promise<Mail> {

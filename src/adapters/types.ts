@@ -5,7 +5,7 @@ import type { MapAdapter } from './map';
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 export type Unsubscribe = () => void;
 
-export interface PermissionAdapter {
+interface PermissionAdapter {
   getPermissionStatus(): Promise<PermissionStatus>;
   /** Shows the system prompt if the system still allows one. */
   requestPermission(): Promise<PermissionStatus>;

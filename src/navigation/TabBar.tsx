@@ -28,12 +28,16 @@ function TabButton({
   onPress: () => void;
 }) {
   const { t } = useTranslation('navigation');
+  const label = t(`tabs.${name}`);
   const color = isSelected ? 'lime' : 'secondary';
   return (
     <Pressable
       role="tab"
-      aria-label={t(`tabs.${name}`)}
+      aria-label={label}
       aria-selected={isSelected}
+      // The label keeps its size. With large text, iOS enlarges it on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       className="h-14 flex-1 items-center justify-center gap-0.5 active:opacity-70"
     >
@@ -50,7 +54,7 @@ function TabButton({
         allowFontScaling={false}
         style={{ fontSize: 11 }}
       >
-        {t(`tabs.${name}`)}
+        {label}
       </Text>
     </Pressable>
   );

@@ -72,8 +72,7 @@ export function useSocket(isEnabled = true): Socket | null {
   return connectedSocket;
 }
 
-export type SocketAnswer<Data> =
-  { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
+type SocketAnswer<Data> = { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
 
 /** Emits an event and returns its acknowledgement. With none, the error's status is 0. */
 export function emitRequest<Data>(

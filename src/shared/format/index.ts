@@ -12,4 +12,4 @@ export {
 export { joinDetails } from './joinDetails';
 export { formatMoneyInput, parseMoneyInput } from './moneyInput';
 export type { CurrencyFields } from './numberFormatters';
-export { getFormatters, useFormatters, type Formatters } from './useFormatters';
+export { useFormatters } from './useFormatters';

@@ -6,13 +6,13 @@ import { createDateFormatters } from './dateFormatters';
 import { getFormatLocale } from './locale';
 import { createNumberFormatters } from './numberFormatters';
 
-export type Formatters = ReturnType<typeof createDateFormatters> &
+type Formatters = ReturnType<typeof createDateFormatters> &
   ReturnType<typeof createNumberFormatters>;
 
 // Constructing an Intl formatter is slow on Hermes, and every list row needs several.
 const formattersByLanguage = new Map<Language, Formatters>();
 
-export function getFormatters(language: Language): Formatters {
+function getFormatters(language: Language): Formatters {
   const cachedFormatters = formattersByLanguage.get(language);
   if (cachedFormatters) return cachedFormatters;
   const locale = getFormatLocale(language);

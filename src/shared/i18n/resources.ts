@@ -5,7 +5,7 @@ import * as pt from './locales/pt';
 export const resources = { en, es, pt };
 
 export type Language = keyof typeof resources;
-export type Namespace = keyof typeof en;
+type Namespace = keyof typeof en;
 
 export const languages = Object.keys(resources) as Language[];
 export const namespaces = Object.keys(en) as Namespace[];

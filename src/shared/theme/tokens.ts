@@ -85,6 +85,18 @@ export const typeScale = {
 
 export type TextVariant = keyof typeof typeScale;
 
+/** The limits of the system text size. Large text follows it less than small text, as on iOS. */
+export const maxFontScales: Record<TextVariant, number> = {
+  score: 1,
+  hero: 1.1,
+  display: 1.2,
+  title: 1.3,
+  heading: 1.5,
+  body: 1.7,
+  small: 1.7,
+  caption: 1.7,
+};
+
 export const radii = { badge: 8, control: 12, card: 20, sheet: 28 } as const;
 
 export const sizes = { gutter: 16, touch: 44, control: 48, goal: 64 } as const;

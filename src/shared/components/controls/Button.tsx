@@ -16,6 +16,9 @@ const VARIANTS = {
 
 const DISABLED_APPEARANCE = { backgroundColor: colors.control, color: 'secondary' } as const;
 
+// Past this, two buttons no longer fit side by side in a footer.
+const MAX_FONT_SCALE = 1.35;
+
 export type ButtonProps = {
   label: string;
   /** While a returned promise is pending, the button shows a spinner and ignores presses. */
@@ -75,6 +78,7 @@ export function Button({
         variant={isSmall ? 'small' : 'body'}
         weight="semibold"
         color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="shrink text-center"
       >
         {label}

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../display/Text';
 
@@ -13,8 +13,10 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  // With large text, one line would be too narrow for whole words.
+  const wrapClass = useWindowDimensions().fontScale > 1 ? 'flex-wrap' : 'flex-nowrap';
   return (
-    <View role="tablist" className="flex-row rounded-control bg-card px-1">
+    <View role="tablist" className={`flex-row rounded-control bg-card px-1 ${wrapClass}`}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

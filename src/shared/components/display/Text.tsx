@@ -7,31 +7,20 @@ import {
 import {
   colors,
   fontFamilies,
+  maxFontScales,
   typeScale,
   type ColorName,
   type FontWeight,
   type TextVariant,
 } from '@/shared/theme';
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   /** Overrides the variant's weight. */
   weight?: FontWeight;
   /** Fixed-width digits, for times, scores and money. */
   isTabular?: boolean;
-};
-
-// Large sizes follow the system text size less than small ones, as on iOS.
-const MAX_FONT_SCALES: Record<TextVariant, number> = {
-  score: 1,
-  hero: 1.1,
-  display: 1.2,
-  title: 1.3,
-  heading: 1.5,
-  body: 1.7,
-  small: 1.7,
-  caption: 1.7,
 };
 
 /** Text in Inter. Size, weight and color come from props; `className` is for layout. */
@@ -47,7 +36,7 @@ export function Text({
 }: TextProps) {
   const { fontScale } = useWindowDimensions();
   const { fontSize, lineHeight, letterSpacing, weight: variantWeight } = typeScale[variant];
-  const maxScale = maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant];
+  const maxScale = maxFontSizeMultiplier ?? maxFontScales[variant];
   const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
   return (
     <NativeText

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { getTint, type ColorName } from '@/shared/theme';
+import { getTint, maxFontScales, typeScale, type ColorName } from '@/shared/theme';
 
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -31,12 +31,14 @@ export function Notice({
   className = '',
 }: NoticeProps) {
   const { color } = TONES[tone];
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = typeScale.small.lineHeight * Math.min(fontScale, maxFontScales.small);
   return (
     <View
       className={`flex-row items-center gap-2 rounded-control px-3 py-2.5 ${className}`}
       style={{ backgroundColor: getTint(color) }}
     >
-      <View className="h-5 justify-center self-start">
+      <View className="justify-center self-start" style={{ height: lineHeight }}>
         <Icon name={icon} size={18} color={color} />
       </View>
       <Text

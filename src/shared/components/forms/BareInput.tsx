@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, type ComponentType, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, fontFamilies, getTint, typeScale } from '@/shared/theme';
+import { colors, fontFamilies, getTint, maxFontScales, typeScale } from '@/shared/theme';
 
 import { IsInsideSheetContext } from '../sheets/SheetContext';
 
@@ -10,9 +10,9 @@ export type BareInputProps = Omit<TextInputProps, 'className'> & { ref?: Ref<Tex
 
 const INPUT_STYLE = {
   flex: 1,
+  alignSelf: 'stretch',
   minWidth: 0,
   paddingHorizontal: 0,
-  paddingVertical: 12,
   color: colors.primary,
   fontFamily: fontFamilies.regular,
   fontSize: typeScale.body.fontSize,
@@ -35,8 +35,8 @@ export function BareInput({ style, ...inputProps }: BareInputProps) {
       cursorColor={colors.lime}
       selectionColor={SELECTION_COLOR}
       selectionHandleColor={colors.lime}
-      maxFontSizeMultiplier={1.7}
-      style={[INPUT_STYLE, style]}
+      maxFontSizeMultiplier={maxFontScales.body}
+      style={[INPUT_STYLE, { paddingVertical: inputProps.multiline ? 12 : 0 }, style]}
       {...inputProps}
     />
   );

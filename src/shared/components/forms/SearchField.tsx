@@ -15,9 +15,10 @@ type SearchFieldProps = BareInputProps & {
 
 export function SearchField({ className = '', ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
+  const hasText = inputProps.value !== '';
   return (
     <View
-      className={`min-h-control flex-row items-center gap-2.5 rounded-2xl border border-border bg-card pl-3.5 ${className}`}
+      className={`min-h-control flex-row items-center gap-2.5 rounded-2xl border border-border bg-card pl-3.5 ${hasText ? 'pr-0' : 'pr-3.5'} ${className}`}
     >
       <Icon name="search-outline" size={19} color="secondary" />
       <BareInput
@@ -29,7 +30,7 @@ export function SearchField({ className = '', ...inputProps }: SearchFieldProps)
         maxLength={80}
         {...inputProps}
       />
-      {inputProps.value !== '' && (
+      {hasText && (
         <IconButton
           variant="plain"
           color="secondary"

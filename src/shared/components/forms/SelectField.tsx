@@ -34,7 +34,7 @@ export function SelectField({
         {icon && <Icon name={icon} size={18} color="secondary" />}
         <Text
           color={value && !isDisabled ? 'primary' : 'secondary'}
-          numberOfLines={1}
+          numberOfLines={2}
           className="flex-1"
         >
           {text}

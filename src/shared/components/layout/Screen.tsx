@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +22,7 @@ type ScreenProps = {
   /** False when `children` scroll by themselves; they then get no gutter. */
   isScrollable?: boolean;
   onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
 };
 
 /** The frame of every screen: background, safe areas, keyboard avoidance and scrolling. */
@@ -32,6 +33,7 @@ export function Screen({
   footer,
   isScrollable = true,
   onRefresh,
+  scrollRef,
 }: ScreenProps) {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -61,6 +63,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           onScroll={
