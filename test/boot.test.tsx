@@ -1,12 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { getLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { getItemAsync } from 'expo-secure-store';
 import { Linking } from 'react-native';
 
 import { httpClient } from '@/shared/api/httpClient';
 
 import createConfig from '../app.config';
+import { buildMe } from './builders/accounts';
 
 const mockGetCrashlytics = jest.fn();
 const mockRegisterRootComponent = jest.fn();
@@ -29,8 +30,11 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: {},
 }));
-jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: jest.fn(),
+  setItemAsync: async () => undefined,
+}));
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn(), getLinkingURL: jest.fn() }));
 jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: async () => ({ status: 'denied' }),
   requestForegroundPermissionsAsync: async () => ({ status: 'denied' }),
@@ -128,6 +132,28 @@ it.each(['floodlit://games/timeslot-id', 'https://floodlit.example/games/timeslo
     );
   },
 );
+
+it('clears the launch link once it is read', async () => {
+  bootApp({}, { storedSession: STORED_SESSION, launchUrl: 'floodlit://games/timeslot-id' });
+
+  await screen.findByRole('button', { name: 'Back' });
+
+  expect(clearInitialURL).toHaveBeenCalled();
+});
+
+it('opens a link that launched the app signed out after sign-in', async () => {
+  bootApp({}, { launchUrl: 'floodlit://games/timeslot-id' });
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'ana@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'password');
+  sendRequest.mockResolvedValueOnce({ status: 200, data: { token: 'token', user: buildMe() } });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await screen.findByRole('button', { name: 'Back' });
+
+  expect(sendRequest).toHaveBeenCalledWith(
+    expect.objectContaining({ url: '/api/v1/timeslots/timeslot-id' }),
+  );
+});
 
 it('discards the state of a screen when a link opens it with other params', async () => {
   bootApp({}, { launchUrl: 'floodlit://reset-password?email=first@example.com' });

@@ -3,7 +3,7 @@ import {
   type LinkingOptions,
   type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
-import { getLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useRef } from 'react';
 
 import type { RootRoutes } from '@/shared/navigation';
@@ -20,6 +20,13 @@ const CONFIG: LinkingOptions<RootRoutes>['config'] = {
     ...Object.fromEntries(STACK_SCREENS.map(({ name, path, parse }) => [name, { path, parse }])),
   },
 };
+
+/** Cleared once read, so that Restart after a crash does not open the failing screen again. */
+function consumeLaunchUrl(): string | null {
+  const url = getLinkingURL();
+  clearInitialURL();
+  return url;
+}
 
 /** Returns the deep-link options. A link that needs a signed-in user opens once there is one. */
 export function useLinking(
@@ -38,7 +45,7 @@ export function useLinking(
     prefixes: PREFIXES,
     config: CONFIG,
     // The default gives up after 150 ms, which loses the link on a slow cold start.
-    getInitialURL: getLinkingURL,
+    getInitialURL: consumeLaunchUrl,
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
       const targetRoute = state?.routes.at(-1);

@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { createPush } from './push';
 
@@ -80,4 +81,14 @@ it('delivers and clears the tap that launched the app', () => {
 
   expect(listener).toHaveBeenCalledWith(data);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it('shows a banner in the foreground, which on Android needs the sound', async () => {
+  createPush({});
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: Platform.OS === 'android',
+  });
 });

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { i18n } from '@/shared/i18n';
 
@@ -22,7 +23,8 @@ export function createPush({ eas }: BuildConfig): PushAdapter {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: Platform.OS === 'android',
       shouldSetBadge: false,
     }),
   });

@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
-import MapView from 'react-native-maps';
 
 import { NativeMapView } from './NativeMapView';
 import { NativeMarker } from './NativeMarker';
@@ -57,7 +56,10 @@ it('reports a positive span across the antimeridian', () => {
 it('moves with a duration of 0 under reduced motion, the only one that iOS does not animate', () => {
   const { mapRef } = renderMap();
   const animateToRegion = jest.fn();
-  Object.assign(screen.UNSAFE_getByType(MapView).instance, { animateToRegion });
+  Object.assign(
+    screen.UNSAFE_getByProps({ accessibilityLabel: 'Map', zoomEnabled: true }).instance,
+    { animateToRegion },
+  );
 
   mapRef.current.animateToRegion(REGION);
 

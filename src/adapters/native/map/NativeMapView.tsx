@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_DEFAULT, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -61,31 +61,33 @@ export function NativeMapView({
   const mapPadding = { top: bottomInset, right: 0, bottom: bottomInset, left: 0 };
 
   return (
-    <MapView
-      ref={mapRef}
-      style={StyleSheet.absoluteFill}
-      accessibilityLabel={accessibilityLabel}
-      provider={getProvider()}
-      initialRegion={convertToNativeRegion(initialRegion)}
-      customMapStyle={darkMapStyle}
-      userInterfaceStyle="dark"
-      // No loadingEnabled: on Android its cover waits for the tiles, and so hides the pins offline.
-      loadingBackgroundColor={colors.screen}
-      // Android throws when padding is set before the map exists.
-      mapPadding={isReady ? mapPadding : undefined}
-      liteMode={!isInteractive}
-      pointerEvents={isInteractive ? 'auto' : 'none'}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      showsIndoors={false}
-      onMapReady={handleMapReady}
-      onRegionChangeComplete={(region) => onRegionChange?.(convertFromNativeRegion(region))}
-    >
-      {children}
-    </MapView>
+    // Android's map ignores pointerEvents of its own.
+    <View style={StyleSheet.absoluteFill} pointerEvents={isInteractive ? 'auto' : 'none'}>
+      <MapView
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        accessibilityLabel={accessibilityLabel}
+        provider={getProvider()}
+        initialRegion={convertToNativeRegion(initialRegion)}
+        customMapStyle={darkMapStyle}
+        userInterfaceStyle="dark"
+        // No loadingEnabled: on Android its cover waits for the tiles, and so hides the pins offline.
+        loadingBackgroundColor={colors.screen}
+        // Android throws when padding is set before the map exists.
+        mapPadding={isReady ? mapPadding : undefined}
+        liteMode={!isInteractive}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        showsIndoors={false}
+        onMapReady={handleMapReady}
+        onRegionChangeComplete={(region) => onRegionChange?.(convertFromNativeRegion(region))}
+      >
+        {children}
+      </MapView>
+    </View>
   );
 }

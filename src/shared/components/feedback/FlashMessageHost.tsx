@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { Pressable } from 'react-native';
+import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../display/Icon';
@@ -14,7 +14,9 @@ function MessageIcon({ type }: Pick<MessageComponentProps['message'], 'type'>) {
 function MessageCard({ message }: MessageComponentProps) {
   const { top } = useSafeAreaInsets();
   return (
-    <View
+    // It covers the header's buttons, so a tap dismisses it.
+    <Pressable
+      onPress={() => hideMessage()}
       className="mx-gutter flex-row items-center gap-2.5 rounded-2xl border border-track bg-control px-4 py-3"
       style={{ marginTop: top + 8 }}
     >
@@ -22,7 +24,7 @@ function MessageCard({ message }: MessageComponentProps) {
       <Text role="alert" variant="small" weight="medium" className="flex-1">
         {message.message}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 
