@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { createAccount, createPlayer, expect, type Player, signIn, test } from './support';
+import {
+  createAccount,
+  createPlayer,
+  expect,
+  type Player,
+  pressButton,
+  signIn,
+  test,
+} from './support';
+import { tapNotification } from './support/push';
 import { createTimeslot } from './support/timeslots';
 
 async function submitSignInForm(page: Page, { email, password }: Player): Promise<void> {
@@ -46,4 +55,17 @@ test('an unknown link opens the map', async ({ page }) => {
   await signIn(page, await createPlayer(), '/no/such/screen');
 
   await expect(page.getByRole('tab', { name: 'Map' })).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a tapped notification closes the sheet that would cover its game', async ({ page }) => {
+  const player = await createPlayer();
+  const { id: timeslotId } = await createTimeslot(player, { title: 'Notified game' });
+  await signIn(page, player, '/games');
+  await pressButton(page, 'navigation:create.open');
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
+
+  await tapNotification(page, { destination: 'timeslot', timeslotId });
+
+  await expect(page.getByRole('heading', { name: 'Notified game' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -16,7 +16,7 @@ export type ApiClient = {
 type Operation = { operationId: string; parameters?: { name: string; in: string }[] };
 type Argument = Record<string, unknown>;
 
-function toCamelCase(name: string): string {
+function convertToCamelCase(name: string): string {
   return name.replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase());
 }
 
@@ -49,7 +49,7 @@ function splitArgument(pathTemplate: string, operation: Operation, argument: Arg
   const params: Argument = {};
   let url = pathTemplate;
   for (const { name, in: location } of operation.parameters ?? []) {
-    const key = toCamelCase(name);
+    const key = convertToCamelCase(name);
     if (location === 'path') url = url.replace(`{${name}}`, String(argument[key]));
     if (location === 'query') params[name] = argument[key];
     delete remainingValues[key];
@@ -61,7 +61,7 @@ export function createApiClient(token?: string): ApiClient {
   const paths: Record<string, Record<string, Operation>> = schema.paths;
   const methods = Object.entries(paths).flatMap(([pathTemplate, operations]) =>
     Object.entries(operations).map(([method, operation]) => [
-      toCamelCase(operation.operationId),
+      convertToCamelCase(operation.operationId),
       (argument: Argument = {}) => {
         const { url, params, data } = splitArgument(pathTemplate, operation, argument);
         return sendRequest(method, url, { token, params, data });

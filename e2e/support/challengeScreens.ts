@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { TeamColor } from '../../src/shared/api/generated';
+import { getButton } from './buttons';
 import { createPlayer } from './players';
 import { createTimeslot } from './timeslots';
 import { translate } from './translate';
@@ -46,14 +47,12 @@ export function getTeamCard(page: Page, color: TeamColor): Locator {
 
 /** Press the button whose label is the text `key` of the challenge namespace. */
 export async function pressButton(scope: Page | Locator, key: string, values = {}): Promise<void> {
-  await scope
-    .getByRole('button', { name: translate(`challenge:${key}`, values), exact: true })
-    .click();
+  await getButton(scope, `challenge:${key}`, values).click();
 }
 
 export async function addTeams(page: Page, count: number): Promise<void> {
-  const name = translate('actions.increase', { label: translate('challenge:setup.teamCount') });
-  await page.getByRole('button', { name, exact: true }).click({ clickCount: count });
+  const label = translate('challenge:setup.teamCount');
+  await getButton(page, 'actions.increase', { label }).click({ clickCount: count });
 }
 
 export async function balanceEveryone(page: Page): Promise<void> {

@@ -1,9 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { SeriesCreation, SeriesDetail, VenueDetail } from '../../src/shared/api/generated';
 import type { Coordinates } from './browser';
+import { pressButton } from './buttons';
 import { getSeededPlayer, type Player } from './players';
 import { translate } from './translate';
+import * as venues from './venues';
 
 // Away from the seed, whose lists other tests read.
 const MANCHESTER = { lat: 53.4631, lng: -2.2413 };
@@ -21,16 +23,12 @@ export function getNextWeekDate(weekday: number): string {
 
 type VenueFields = Partial<Coordinates> & { name?: string; paid?: boolean };
 
-export async function createApprovedVenue(
+/** Create an approved venue at a fixed point in the seed's time zone. */
+export function createApprovedVenue(
   creator: Player,
   fields: VenueFields = {},
 ): Promise<VenueDetail> {
-  const defaults = { ...MANCHESTER, name: 'Platt Fields', lit: true, paid: false };
-  const venue = await creator.api.createVenue({
-    venueCreation: { ...defaults, surface: 'artificial', ...fields },
-  });
-  await (await getSeededPlayer('moderator')).api.approveVenue({ venueId: venue.id });
-  return venue;
+  return venues.createApprovedVenue(creator, { ...MANCHESTER, name: 'Platt Fields', ...fields });
 }
 
 export async function createManagedVenue(
@@ -64,15 +62,10 @@ export function createSeries(
   });
 }
 
-/** Locate a button by the key of its text. */
-export function getButton(page: Page, key: string, values?: Record<string, unknown>): Locator {
-  return page.getByRole('button', { name: translate(key, values), exact: true });
-}
-
 /** Set a date or time field of the game form, such as `starts`, through the preview's picker. */
 export async function pickValue(page: Page, field: string, value: string): Promise<void> {
   const label = translate(`organize:form.${field}`);
   await page.getByRole('button', { name: `${label}: ` }).click();
   await page.getByLabel(label, { exact: true }).fill(value);
-  await getButton(page, 'actions.done').click();
+  await pressButton(page, 'actions.done');
 }

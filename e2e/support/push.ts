@@ -2,19 +2,11 @@ import type { Page } from '@playwright/test';
 
 type PushData = Record<string, unknown>;
 
-async function dispatchWindowEvent(page: Page, name: string, detail: PushData): Promise<void> {
+export async function tapNotification(page: Page, data: PushData): Promise<void> {
   await page.evaluate(
-    (event) => window.dispatchEvent(new CustomEvent(event.name, { detail: event.detail })),
-    { name, detail },
+    (detail) => window.dispatchEvent(new CustomEvent('preview:pushTap', { detail })),
+    data,
   );
-}
-
-export function tapNotification(page: Page, data: PushData): Promise<void> {
-  return dispatchWindowEvent(page, 'preview:pushTap', data);
-}
-
-export function receiveNotification(page: Page, data: PushData): Promise<void> {
-  return dispatchWindowEvent(page, 'preview:pushReceive', data);
 }
 
 /** Restart the app as a tap on a notification would. */

@@ -3,18 +3,13 @@ import type { PermissionStatus, PushAdapter, PushData } from '@/adapters';
 const PERMISSION_KEY = 'preview.pushPermission';
 const TOKEN_KEY = 'preview.pushToken';
 const LAUNCH_TAP_KEY = 'preview.pushLaunchTap';
-
-function addWindowListener(eventName: string, listener: (data: PushData) => void): () => void {
-  const handleEvent = (event: Event) => listener((event as CustomEvent<PushData>).detail);
-  window.addEventListener(eventName, handleEvent);
-  return () => window.removeEventListener(eventName, handleEvent);
-}
+const TAP_EVENT_NAME = 'preview:pushTap';
 
 function readPermissionStatus(): PermissionStatus {
   return (localStorage.getItem(PERMISSION_KEY) ?? 'undetermined') as PermissionStatus;
 }
 
-/** e2e/support/push.ts drives this stand-in through localStorage and window events. */
+/** e2e/support/push.ts drives this stand-in through localStorage and a window event. */
 export const push: PushAdapter = {
   isAvailable: true,
   getPermissionStatus: async () => readPermissionStatus(),
@@ -33,7 +28,9 @@ export const push: PushAdapter = {
     const launchTap = localStorage.getItem(LAUNCH_TAP_KEY);
     localStorage.removeItem(LAUNCH_TAP_KEY);
     if (launchTap !== null) listener(JSON.parse(launchTap));
-    return addWindowListener('preview:pushTap', listener);
+    const handleTap = (event: Event) => listener((event as CustomEvent<PushData>).detail);
+    window.addEventListener(TAP_EVENT_NAME, handleTap);
+    return () => window.removeEventListener(TAP_EVENT_NAME, handleTap);
   },
-  addReceiveListener: (listener) => addWindowListener('preview:pushReceive', listener),
+  addReceiveListener: () => () => undefined,
 };
