@@ -76,12 +76,12 @@ describe('numbers', () => {
   });
 
   it.each([
-    [52, '50 m', BRITISH],
-    [998, '1 km', BRITISH],
-    [1240, '1,2 km', BRAZILIAN],
-    [25_400, '25 km', BRITISH],
-    [50, '160 ft', AMERICAN],
-    [2414, '1.5 mi', AMERICAN],
+    [52, '50\u00a0m', BRITISH],
+    [998, '1\u00a0km', BRITISH],
+    [1240, '1,2\u00a0km', BRAZILIAN],
+    [25_400, '25\u00a0km', BRITISH],
+    [50, '160\u00a0ft', AMERICAN],
+    [2414, '1.5\u00a0mi', AMERICAN],
   ])('shows %i meters as %s', (meters, expectedText, locale) => {
     expect(createNumberFormatters('en', locale).formatDistance(meters)).toBe(expectedText);
   });
