@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { setupListeners } from '@reduxjs/toolkit/query';
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Provider } from 'react-redux';
@@ -28,7 +28,6 @@ const Stack = createNativeStackNavigator();
 const stores: AppStore[] = [];
 
 afterEach(() => {
-  cleanup();
   // Resetting cancels the cache's expiry timers, which would keep Jest running.
   for (const store of stores.splice(0)) store.dispatch(baseApi.util.resetApiState());
 });

@@ -81,6 +81,7 @@ export function buildTimeslotDetail({
       joinRefusal: null,
       maxGuestCount: 0,
       canLeave: false,
+      canManage: false,
       canEdit: false,
       canCancel: false,
       amountDueMinor: null,
