@@ -36,7 +36,7 @@ export function Header({
       />
       <View className="flex-1">
         {title ? (
-          <Text role="heading" variant="heading" numberOfLines={1} className="text-center">
+          <Text role="heading" variant="heading" numberOfLines={2} className="text-center">
             {title}
           </Text>
         ) : null}
