@@ -28,12 +28,16 @@ function TabButton({
   onPress: () => void;
 }) {
   const { t } = useTranslation('navigation');
+  const label = t(`tabs.${name}`);
   const color = isSelected ? 'lime' : 'secondary';
   return (
     <Pressable
       role="tab"
-      aria-label={t(`tabs.${name}`)}
+      aria-label={label}
       aria-selected={isSelected}
+      // The label keeps its size. With large text, iOS enlarges it on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       className="h-14 flex-1 items-center justify-center gap-0.5 active:opacity-70"
     >
@@ -50,7 +54,7 @@ function TabButton({
         allowFontScaling={false}
         style={{ fontSize: 11 }}
       >
-        {t(`tabs.${name}`)}
+        {label}
       </Text>
     </Pressable>
   );
@@ -77,7 +81,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       role="tablist"
       className="flex-row items-center border-t border-card bg-tabBar pt-1"
-      style={{ paddingBottom: Math.max(insets.bottom - 8, 6) }}
+      style={{ paddingBottom: Math.max(insets.bottom, 6) }}
     >
       {tabButtons.slice(0, 2)}
       <Pressable

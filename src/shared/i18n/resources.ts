@@ -1,11 +1,11 @@
-import { en } from './locales/en';
-import { es } from './locales/es';
-import { pt } from './locales/pt';
+import * as en from './locales/en';
+import * as es from './locales/es';
+import * as pt from './locales/pt';
 
 export const resources = { en, es, pt };
 
 export type Language = keyof typeof resources;
-export type Namespace = keyof typeof en;
+type Namespace = keyof typeof en;
 
 export const languages = Object.keys(resources) as Language[];
 export const namespaces = Object.keys(en) as Namespace[];

@@ -1,15 +1,20 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import {
   colors,
   fontFamilies,
+  maxFontScales,
   typeScale,
   type ColorName,
   type FontWeight,
   type TextVariant,
 } from '@/shared/theme';
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   /** Overrides the variant's weight. */
@@ -18,34 +23,30 @@ export type TextProps = NativeTextProps & {
   isTabular?: boolean;
 };
 
-// Large sizes follow the system text size less than small ones, as on iOS.
-const MAX_FONT_SCALES: Record<TextVariant, number> = {
-  score: 1,
-  hero: 1.1,
-  display: 1.2,
-  title: 1.3,
-  heading: 1.5,
-  body: 1.7,
-  small: 1.7,
-  caption: 1.7,
-};
-
 /** Text in Inter. Size, weight and color come from props; `className` is for layout. */
 export function Text({
   variant = 'body',
   color = 'primary',
   weight,
   isTabular = false,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: TextProps) {
-  const { weight: variantWeight, ...metrics } = typeScale[variant];
+  const { fontScale } = useWindowDimensions();
+  const { fontSize, lineHeight, letterSpacing, weight: variantWeight } = typeScale[variant];
+  const maxScale = maxFontSizeMultiplier ?? maxFontScales[variant];
+  const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      // Android's own scaling applies maxFontSizeMultiplier to fontSize but not to lineHeight.
+      allowFontScaling={false}
       style={[
-        metrics,
         {
+          fontSize: fontSize * scale,
+          lineHeight: lineHeight * scale,
+          letterSpacing,
           color: colors[color],
           fontFamily: fontFamilies[weight ?? variantWeight],
         },

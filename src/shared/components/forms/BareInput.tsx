@@ -1,8 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, type ComponentType, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, fontFamilies, typeScale } from '@/shared/theme';
+import { colors, fontFamilies, getTint, maxFontScales, typeScale } from '@/shared/theme';
 
 import { IsInsideSheetContext } from '../sheets/SheetContext';
 
@@ -10,15 +10,18 @@ export type BareInputProps = Omit<TextInputProps, 'className'> & { ref?: Ref<Tex
 
 const INPUT_STYLE = {
   flex: 1,
+  alignSelf: 'stretch',
   minWidth: 0,
   paddingHorizontal: 0,
-  paddingVertical: 12,
   color: colors.primary,
   fontFamily: fontFamilies.regular,
   fontSize: typeScale.body.fontSize,
   outlineStyle: 'solid',
   outlineWidth: 0,
 } as const;
+
+// iOS lightens the highlight by itself. Android paints it as given, behind white text.
+const SELECTION_COLOR = Platform.OS === 'android' ? getTint('lime', 0.35) : colors.lime;
 
 /** A themed text input with no box. It fills a row. */
 export function BareInput({ style, ...inputProps }: BareInputProps) {
@@ -29,9 +32,11 @@ export function BareInput({ style, ...inputProps }: BareInputProps) {
     <Input
       keyboardAppearance="dark"
       placeholderTextColor={colors.secondary}
-      selectionColor={colors.lime}
-      maxFontSizeMultiplier={1.7}
-      style={[INPUT_STYLE, style]}
+      cursorColor={colors.lime}
+      selectionColor={SELECTION_COLOR}
+      selectionHandleColor={colors.lime}
+      maxFontSizeMultiplier={maxFontScales.body}
+      style={[INPUT_STYLE, { paddingVertical: inputProps.multiline ? 12 : 0 }, style]}
       {...inputProps}
     />
   );
