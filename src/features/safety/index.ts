@@ -3,7 +3,7 @@ import type { Feature } from '@/shared/navigation';
 import { BlockedPlayersScreen } from './screens/BlockedPlayersScreen';
 import { SuspendedPlayersScreen } from './screens/SuspendedPlayersScreen';
 
-export { SafetySheet, type SafetyTarget } from './components/SafetySheet';
+export { SafetySheet } from './components/SafetySheet';
 export { SafetyTab } from './components/SafetyTab';
 
 export type SafetyRoutes = {

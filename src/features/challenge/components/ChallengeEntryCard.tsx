@@ -9,7 +9,7 @@ import { getTeam } from '../selectors';
 import { useChallenge } from '../sync';
 import { LiveSummaryCard } from './LiveSummaryCard';
 
-/** The way from a game to its challenge: the start for its organizer, the live score, or the result. */
+/** Links a game to its challenge: the setup for its organizer, the live score, or the result. */
 export function ChallengeEntryCard({ timeslot }: { timeslot: TimeslotDetail }) {
   const { t } = useTranslation('challenge');
   const navigation = useNavigation();

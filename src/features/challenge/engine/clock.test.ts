@@ -9,11 +9,11 @@ function buildMatch(overrides: Partial<ChallengeMatch>) {
   return { ...times, ...overrides } as ChallengeMatch;
 }
 
-it('leaves out finished pauses', () => {
+it('excludes finished pauses', () => {
   expect(getElapsedMs(buildMatch({ pausedMs: 60_000 }), NOW)).toBe(240_000);
 });
 
-it('stands still during a pause', () => {
+it('is constant during a pause', () => {
   expect(getElapsedMs(buildMatch({ pausedAt: '2027-01-01T19:01:00Z' }), NOW)).toBe(60_000);
 });
 

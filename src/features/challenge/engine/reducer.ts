@@ -41,7 +41,7 @@ export class ActionRejectedError extends Error {
   }
 }
 
-function requireThat(condition: unknown, code: RejectionCode = 'stale_action'): asserts condition {
+function requireCondition(condition: unknown, code: RejectionCode = 'stale_action'): asserts condition {
   if (!condition) throw new ActionRejectedError(code);
 }
 
@@ -51,10 +51,10 @@ export function reduceChallenge(
   action: ChallengeAction,
 ): ChallengeState | null {
   if (action.type === 'challenge:start') {
-    requireThat(state === null, 'challenge_exists');
+    requireCondition(state === null, 'challenge_exists');
     return kickOff(action);
   }
-  requireThat(state !== null && getLatestMatch(state).id === action.matchId);
+  requireCondition(state !== null && getLatestMatch(state).id === action.matchId);
 
   switch (action.type) {
     case 'score:tap':
@@ -89,12 +89,12 @@ export function isShootoutRequired(match: ChallengeMatch): boolean {
 
 function getLiveMatch(state: ChallengeState): ChallengeMatch {
   const match = getLatestMatch(state);
-  requireThat(match.status === 'live');
+  requireCondition(match.status === 'live');
   return match;
 }
 
 function requireInterval(state: ChallengeState): void {
-  requireThat(getLatestMatch(state).status === 'ended' && state.phase !== 'done');
+  requireCondition(getLatestMatch(state).status === 'ended' && state.phase !== 'done');
 }
 
 function updateMatch(state: ChallengeState, changes: Partial<ChallengeMatch>): ChallengeState {
@@ -141,11 +141,11 @@ function appendMatch(state: ChallengeState, action: ChallengeAction): ChallengeS
 
 function addGoals(state: ChallengeState, teamId: string | null, delta: number): ChallengeState {
   const match = getLiveMatch(state);
-  requireThat(hasTeam(match, teamId));
+  requireCondition(hasTeam(match, teamId));
   const homeGoals = match.homeGoals + (teamId === match.homeTeamId ? delta : 0);
   const awayGoals = match.awayGoals + (teamId === match.awayTeamId ? delta : 0);
   const isInRange = [homeGoals, awayGoals].every((goals) => goals >= 0 && goals <= MAX_GOAL_COUNT);
-  requireThat(isInRange, 'score_out_of_range');
+  requireCondition(isInRange, 'score_out_of_range');
   return updateMatch(state, { homeGoals, awayGoals });
 }
 
@@ -153,7 +153,7 @@ function kickOff(action: KickOffAction): ChallengeState {
   const { teamSize, matchMinutes, playoffs, teams } = action;
   // The server's schema has this limit. Its refusal would come only after an offline session.
   const playerCount = teams.flatMap((team) => team.players).length;
-  requireThat(playerCount <= MAX_PLAYER_COUNT, 'player_limit_reached');
+  requireCondition(playerCount <= MAX_PLAYER_COUNT, 'player_limit_reached');
   return appendMatch(
     { phase: 'league', teamSize, matchMinutes, playoffs, teams, matches: [], undoStack: [] },
     action,
@@ -177,7 +177,7 @@ function setClock(state: ChallengeState, { isPaused, occurredAt }: ClockAction):
 function endMatch(state: ChallengeState, action: EndMatchAction): ChallengeState {
   const match = getLiveMatch(state);
   const hasShootout = isShootoutRequired(match);
-  requireThat(hasTeam(match, action.shootoutWinnerId) || !hasShootout, 'shootout_winner_required');
+  requireCondition(hasTeam(match, action.shootoutWinnerId) || !hasShootout, 'shootout_winner_required');
   const nextState = updateMatch(state, {
     status: 'ended',
     endedAt: action.occurredAt,
@@ -190,14 +190,14 @@ function endMatch(state: ChallengeState, action: EndMatchAction): ChallengeState
 function startMatch(state: ChallengeState, action: ChallengeAction): ChallengeState {
   requireInterval(state);
   if (state.phase === 'league') {
-    requireThat(state.matches.length < MAX_LEAGUE_MATCH_COUNT, 'match_limit_reached');
+    requireCondition(state.matches.length < MAX_LEAGUE_MATCH_COUNT, 'match_limit_reached');
   }
   return pushUndoEntry(appendMatch(state, action), action, 'match_started');
 }
 
 function endLeague(state: ChallengeState, action: ChallengeAction): ChallengeState {
   requireInterval(state);
-  requireThat(state.phase === 'league');
+  requireCondition(state.phase === 'league');
   const phase = state.playoffs ? 'playoffs' : 'done';
   return pushUndoEntry({ ...state, phase }, action, 'league_ended');
 }
@@ -208,8 +208,8 @@ function addPlayer(state: ChallengeState, action: AddPlayerAction): ChallengeSta
   const players = state.teams.flatMap((team) => team.players);
   const usedIds = players.flatMap(({ id, userId }) => [id, userId]);
   const isAdded = usedIds.includes(player.id) || usedIds.includes(player.userId ?? player.id);
-  requireThat(!isAdded, 'player_already_added');
-  requireThat(players.length < MAX_PLAYER_COUNT, 'player_limit_reached');
+  requireCondition(!isAdded, 'player_already_added');
+  requireCondition(players.length < MAX_PLAYER_COUNT, 'player_limit_reached');
   const teamId = getSmallestTeam(state).id;
   const nextState = updatePlayers(state, teamId, (teamPlayers) => [...teamPlayers, player]);
   return pushUndoEntry(nextState, action, 'player_added', teamId);
@@ -217,7 +217,7 @@ function addPlayer(state: ChallengeState, action: AddPlayerAction): ChallengeSta
 
 function undoAction(previousState: ChallengeState, action: UndoAction): ChallengeState {
   const entry = previousState.undoStack.at(-1);
-  requireThat(entry && entry.actionId === action.actionId);
+  requireCondition(entry && entry.actionId === action.actionId);
   const state = { ...previousState, undoStack: previousState.undoStack.slice(0, -1) };
 
   switch (entry.type) {

@@ -9,7 +9,7 @@ import { getStandings } from '../engine';
 import { getTeam } from '../selectors';
 
 const ALL_COLUMNS = ['played', 'wins', 'draws', 'losses', 'goalDifference', 'points'] as const;
-const NARROW_COLUMNS = ['played', 'wins', 'goalDifference', 'points'] as const;
+const COMPACT_COLUMNS = ['played', 'wins', 'goalDifference', 'points'] as const;
 
 type Column = (typeof ALL_COLUMNS)[number];
 
@@ -27,7 +27,7 @@ function getCellClass(column: Column): string {
 
 export function StandingsTable({ state }: { state: ChallengeState }) {
   const { t } = useTranslation('challenge');
-  const columns = useIsCompact() ? NARROW_COLUMNS : ALL_COLUMNS;
+  const columns = useIsCompact() ? COMPACT_COLUMNS : ALL_COLUMNS;
 
   return (
     <Card padding="none" className="py-1.5 pl-4 pr-2.5">

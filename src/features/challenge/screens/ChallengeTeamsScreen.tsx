@@ -7,8 +7,9 @@ import type { ChallengePlayer, TimeslotDetail } from '@/shared/api/generated';
 import { Button, Footer, Header, Screen } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation';
 
-import { SetupGate, useOpenTracker } from '../setup/SetupGate';
+import { SetupGate } from '../setup/SetupGate';
 import { TEAM_COLORS, useChallengeDraft } from '../setup/useChallengeDraft';
+import { useOpenTracker } from '../setup/useOpenTracker';
 import type { ChallengeActions } from '../sync';
 import { BalanceSummary } from '../teams/BalanceSummary';
 import { MovePlayerSheet } from '../teams/MovePlayerSheet';

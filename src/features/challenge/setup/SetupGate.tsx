@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,21 +5,7 @@ import { useGetTimeslotQuery, type TimeslotDetail } from '@/shared/api/generated
 import { EmptyState, Header, QueryBoundary, Screen } from '@/shared/components';
 
 import { useChallenge, type ChallengeActions } from '../sync';
-
-const SETUP_ROUTE_NAMES = ['ChallengeSetup', 'ChallengeTeams', 'LiveTracker'];
-
-/** Return a function that opens the tracker in place of the set-up screens. */
-export function useOpenTracker(timeslotId: string): () => void {
-  const navigation = useNavigation();
-  return () =>
-    navigation.dispatch((state) => {
-      const routes = [
-        ...state.routes.filter(({ name }) => !SETUP_ROUTE_NAMES.includes(name)),
-        { name: 'LiveTracker', params: { timeslotId } },
-      ];
-      return { type: 'RESET', payload: { index: routes.length - 1, routes } };
-    });
-}
+import { useOpenTracker } from './useOpenTracker';
 
 type SetupGateProps = {
   timeslotId: string;

@@ -8,7 +8,7 @@ import { draftUpdated, selectDrafts, type ChallengeDraft } from './draftSlice';
 
 export const TEAM_COLORS = ['lime', 'cyan', 'orange', 'violet', 'pink', 'white'] as const;
 
-const USUAL_TEAM_SIZE = 5;
+const DEFAULT_TEAM_SIZE = 5;
 const MIN_ROTATION_PLAYER_COUNT = 12;
 
 /** Suggest teams of about five, and at least three of them once there are enough to rotate. */
@@ -16,12 +16,12 @@ function createDefaultDraft(playerCount: number): ChallengeDraft {
   const minTeamCount = playerCount >= MIN_ROTATION_PLAYER_COUNT ? 3 : 2;
   const teamCount = Math.min(
     TEAM_COLORS.length,
-    Math.max(minTeamCount, Math.floor(playerCount / USUAL_TEAM_SIZE)),
+    Math.max(minTeamCount, Math.floor(playerCount / DEFAULT_TEAM_SIZE)),
   );
   const teamSize = Math.floor(playerCount / teamCount);
   return {
     teamCount,
-    teamSize: teamSize > 1 ? teamSize : USUAL_TEAM_SIZE,
+    teamSize: teamSize > 1 ? teamSize : DEFAULT_TEAM_SIZE,
     matchMinutes: 7,
     playoffs: true,
     checkedInIds: [],

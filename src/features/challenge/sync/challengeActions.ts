@@ -14,7 +14,7 @@ import { eventQueued } from './challengeSlice';
 import { selectLocalState } from './localState';
 import { createNextPosition } from './sequenceSlice';
 
-export type ChallengeSetup = Omit<KickOffAction, 'id' | 'occurredAt' | 'type'>;
+type ChallengeSetup = Omit<KickOffAction, 'id' | 'occurredAt' | 'type'>;
 
 /**
  * Returns the organizer's actions. Each applies at once and is queued for the server. It returns

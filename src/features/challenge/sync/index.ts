@@ -1,4 +1,4 @@
-export type { ChallengeActions, ChallengeSetup } from './challengeActions';
+export type { ChallengeActions } from './challengeActions';
 export { ChallengeSync } from './ChallengeSync';
 export { useChallenge } from './useChallenge';
 export { useLiveChallengeIds } from './useLiveChallengeIds';

@@ -171,7 +171,7 @@ describe('the organizer’s queue', () => {
     await waitFor(() => expect(server.snapshot.version).toBe(1));
   });
 
-  it('explains a rejection and goes on', async () => {
+  it('shows a rejection and sends the next event', async () => {
     queueMatch(store, 1);
     renderWithProviders(Tracker, { store });
 
@@ -271,7 +271,7 @@ describe('a viewer', () => {
     expect(getHomeGoals(store)).toBe(3);
   });
 
-  it('catches up on reconnecting', async () => {
+  it('loads missed updates on reconnection', async () => {
     const { store } = await watchAfterKickOff();
 
     await getFakeSocket().dropConnection();

@@ -9,7 +9,7 @@ import type { ChallengePlayer } from '@/shared/api/generated';
 import { PlayerTile } from './PlayerTile';
 import type { Point } from './useTeamDrag';
 
-const HOLD_MILLISECONDS = 220;
+const LONG_PRESS_MS = 220;
 
 type DraggablePlayerProps = {
   player: ChallengePlayer;
@@ -35,7 +35,7 @@ export function DraggablePlayer({
   const handleStart = () => onDragStart(player);
   const handleEnd = (isReleased: boolean) => onDragEnd(player, isReleased);
   const gesture = Gesture.Pan()
-    .activateAfterLongPress(HOLD_MILLISECONDS)
+    .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(({ absoluteX, absoluteY }) => {
       'worklet';
       pointer.set({ x: absoluteX, y: absoluteY });
@@ -59,7 +59,7 @@ export function DraggablePlayer({
           onPress={() => onPress(player)}
           className="active:opacity-70"
         >
-          <PlayerTile player={player} name={name} appearance={isDragged ? 'vacated' : 'resting'} />
+          <PlayerTile player={player} name={name} appearance={isDragged ? 'placeholder' : 'default'} />
         </Pressable>
       </View>
     </GestureDetector>

@@ -5,28 +5,28 @@ import type { ChallengePlayer } from '@/shared/api/generated';
 import { SkillBars, Text } from '@/shared/components';
 
 const APPEARANCE_CLASSES = {
-  resting: 'border-control bg-control',
-  lifted: 'border-lime bg-track',
-  vacated: 'border-dashed border-disabled bg-transparent',
+  default: 'border-control bg-control',
+  preview: 'border-lime bg-track',
+  placeholder: 'border-dashed border-disabled bg-transparent',
 };
 
 type PlayerTileProps = {
   player: ChallengePlayer;
   name: string;
-  /** A dragged player is `lifted` under the finger and `vacated` in their team. */
+  /** A dragged player has a `preview` at the pointer and a `placeholder` in their team. */
   appearance?: keyof typeof APPEARANCE_CLASSES;
 };
 
 export function PlayerTile({
   player: { position, skill },
   name,
-  appearance = 'resting',
+  appearance = 'default',
 }: PlayerTileProps) {
   const { t } = useTranslation();
   return (
     <View className={`rounded-control border px-2.5 ${APPEARANCE_CLASSES[appearance]}`}>
       <View
-        className={`min-h-[42px] flex-row items-center gap-1.5 ${appearance === 'vacated' ? 'opacity-0' : 'opacity-100'}`}
+        className={`min-h-[42px] flex-row items-center gap-1.5 ${appearance === 'placeholder' ? 'opacity-0' : 'opacity-100'}`}
       >
         <Text
           variant="caption"

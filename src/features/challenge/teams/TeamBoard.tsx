@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import type { ChallengePlayer, ChallengeTeam } from '@/shared/api/generated';
 import { getTint, radii } from '@/shared/theme';
@@ -11,13 +11,13 @@ import { PlayerTile } from './PlayerTile';
 import { TeamCard } from './TeamCard';
 import { useTeamDrag } from './useTeamDrag';
 
-const LIFTED_WIDTH = 170;
-// The lifted tile rides above the finger, which would otherwise cover the name.
-const LIFTED_STYLE = {
+const DRAG_PREVIEW_WIDTH = 170;
+// The preview is offset above the pointer, so that the finger does not cover the name.
+const DRAG_PREVIEW_STYLE = {
   position: 'absolute',
   top: -44,
-  left: -LIFTED_WIDTH / 2,
-  width: LIFTED_WIDTH,
+  left: -DRAG_PREVIEW_WIDTH / 2,
+  width: DRAG_PREVIEW_WIDTH,
   borderRadius: radii.control,
   boxShadow: `0 12px 24px ${getTint('black', 0.6)}`,
   pointerEvents: 'none',
@@ -33,38 +33,16 @@ type TeamBoardProps = {
 
 /** The teams in a scrolling column. Holding a player drags them to another team. */
 export function TeamBoard({ teams, teamSize, header, onMove, onPressPlayer }: TeamBoardProps) {
-  const {
-    viewportRef,
-    scrollViewRef,
-    pointer,
-    origin,
-    draggedPlayer,
-    targetIndex,
-    startDrag,
-    endDrag,
-    recordScrollOffset,
-    recordContentHeight,
-    registerCard,
-  } = useTeamDrag(onMove);
+  const { viewportRef, scrollViewProps, draggableProps, registerCard, drag } = useTeamDrag(onMove);
   const players = teams.flatMap((team) => team.players);
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: pointer.get().x - origin.get().x },
-      { translateY: pointer.get().y - origin.get().y },
-      { rotate: '-3deg' },
-    ],
-  }));
 
   function renderPlayer(player: ChallengePlayer) {
     return (
       <DraggablePlayer
         player={player}
         name={getShortName(player, players)}
-        isDragged={player.id === draggedPlayer?.id}
-        pointer={pointer}
-        onPress={onPressPlayer}
-        onDragStart={startDrag}
-        onDragEnd={endDrag}
+        isDragged={player.id === drag?.player.id}
+        onPress={onPressPlayer} {...draggableProps}
       />
     );
   }
@@ -72,10 +50,7 @@ export function TeamBoard({ teams, teamSize, header, onMove, onPressPlayer }: Te
   return (
     <View ref={viewportRef} collapsable={false} className="flex-1">
       <ScrollView
-        ref={scrollViewRef}
-        scrollEventThrottle={16}
-        onScroll={(event) => recordScrollOffset(event.nativeEvent.contentOffset.y)}
-        onContentSizeChange={(_width, height) => recordContentHeight(height)}
+        {...scrollViewProps}
         contentContainerClassName="gap-3 px-gutter pb-6"
       >
         {header}
@@ -85,19 +60,19 @@ export function TeamBoard({ teams, teamSize, header, onMove, onPressPlayer }: Te
             team={team}
             teamSize={teamSize}
             isDropTarget={
-              teamIndex === targetIndex && !team.players.some(({ id }) => id === draggedPlayer?.id)
+              teamIndex === drag?.targetIndex && !team.players.some(({ id }) => id === drag.player.id)
             }
             renderPlayer={renderPlayer}
             ref={(cardView) => registerCard(teamIndex, cardView)}
           />
         ))}
       </ScrollView>
-      {draggedPlayer && (
-        <Animated.View style={[LIFTED_STYLE, positionStyle]}>
+      {drag && (
+        <Animated.View style={[DRAG_PREVIEW_STYLE, drag.previewPositionStyle]}>
           <PlayerTile
-            player={draggedPlayer}
-            name={getShortName(draggedPlayer, players)}
-            appearance="lifted"
+            player={drag.player}
+            name={getShortName(drag.player, players)}
+            appearance="preview"
           />
         </Animated.View>
       )}

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { ScrollView, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import type { ScrollView, ScrollViewProps, View } from 'react-native';
+import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { useAdapters } from '@/adapters';
 import type { ChallengePlayer } from '@/shared/api/generated';
 
 import { findCardIndex, getScrollStep, type VerticalBounds } from './dragGeometry';
 
-const FRAME_MILLISECONDS = 16;
+const FRAME_INTERVAL_MS = 16;
 
 export type Point = { x: number; y: number };
 
@@ -31,13 +31,21 @@ export function useTeamDrag(onDrop: (player: ChallengePlayer, teamIndex: number)
   const [draggedPlayer, setDraggedPlayer] = useState<ChallengePlayer | null>(null);
   const [targetIndex, setTargetIndex] = useState<number | null>(null);
 
+  const previewPositionStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: pointer.get().x - origin.get().x },
+      { translateY: pointer.get().y - origin.get().y },
+      { rotate: '-3deg' },
+    ],
+  }));
+
   function findTargetIndex(): number | null {
     const { viewport, scrollOffset, cards } = layoutRef.current;
     const viewportY = Math.min(viewport.height, Math.max(0, pointer.get().y - viewport.y));
     return findCardIndex(cards, viewportY + scrollOffset);
   }
 
-  const followPointer = useEffectEvent(() => {
+  const handleDragFrame = useEffectEvent(() => {
     const { viewport, scrollOffset, contentHeight } = layoutRef.current;
     const step = getScrollStep(pointer.get().y, viewport);
     if (step !== 0) {
@@ -48,10 +56,10 @@ export function useTeamDrag(onDrop: (player: ChallengePlayer, teamIndex: number)
     setTargetIndex(findTargetIndex());
   });
 
-  // A finger that rests at an edge sends no events, so a timer drives the scrolling.
+  // A stationary pointer at an edge sends no events, so a timer drives the scrolling.
   useEffect(() => {
     if (!draggedPlayer) return;
-    const timer = setInterval(followPointer, FRAME_MILLISECONDS);
+    const timer = setInterval(handleDragFrame, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [draggedPlayer]);
 
@@ -77,29 +85,25 @@ export function useTeamDrag(onDrop: (player: ChallengePlayer, teamIndex: number)
     if (teamIndex !== null) onDrop(player, teamIndex);
   }
 
-  function recordScrollOffset(scrollOffset: number) {
-    layoutRef.current.scrollOffset = scrollOffset;
-  }
-
-  function recordContentHeight(contentHeight: number) {
-    layoutRef.current.contentHeight = contentHeight;
-  }
-
   function registerCard(teamIndex: number, cardView: View | null) {
     cardViewsRef.current[teamIndex] = cardView;
   }
 
+  const scrollHandlers: ScrollViewProps = {
+    scrollEventThrottle: FRAME_INTERVAL_MS,
+    onScroll: ({ nativeEvent }) => {
+      layoutRef.current.scrollOffset = nativeEvent.contentOffset.y;
+    },
+    onContentSizeChange: (_width, height) => {
+      layoutRef.current.contentHeight = height;
+    },
+  };
+
   return {
     viewportRef,
-    scrollViewRef,
-    pointer,
-    origin,
-    draggedPlayer,
-    targetIndex,
-    startDrag,
-    endDrag,
-    recordScrollOffset,
-    recordContentHeight,
+    scrollViewProps: { ref: scrollViewRef, ...scrollHandlers },
+    draggableProps: { pointer, onDragStart: startDrag, onDragEnd: endDrag },
     registerCard,
+    drag: draggedPlayer && { player: draggedPlayer, targetIndex, previewPositionStyle },
   };
 }

@@ -10,7 +10,7 @@ import { useNow } from '@/shared/hooks';
 
 import { getElapsedMs } from '../engine';
 
-const TICK_MILLISECONDS = 250;
+const TICK_INTERVAL_MS = 250;
 
 type ClockStatus = 'ready' | 'running' | 'paused' | 'timeUp';
 
@@ -32,7 +32,7 @@ type MatchClockProps = {
 export function MatchClock({ match, matchMinutes, onSetPaused }: MatchClockProps) {
   const { t } = useTranslation('challenge');
   const { haptics } = useAdapters();
-  const now = useNow(TICK_MILLISECONDS);
+  const now = useNow(TICK_INTERVAL_MS);
   const totalSeconds = matchMinutes * 60;
   const elapsedSeconds = match ? Math.floor(getElapsedMs(match, now) / 1000) : 0;
   const isTimeUp = elapsedSeconds >= totalSeconds;

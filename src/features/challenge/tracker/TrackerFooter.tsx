@@ -10,10 +10,10 @@ import { TeamShirt } from '../components/TeamShirt';
 import { getLatestMatch, isShootoutRequired } from '../engine';
 import { getTeam } from '../selectors';
 import type { ChallengeActions } from '../sync';
-import { useIsSettled } from '../useIsSettled';
+import { useIsStable } from './useIsStable';
 
 /** "End match" and "Start match" replace each other, so a double tap would otherwise press both. */
-const DOUBLE_TAP_MILLISECONDS = 450;
+const DOUBLE_TAP_INTERVAL_MS = 450;
 
 export function TrackerFooter({
   state,
@@ -26,7 +26,7 @@ export function TrackerFooter({
   const { haptics } = useAdapters();
   const [isShootoutOpen, setIsShootoutOpen] = useState(false);
   const match = getLatestMatch(state);
-  const isSettled = useIsSettled(`${match.id}:${match.status}`, DOUBLE_TAP_MILLISECONDS);
+  const isStable = useIsStable(`${match.id}:${match.status}`, DOUBLE_TAP_INTERVAL_MS);
 
   function endMatch(shootoutWinnerId?: string) {
     setIsShootoutOpen(false);
@@ -49,7 +49,7 @@ export function TrackerFooter({
           variant="light"
           icon="flag"
           label={t('tracker.endMatch')}
-          isDisabled={!isSettled}
+          isDisabled={!isStable}
           onPress={() => (isShootoutRequired(match) ? setIsShootoutOpen(true) : endMatch())}
         />
       ) : (
@@ -57,7 +57,7 @@ export function TrackerFooter({
           className="flex-1"
           icon="play"
           label={t('tracker.startMatch')}
-          isDisabled={!isSettled}
+          isDisabled={!isStable}
           onPress={actions.startMatch}
         />
       )}

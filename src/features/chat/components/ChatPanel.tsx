@@ -32,7 +32,7 @@ function LatestMessages({ timeslot }: { timeslot: ChatGame }) {
       />
     );
   }
-  const shownMessages = messages.slice(0, PREVIEW_MESSAGE_COUNT).reverse();
+  const previewMessages = messages.slice(0, PREVIEW_MESSAGE_COUNT).reverse();
   return (
     <View className="gap-3">
       <Button
@@ -42,11 +42,11 @@ function LatestMessages({ timeslot }: { timeslot: ChatGame }) {
         onPress={openChat}
       />
       <View>
-        {shownMessages.map((message, index) => (
+        {previewMessages.map((message, index) => (
           <MessageBubble
             key={message.id}
             message={message}
-            previousMessage={shownMessages[index - 1]}
+            previousMessage={previewMessages[index - 1]}
             onPress={openChat}
           />
         ))}

@@ -25,7 +25,7 @@ export function useChatUpdates(timeslotId: string, isEnabled = true): void {
       dispatch(baseApi.util.invalidateTags([UNREAD_TAG]));
     };
     socket.on('chat:message', handleMessage).on('chat:removed', handleRemoval);
-    // Catches up on what was sent while the socket was closed.
+    // Fetches the messages that were sent while the socket was closed.
     dispatch(baseApi.util.invalidateTags([UNREAD_TAG, { type: 'Chat', id: timeslotId }]));
     return () => {
       socket.off('chat:message', handleMessage).off('chat:removed', handleRemoval);

@@ -10,10 +10,10 @@ import { useChatUpdates } from './useChatUpdates';
 /** Returns a game's messages, newest first, and marks them read while the user can see them. */
 export function useMessages(timeslotId: string, { shouldMarkRead = true } = {}) {
   const query = useMessagePagesInfiniteQuery(timeslotId);
-  const isRefused = hasErrorCode(query.error, 'chat_member_required');
-  const pages = isRefused ? undefined : query.currentData?.pages;
+  const isForbidden = hasErrorCode(query.error, 'chat_member_required');
+  const pages = isForbidden ? undefined : query.currentData?.pages;
   const messages = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
-  useChatUpdates(timeslotId, !isRefused);
+  useChatUpdates(timeslotId, !isForbidden);
 
   const [markChatRead] = useMarkChatReadMutation();
   const isOnline = useIsOnline();
@@ -25,5 +25,5 @@ export function useMessages(timeslotId: string, { shouldMarkRead = true } = {}) 
     if (readUntil) void markChatRead({ timeslotId, chatReadReceipt: { readUntil } });
   }, [markChatRead, timeslotId, readUntil]);
 
-  return { messages, query, isRefused };
+  return { messages, query, isForbidden };
 }

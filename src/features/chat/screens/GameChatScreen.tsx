@@ -18,7 +18,7 @@ export function GameChatScreen({ route, navigation }: ScreenProps<'GameChat'>) {
   const { t } = useTranslation('chat');
   const isOnline = useIsOnline();
   const { currentData: timeslot } = useGetTimeslotQuery({ timeslotId });
-  const { messages, query, isRefused } = useMessages(timeslotId);
+  const { messages, query, isForbidden } = useMessages(timeslotId);
   const [selectedMessage, setSelectedMessage] = useState<ChatMessage | null>(null);
   const header = <Header title={timeslot?.title ?? timeslot?.venue.name ?? t('title')} />;
 
@@ -34,7 +34,7 @@ export function GameChatScreen({ route, navigation }: ScreenProps<'GameChat'>) {
   if (!messages) {
     return (
       <Screen header={header}>
-        {isRefused ? (
+        {isForbidden ? (
           <MembersOnlyState onViewGame={() => navigation.popTo('TimeslotDetail', { timeslotId })} />
         ) : (
           <QueryPlaceholder query={query} errorTitle={t('loadFailed')} />

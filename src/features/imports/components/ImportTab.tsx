@@ -9,7 +9,7 @@ import { useIsOnline } from '@/state';
 import { useFeedPages } from '../api';
 import { FeedCard } from './FeedCard';
 
-const POLL_INTERVAL_MS = 2000;
+const POLLING_INTERVAL_MS = 2000;
 
 /** The moderator's list of event feeds. It scrolls by itself. */
 export function ImportTab() {
@@ -22,7 +22,7 @@ export function ImportTab() {
 
   useEffect(() => {
     if (!shouldPoll) return;
-    const timer = setTimeout(refetch, POLL_INTERVAL_MS);
+    const timer = setTimeout(refetch, POLLING_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, [shouldPoll, refetch]);
 

@@ -38,7 +38,7 @@ export function useFeedForm(feed: FeedDetail | undefined, onSaved: () => void) {
       defaultVenue: feed?.defaultVenue ?? null,
     },
   });
-  const submit = form.handleSubmit(({ defaultVenue, ...values }) => {
+  const submitForm = form.handleSubmit(({ defaultVenue, ...values }) => {
     const feedSettings = { ...values, defaultVenueId: defaultVenue?.id ?? null };
     const request = feed
       ? updateFeed({ feedId: feed.id, feedSettings })
@@ -48,7 +48,7 @@ export function useFeedForm(feed: FeedDetail | undefined, onSaved: () => void) {
   return {
     control: form.control,
     setFocus: form.setFocus,
-    submit,
+    submitForm,
     hasChanges: form.formState.isDirty,
   };
 }

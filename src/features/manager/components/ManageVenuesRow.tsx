@@ -6,7 +6,7 @@ import { ListRow } from '@/shared/components';
 
 import { managerApi } from '../api';
 
-/** Profile's way into the dashboard. Renders nothing for a user who manages no venue. */
+/** Profile's link to the dashboard. Renders nothing for a user who manages no venue. */
 export function ManageVenuesRow() {
   const { t } = useTranslation('manager');
   const navigation = useNavigation();

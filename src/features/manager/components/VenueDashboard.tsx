@@ -25,13 +25,13 @@ export function VenueDashboard({ venueId }: { venueId: string }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [tab, setTab] = useState<(typeof TABS)[number]>('games');
-  const [chosenMonday, setChosenMonday] = useState<string>();
-  const weekQuery = managerApi.useGetDashboardQuery({ venueId, date: chosenMonday });
+  const [selectedMonday, setSelectedMonday] = useState<string>();
+  const weekQuery = managerApi.useGetDashboardQuery({ venueId, date: selectedMonday });
   useRefetchOnScreenFocus(weekQuery.refetch);
   // `data` is the previous week while another loads; it only keeps the chart's frame in place.
-  const { data: anyWeek, currentData: week } = weekQuery;
+  const { data: lastLoadedWeek, currentData: week } = weekQuery;
   const query = { ...weekQuery, data: week };
-  const monday = chosenMonday ?? anyWeek?.days[0]?.date;
+  const monday = selectedMonday ?? lastLoadedWeek?.days[0]?.date;
   const placeholder = <QueryPlaceholder query={query} errorTitle={t('weekLoadFailed')} />;
 
   function renderTab() {
@@ -59,14 +59,14 @@ export function VenueDashboard({ venueId }: { venueId: string }) {
   return (
     <>
       <StaleDataNotice query={query} isOnline={isOnline} />
-      {anyWeek && monday ? (
+      {lastLoadedWeek && monday ? (
         <>
           <WeekMetrics dashboard={week} />
           <FillChart
             monday={monday}
-            today={anyWeek.today}
+            today={lastLoadedWeek.today}
             days={week?.days}
-            onChangeWeek={setChosenMonday}
+            onChangeWeek={setSelectedMonday}
           />
           <SegmentedControl
             options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}

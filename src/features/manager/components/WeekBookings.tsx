@@ -22,7 +22,7 @@ function GameBookings({ game }: { game: DashboardTimeslot }) {
         className="flex-row items-center gap-3 py-2 active:opacity-70"
       >
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={1}>
+          <Text weight="semibold" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="small" color="secondary">

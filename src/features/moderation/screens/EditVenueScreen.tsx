@@ -60,7 +60,7 @@ function EditVenueForm({ venue }: { venue: VenueDetail }) {
   const [editVenue] = moderationApi.useEditVenueMutation();
 
   // Only changed fields are sent, so that another moderator's edit of the rest is kept.
-  const submit = form.handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit(async (values) => {
     if (!point) return;
     const changes = Object.fromEntries(
       Object.entries(values).filter(([field]) => field in dirtyFields),
@@ -82,7 +82,7 @@ function EditVenueForm({ venue }: { venue: VenueDetail }) {
               label={t('common:actions.save')}
               className="flex-1"
               isDisabled={!isOnline}
-              onPress={() => submit()}
+              onPress={() => submitForm()}
             />
           </Footer>
         }

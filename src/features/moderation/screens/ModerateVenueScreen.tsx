@@ -80,7 +80,7 @@ export function ModerateVenueScreen({ navigation, route }: ScreenProps<'Moderate
                 />
               </Card>
             )}
-            {loadedVenue.viewer.canCreateTimeslot && (
+            {['approved', 'verified'].includes(loadedVenue.status) && (
               <VenueManagers venue={loadedVenue} managers={managers} />
             )}
             <VenueHistory actions={actions} />

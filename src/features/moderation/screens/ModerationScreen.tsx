@@ -23,12 +23,12 @@ const TABS = {
   import: ImportTab,
   payouts: PayoutsTab,
 };
-const MAX_SHOWN_COUNT = 99;
+const MAX_DISPLAYED_COUNT = 99;
 
 type TabName = keyof typeof TABS;
 
 function formatCount(count = 0): string | false {
-  return count > 0 && (count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count));
+  return count > 0 && (count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count));
 }
 
 export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {

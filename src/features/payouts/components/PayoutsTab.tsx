@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { PagedQueryResult } from '@/shared/api';
 import type { PayoutQueue } from '@/shared/api/generated';
 import { Chip, ChipGroup, EmptyState, PagedList, StaleDataNotice } from '@/shared/components';
 import { useIsOnline } from '@/state';
@@ -14,55 +15,64 @@ import { OwedAccountCard } from './OwedAccountCard';
 const QUEUES = ['requested', 'owed', 'refunds'] as const;
 type Queue = (typeof QUEUES)[number];
 
-function EmptyQueue({ queue }: { queue: Queue }) {
+type QueueListProps<Item> = {
+  queue: Queue;
+  query: PagedQueryResult<{ items: Item[] }>;
+  chips: ReactNode;
+  getKey: (item: Item) => string;
+  renderCard: (item: Item) => ReactNode;
+};
+
+function QueueList<Item>({ queue, query, chips, getKey, renderCard }: QueueListProps<Item>) {
   const { t } = useTranslation('payouts');
+  const isOnline = useIsOnline();
   return (
-    <EmptyState
-      icon="checkmark-done"
-      title={t(`queue.${queue}.emptyTitle`)}
-      message={t(`queue.${queue}.emptyMessage`)}
+    <PagedList
+      items={query.items}
+      query={query}
+      header={
+        <>
+          {chips}
+          <StaleDataNotice query={query} isOnline={isOnline} />
+        </>
+      }
+      emptyState={
+        <EmptyState
+          icon="checkmark-done"
+          title={t(`queue.${queue}.emptyTitle`)}
+          message={t(`queue.${queue}.emptyMessage`)}
+        />
+      }
+      keyExtractor={getKey}
+      // The key keeps a recycled card from inheriting another item's form or busy button.
+      renderItem={({ item }) => <View key={getKey(item)}>{renderCard(item)}</View>}
     />
   );
 }
 
 function AccountList({ queue, chips }: { queue: PayoutQueue; chips: ReactNode }) {
-  const isOnline = useIsOnline();
   const query = usePayoutQueuePages({ queue });
-  const AccountCard = queue === 'requested' ? AccountRequestCard : OwedAccountCard;
+  const QueueCard = queue === 'requested' ? AccountRequestCard : OwedAccountCard;
   return (
-    <PagedList
-      items={query.items}
+    <QueueList
+      queue={queue}
       query={query}
-      header={
-        <>
-          {chips}
-          <StaleDataNotice query={{ ...query, data: query.items }} isOnline={isOnline} />
-        </>
-      }
-      emptyState={<EmptyQueue queue={queue} />}
-      keyExtractor={(account) => account.userId}
-      // The key keeps a recycled card from inheriting another account's form.
-      renderItem={({ item }) => <AccountCard key={item.userId} account={item} />}
+      chips={chips}
+      getKey={(account) => account.userId}
+      renderCard={(account) => <QueueCard account={account} />}
     />
   );
 }
 
 function RefundList({ chips }: { chips: ReactNode }) {
-  const isOnline = useIsOnline();
   const query = useFailingRefundPages({});
   return (
-    <PagedList
-      items={query.items}
+    <QueueList
+      queue="refunds"
       query={query}
-      header={
-        <>
-          {chips}
-          <StaleDataNotice query={{ ...query, data: query.items }} isOnline={isOnline} />
-        </>
-      }
-      emptyState={<EmptyQueue queue="refunds" />}
-      keyExtractor={(refund) => refund.id}
-      renderItem={({ item }) => <FailingRefundCard refund={item} />}
+      chips={chips}
+      getKey={(refund) => refund.id}
+      renderCard={(refund) => <FailingRefundCard refund={refund} />}
     />
   );
 }

@@ -41,7 +41,7 @@ export function RestrictedPlayerList({
       else showSuccess(t(`${restriction}.lifted`, { name }));
     }
     return (
-      <Card padding="rows">
+      <Card key={player.id} padding="rows">
         <PlayerRow
           name={name}
           photoUrl={player.photoUrl}

@@ -8,7 +8,7 @@ import { useIsOnline } from '@/state';
 import { useBlockPlayerMutation, useGetBlockStatusQuery, useUnblockPlayerMutation } from '../api';
 import { ReportForm } from './ReportForm';
 
-export type SafetyTarget = { userId: string; displayName: string; messageId?: string };
+type SafetyTarget = { userId: string; displayName: string; messageId?: string };
 
 type Step = 'menu' | 'report' | 'reported' | 'block';
 type StepsProps = { target: SafetyTarget; onClose: () => void };
@@ -100,11 +100,11 @@ type SafetySheetProps = { target: SafetyTarget | null; onClose: () => void };
 /** Report or block a player, or report one of their messages. Open while `target` is set. */
 export function SafetySheet({ target, onClose }: SafetySheetProps) {
   // The last target stays on screen while the sheet slides out.
-  const [shownTarget, setShownTarget] = useState(target);
-  if (target !== null && target !== shownTarget) setShownTarget(target);
+  const [lastTarget, setLastTarget] = useState(target);
+  if (target !== null && target !== lastTarget) setLastTarget(target);
   return (
     <Sheet isOpen={target !== null} onClose={onClose}>
-      {shownTarget && <SafetySteps target={shownTarget} onClose={onClose} />}
+      {lastTarget && <SafetySteps target={lastTarget} onClose={onClose} />}
     </Sheet>
   );
 }

@@ -56,7 +56,8 @@ export function SafetyTab() {
         keyExtractor={(report) => report.id}
         renderItem={({ item: report }) => (
           <SafetyReportCard
-            report={report}
+// The key keeps a recycled card from inheriting another report's busy button.
+key={report.id} report={report}
             onDecide={(resolution) => startDecision({ report, resolution })}
           />
         )}
