@@ -8,6 +8,8 @@ export const NOTIFIED_TAGS: TagType[] = [
   'Notification',
   'Timeslot',
   'TimeslotList',
+  'Series',
+  'Chat',
   'Venue',
   'Payment',
   'PayoutAccount',

@@ -14,7 +14,10 @@ interface PushState {
 const isNotifiableAction = isAnyOf(
   api.endpoints.joinTimeslot.matchFulfilled,
   api.endpoints.createTimeslot.matchFulfilled,
+  api.endpoints.createSeries.matchFulfilled,
   api.endpoints.createVenue.matchFulfilled,
+  api.endpoints.claimVenue.matchFulfilled,
+  api.endpoints.requestPayoutAccount.matchFulfilled,
   api.endpoints.followVenue.matchFulfilled,
 );
 

@@ -41,7 +41,10 @@ export class ActionRejectedError extends Error {
   }
 }
 
-function requireCondition(condition: unknown, code: RejectionCode = 'stale_action'): asserts condition {
+function requireCondition(
+  condition: unknown,
+  code: RejectionCode = 'stale_action',
+): asserts condition {
   if (!condition) throw new ActionRejectedError(code);
 }
 
@@ -177,7 +180,10 @@ function setClock(state: ChallengeState, { isPaused, occurredAt }: ClockAction):
 function endMatch(state: ChallengeState, action: EndMatchAction): ChallengeState {
   const match = getLiveMatch(state);
   const hasShootout = isShootoutRequired(match);
-  requireCondition(hasTeam(match, action.shootoutWinnerId) || !hasShootout, 'shootout_winner_required');
+  requireCondition(
+    hasTeam(match, action.shootoutWinnerId) || !hasShootout,
+    'shootout_winner_required',
+  );
   const nextState = updateMatch(state, {
     status: 'ended',
     endedAt: action.occurredAt,

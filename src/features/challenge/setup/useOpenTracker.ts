@@ -14,4 +14,3 @@ export function useOpenTracker(timeslotId: string): () => void {
       return { type: 'RESET', payload: { index: routes.length - 1, routes } };
     });
 }
-

@@ -59,7 +59,11 @@ export function DraggablePlayer({
           onPress={() => onPress(player)}
           className="active:opacity-70"
         >
-          <PlayerTile player={player} name={name} appearance={isDragged ? 'placeholder' : 'default'} />
+          <PlayerTile
+            player={player}
+            name={name}
+            appearance={isDragged ? 'placeholder' : 'default'}
+          />
         </Pressable>
       </View>
     </GestureDetector>

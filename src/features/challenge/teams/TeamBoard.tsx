@@ -42,17 +42,15 @@ export function TeamBoard({ teams, teamSize, header, onMove, onPressPlayer }: Te
         player={player}
         name={getShortName(player, players)}
         isDragged={player.id === drag?.player.id}
-        onPress={onPressPlayer} {...draggableProps}
+        onPress={onPressPlayer}
+        {...draggableProps}
       />
     );
   }
 
   return (
     <View ref={viewportRef} collapsable={false} className="flex-1">
-      <ScrollView
-        {...scrollViewProps}
-        contentContainerClassName="gap-3 px-gutter pb-6"
-      >
+      <ScrollView {...scrollViewProps} contentContainerClassName="gap-3 px-gutter pb-6">
         {header}
         {teams.map((team, teamIndex) => (
           <TeamCard
@@ -60,7 +58,8 @@ export function TeamBoard({ teams, teamSize, header, onMove, onPressPlayer }: Te
             team={team}
             teamSize={teamSize}
             isDropTarget={
-              teamIndex === drag?.targetIndex && !team.players.some(({ id }) => id === drag.player.id)
+              teamIndex === drag?.targetIndex &&
+              !team.players.some(({ id }) => id === drag.player.id)
             }
             renderPlayer={renderPlayer}
             ref={(cardView) => registerCard(teamIndex, cardView)}

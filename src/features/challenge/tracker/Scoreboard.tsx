@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ChallengeState, ChallengeTeam } from '@/shared/api/generated';
 import { Card, Text } from '@/shared/components';
+import { joinDetails } from '@/shared/format';
 import { useIsCompact } from '@/shared/hooks';
 
 import { Score } from '../components/Score';
@@ -28,12 +29,16 @@ function TeamColumn({ team }: { team: ChallengeTeam }) {
 
 function LastResult({ state }: { state: ChallengeState }) {
   const { t } = useTranslation('challenge');
-  const { homeTeamId, awayTeamId, homeGoals, awayGoals } = getLatestMatch(state);
+  const { homeTeamId, awayTeamId, homeGoals, awayGoals, shootoutWinnerId } = getLatestMatch(state);
   const home = t(`team.${getTeam(state, homeTeamId).color}`);
   const away = t(`team.${getTeam(state, awayTeamId).color}`);
   return (
     <Text variant="small" color="secondary" className="text-center">
-      {t('tracker.lastResult', { home, away, homeGoals, awayGoals })}
+      {joinDetails(
+        t('tracker.lastResult', { home, away, homeGoals, awayGoals }),
+        shootoutWinnerId &&
+          t('shootout.winner', { team: shootoutWinnerId === homeTeamId ? home : away }),
+      )}
     </Text>
   );
 }

@@ -36,7 +36,10 @@ export function FeedForm({ feed }: { feed?: FeedDetail }) {
     <Screen
       header={<Header title={t(feed ? 'actions.edit' : 'actions.add')} leading="close" />}
       footer={
-        <SubmitFooter label={feed ? t('common:actions.save') : t('form.add')} onPress={submitForm} />
+        <SubmitFooter
+          label={feed ? t('common:actions.save') : t('form.add')}
+          onPress={submitForm}
+        />
       }
     >
       <View className="gap-4">
@@ -78,4 +81,3 @@ export function FeedForm({ feed }: { feed?: FeedDetail }) {
     </Screen>
   );
 }
-

@@ -23,10 +23,10 @@ export function ManagerDashboardScreen({ navigation, route }: ScreenProps<'Manag
   const { t } = useTranslation(['manager', 'common']);
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const [chosenVenueId, setChosenVenueId] = useState(route.params?.venueId);
+  const [selectedVenueId, setSelectedVenueId] = useState(route.params?.venueId);
   const query = managerApi.useListManagedVenuesQuery();
   const venues = query.data?.items ?? [];
-  const venueId = (venues.find(({ id }) => id === chosenVenueId) ?? venues[0])?.id;
+  const venueId = (venues.find(({ id }) => id === selectedVenueId) ?? venues[0])?.id;
 
   function refreshAll() {
     dispatch(managerApi.util.invalidateTags(['ManagerDashboard', 'Series', 'Timeslot']));
@@ -88,7 +88,7 @@ export function ManagerDashboardScreen({ navigation, route }: ScreenProps<'Manag
               role="radio"
               label={name}
               isSelected={id === venueId}
-              onPress={() => setChosenVenueId(id)}
+              onPress={() => setSelectedVenueId(id)}
             />
           </View>
         ))}

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { VenueRow, VenueSearchSheet } from '@/features/venues';
 import type { VenueSearchResult, VenueSummary } from '@/shared/api/generated';
-import { ConfirmSheet, Toggle } from '@/shared/components';
+import { ConfirmSheet, showMutationResult, Toggle } from '@/shared/components';
 
 import { moderationApi } from '../api';
-import { showOutcome } from '../showOutcome';
 
 type MergeVenueSheetsProps = { venue: VenueSummary; isOpen: boolean; onClose: () => void };
 
@@ -31,7 +30,7 @@ export function MergeVenueSheets({ venue, isOpen, onClose }: MergeVenueSheetsPro
       transferManagers,
       expectedStatus: venue.status,
     };
-    await showOutcome(
+    await showMutationResult(
       mergeVenue({ venueId: venue.id, venueMerge }),
       t('merge.done', { name: targetVenue.name }),
     );

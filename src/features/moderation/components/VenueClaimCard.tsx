@@ -5,12 +5,19 @@ import { View } from 'react-native';
 
 import { MessageSheet } from '@/features/venues';
 import type { OpenVenueClaim } from '@/shared/api/generated';
-import { Badge, Button, Card, PlayerRow, showSuccess, Text } from '@/shared/components';
+import {
+  Badge,
+  Button,
+  Card,
+  PlayerRow,
+  showMutationResult,
+  showSuccess,
+  Text,
+} from '@/shared/components';
 import { joinDetails, useFormatters } from '@/shared/format';
 import { useIsOnline } from '@/state';
 
 import { moderationApi } from '../api';
-import { showOutcome } from '../showOutcome';
 import { VenueHeading } from './VenueHeading';
 
 export function VenueClaimCard({ claim }: { claim: OpenVenueClaim }) {
@@ -60,7 +67,7 @@ export function VenueClaimCard({ claim }: { claim: OpenVenueClaim }) {
           {...buttonProps}
           label={t('claims.approve')}
           onPress={() =>
-            showOutcome(
+            showMutationResult(
               approveVenueClaim({ claimId }),
               t('claims.approved', { name, venueName: venue.name }),
             )

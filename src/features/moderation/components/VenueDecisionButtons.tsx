@@ -4,11 +4,10 @@ import { View } from 'react-native';
 
 import { MessageSheet } from '@/features/venues';
 import type { VenueSummary } from '@/shared/api/generated';
-import { Button, showSuccess } from '@/shared/components';
+import { Button, showMutationResult, showSuccess } from '@/shared/components';
 import { useIsOnline } from '@/state';
 
 import { moderationApi } from '../api';
-import { showOutcome } from '../showOutcome';
 import { MergeVenueSheets } from './MergeVenueSheets';
 
 type VenueDecisionButtonsProps = { venue: VenueSummary; futureGameCount?: number };
@@ -51,7 +50,7 @@ export function VenueDecisionButtons({ venue, futureGameCount = 0 }: VenueDecisi
         <Button
           {...buttonProps}
           label={t('actions.approve')}
-          onPress={() => showOutcome(approveVenue({ venueId }), t('approve.done', { name }))}
+          onPress={() => showMutationResult(approveVenue({ venueId }), t('approve.done', { name }))}
         />
       )}
       <MessageSheet

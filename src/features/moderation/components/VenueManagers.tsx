@@ -10,11 +10,11 @@ import {
   ListRow,
   PlayerRow,
   SectionHeader,
+  showMutationResult,
   showSuccess,
 } from '@/shared/components';
 
 import { moderationApi } from '../api';
-import { showOutcome } from '../showOutcome';
 
 type VenueManagersProps = { venue: VenueSummary; managers: ContactablePlayer[] };
 
@@ -78,7 +78,10 @@ export function VenueManagers({ venue: { id: venueId, status }, managers }: Venu
             title={t('managers.verify')}
             hasChevron={false}
             onPress={() =>
-              showOutcome(verifyVenue({ venueId, venueVerification: {} }), t('managers.verified'))
+              showMutationResult(
+                verifyVenue({ venueId, venueVerification: {} }),
+                t('managers.verified'),
+              )
             }
           />
         )}
@@ -107,7 +110,7 @@ export function VenueManagers({ venue: { id: venueId, status }, managers }: Venu
           confirmLabel={t('managers.removeConfirm')}
           isDestructive
           onConfirm={() =>
-            showOutcome(
+            showMutationResult(
               removeVenueManager({ venueId, userId: selectedManager.id }),
               t('managers.removed'),
             ).then(closeSheet)
@@ -122,7 +125,7 @@ export function VenueManagers({ venue: { id: venueId, status }, managers }: Venu
         confirmLabel={t('managers.unverify')}
         isDestructive
         onConfirm={() =>
-          showOutcome(unverifyVenue({ venueId }), t('managers.unverified')).then(closeSheet)
+          showMutationResult(unverifyVenue({ venueId }), t('managers.unverified')).then(closeSheet)
         }
       />
     </>

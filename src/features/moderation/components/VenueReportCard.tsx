@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { OpenVenueReport } from '@/shared/api/generated';
-import { Badge, BadgeGroup, Button, Card, Text } from '@/shared/components';
+import { Badge, BadgeGroup, Button, Card, showMutationResult, Text } from '@/shared/components';
 import { joinDetails, useFormatters } from '@/shared/format';
 import { useIsOnline } from '@/state';
 
 import { moderationApi } from '../api';
-import { showOutcome } from '../showOutcome';
 import { VenueHeading } from './VenueHeading';
 
 export function VenueReportCard({ report }: { report: OpenVenueReport }) {
@@ -50,7 +49,7 @@ export function VenueReportCard({ report }: { report: OpenVenueReport }) {
           className="grow"
           isDisabled={!isOnline}
           onPress={() =>
-            showOutcome(resolveVenueReport({ reportId: report.id }), t('reports.resolved'))
+            showMutationResult(resolveVenueReport({ reportId: report.id }), t('reports.resolved'))
           }
         />
       </View>

@@ -46,6 +46,16 @@ it('asks for permission after the first join only', async () => {
   await waitFor(() => expect(adapters.push.requestPermission).toHaveBeenCalledTimes(1));
 });
 
+it('asks for permission after a payout account request', async () => {
+  const { adapters, store } = await renderBackground();
+  stubEndpoint('requestPayoutAccount', {});
+  const args = { payoutAccountRequest: { holderName: 'Maya' } };
+
+  await act(() => store.dispatch(api.endpoints.requestPayoutAccount.initiate(args)));
+
+  await waitFor(() => expect(adapters.push.requestPermission).toHaveBeenCalled());
+});
+
 it('registers the token again when it changes', async () => {
   const registerPushToken = stubEndpoint('registerPushToken', '');
   const { adapters } = await renderBackground(createGrantedAdapters());

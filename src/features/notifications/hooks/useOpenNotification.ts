@@ -13,7 +13,8 @@ export function useOpenNotification(): (link: Partial<NotificationLink>) => void
     else if (destination === 'venue' && venueId) navigate('VenueDetail', { venueId });
     else if (destination === 'payments') navigate('Payments');
     else if (destination === 'payout_account') navigate('PayoutAccount');
-    else if (destination === 'manager_dashboard') navigate('ManagerDashboard');
+    else if (destination === 'manager_dashboard')
+      navigate('ManagerDashboard', { venueId: venueId ?? undefined });
     else navigate('Inbox');
   };
 }

@@ -15,6 +15,7 @@ it.each([
   ['timeslot', 'TimeslotDetail', { timeslotId: 'timeslot-id' }],
   ['venue', 'VenueDetail', { venueId: 'venue-id' }],
   ['payments', 'Payments', undefined],
+  ['manager_dashboard', 'ManagerDashboard', { venueId: 'venue-id' }],
 ] as const)('opens the destination %s', async (destination, routeName, params) => {
   const { navigate } = renderInbox([buildInboxItem({ destination, isRead: true })]);
 

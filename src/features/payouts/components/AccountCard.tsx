@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MessageSheet } from '@/features/venues';
 import { useGetMeQuery, type PayoutAccountSummary } from '@/shared/api/generated';
 import { Button, Card, EmptyState, ListRow, Notice, showSuccess, Text } from '@/shared/components';
 import { useIsOnline } from '@/state';
 
 import { useRequestPayoutAccountMutation } from '../api';
 import { AccountStatusBadge } from './AccountStatusBadge';
-import { TextPromptSheet } from './TextPromptSheet';
 
 interface AccountCardProps {
   account: PayoutAccountSummary | null;
@@ -33,9 +33,10 @@ export function AccountCard({ account, hasBalance }: AccountCardProps) {
         }),
   };
 
-  async function submitRequest(holderName: string): Promise<void> {
-    await requestAccount({ payoutAccountRequest: { holderName } }).unwrap();
-    showSuccess(t('request.sent'));
+  async function submitRequest(holderName: string) {
+    const result = await requestAccount({ payoutAccountRequest: { holderName } });
+    if (!result.error) showSuccess(t('request.sent'));
+    return result;
   }
 
   return (
@@ -70,20 +71,20 @@ export function AccountCard({ account, hasBalance }: AccountCardProps) {
           )}
         </Card>
       )}
-      <TextPromptSheet
+      <MessageSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title={t('request.title')}
         message={t('request.message')}
-        fieldName="holderName"
         field={{
           label: t('request.holderName'),
           hint: t('request.hint'),
+          multiline: false,
           maxLength: 100,
           autoCapitalize: 'words',
           autoComplete: 'name',
         }}
-        submitLabel={t('request.submit')}
+        confirmLabel={t('request.submit')}
         onSubmit={submitRequest}
       />
     </>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MessageSheet } from '@/features/venues';
 import type { PayoutQueueItem } from '@/shared/api/generated';
 import { Button, Card, showSuccess } from '@/shared/components';
 import { joinDetails, useFormatters } from '@/shared/format';
@@ -9,7 +10,6 @@ import { useIsOnline } from '@/state';
 
 import { useActivatePayoutAccountMutation, useRejectPayoutAccountMutation } from '../api';
 import { AccountHolder } from './AccountHolder';
-import { TextPromptSheet } from './TextPromptSheet';
 
 export function AccountRequestCard({ account }: { account: PayoutQueueItem }) {
   const { t } = useTranslation('payouts');
@@ -20,14 +20,19 @@ export function AccountRequestCard({ account }: { account: PayoutQueueItem }) {
   const [rejectAccount] = useRejectPayoutAccountMutation();
   const { userId, holderName: name } = account;
 
-  async function submitActivation(processorReference: string): Promise<void> {
-    await activateAccount({ userId, payoutAccountActivation: { processorReference } }).unwrap();
-    showSuccess(t('activate.done', { name }));
+  async function submitActivation(processorReference: string) {
+    const result = await activateAccount({
+      userId,
+      payoutAccountActivation: { processorReference },
+    });
+    if (!result.error) showSuccess(t('activate.done', { name }));
+    return result;
   }
 
-  async function submitRejection(reason: string): Promise<void> {
-    await rejectAccount({ userId, payoutAccountRejection: { reason } }).unwrap();
-    showSuccess(t('reject.done', { name }));
+  async function submitRejection(reason: string) {
+    const result = await rejectAccount({ userId, payoutAccountRejection: { reason } });
+    if (!result.error) showSuccess(t('reject.done', { name }));
+    return result;
   }
 
   return (
@@ -56,30 +61,29 @@ export function AccountRequestCard({ account }: { account: PayoutQueueItem }) {
           onPress={() => setOpenSheet('activate')}
         />
       </View>
-      <TextPromptSheet
+      <MessageSheet
         isOpen={openSheet === 'activate'}
         onClose={() => setOpenSheet(null)}
         title={t('activate.title')}
         message={t('activate.message', { name })}
-        fieldName="processorReference"
         field={{
           label: t('activate.reference'),
           hint: t('activate.hint'),
+          multiline: false,
           maxLength: 100,
           autoCapitalize: 'none',
           autoCorrect: false,
         }}
-        submitLabel={t('activate.submit')}
+        confirmLabel={t('activate.submit')}
         onSubmit={submitActivation}
       />
-      <TextPromptSheet
+      <MessageSheet
         isOpen={openSheet === 'reject'}
         onClose={() => setOpenSheet(null)}
         title={t('reject.title')}
         message={t('reject.message', { name })}
-        fieldName="reason"
         field={{ label: t('reject.reason'), maxLength: 300 }}
-        submitLabel={t('reject.submit')}
+        confirmLabel={t('reject.submit')}
         isDestructive
         onSubmit={submitRejection}
       />

@@ -10,8 +10,7 @@ import {
   PagedList,
   PlayerRow,
   Screen,
-  showError,
-  showSuccess,
+  showMutationResult,
   StaleDataNotice,
 } from '@/shared/components';
 import { useFormatters } from '@/shared/format';
@@ -35,10 +34,11 @@ export function RestrictedPlayerList({
 
   function renderPlayer({ item: player }: { item: RestrictedPlayer }) {
     const name = player.displayName || t('common:formerPlayer');
-    async function liftPlayerRestriction() {
-      const { error } = await liftRestriction({ userId: player.id });
-      if (error) showError(error);
-      else showSuccess(t(`${restriction}.lifted`, { name }));
+    function liftPlayerRestriction() {
+      return showMutationResult(
+        liftRestriction({ userId: player.id }),
+        t(`${restriction}.lifted`, { name }),
+      );
     }
     return (
       <Card key={player.id} padding="rows">

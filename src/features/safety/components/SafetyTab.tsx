@@ -9,8 +9,7 @@ import {
   EmptyState,
   ListRow,
   PagedList,
-  showError,
-  showSuccess,
+  showMutationResult,
   StaleDataNotice,
 } from '@/shared/components';
 import { useIsOnline } from '@/state';
@@ -36,10 +35,11 @@ export function SafetyTab() {
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function submitDecision({ report, resolution }: Decision) {
-    const { error } = await resolveReport({ reportId: report.id, safetyDecision: { resolution } });
+    await showMutationResult(
+      resolveReport({ reportId: report.id, safetyDecision: { resolution } }),
+      t(`queue.resolved.${resolution}`),
+    );
     setIsConfirming(false);
-    if (error) showError(error);
-    else showSuccess(t(`queue.resolved.${resolution}`));
   }
 
   function startDecision(decision: Decision) {
@@ -56,8 +56,9 @@ export function SafetyTab() {
         keyExtractor={(report) => report.id}
         renderItem={({ item: report }) => (
           <SafetyReportCard
-// The key keeps a recycled card from inheriting another report's busy button.
-key={report.id} report={report}
+            // The key keeps a recycled card from inheriting another report's busy button.
+            key={report.id}
+            report={report}
             onDecide={(resolution) => startDecision({ report, resolution })}
           />
         )}
