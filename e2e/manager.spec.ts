@@ -1,7 +1,7 @@
 import { createPlayer, expect, signIn, test } from './support';
 import { createManagedVenue, getNextWeekDate } from './support/organizing';
 import { addPayer } from './support/payments';
-import { createTimeslot } from './support/timeslots';
+import { addPlayers, createTimeslot } from './support/timeslots';
 
 test('a manager sees a week’s fill, takings and bookings', async ({ page }) => {
   const manager = await createPlayer();
@@ -43,4 +43,26 @@ test('a manager adds a priced series and ends it', async ({ page }) => {
   await page.getByRole('button', { name: 'Cancel all games' }).click();
 
   await expect(page.getByText('This series has ended')).toBeVisible();
+});
+
+test('an expanded booking list is current after a return to the dashboard', async ({ page }) => {
+  const manager = await createPlayer();
+  const venue = await createManagedVenue(manager);
+  const date = getNextWeekDate(3);
+  const { id } = await createTimeslot(manager, {
+    venueId: venue.id,
+    localStart: `${date}T19:00`,
+    localEnd: `${date}T20:00`,
+  });
+  await signIn(page, manager, '/manage');
+  await page.getByRole('button', { name: 'Next week' }).click();
+  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await page.getByRole('button', { name: /Evening 5-a-side/ }).click();
+  await page.getByText(/Nobody has booked yet/).waitFor();
+  await page.getByRole('button', { name: 'Add a game' }).click();
+
+  await addPlayers(id, 1);
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await expect(page.getByRole('list', { name: 'Going' })).toContainText('Tom Reyes');
 });

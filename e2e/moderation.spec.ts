@@ -115,3 +115,16 @@ test('an approved claim verifies the venue and makes the player its manager', as
   await expect(page.getByText('Verified', { exact: true }).last()).toBeVisible();
   await expect(page.getByRole('button', { name: 'Manage this venue' })).toBeVisible();
 });
+
+test('a selected tab scrolls into view on a narrow phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signIn(page, await getSeededPlayer('moderator'), '/moderation');
+  await page.getByRole('tab', { name: /New · / }).waitFor();
+  const lastTab = page.getByRole('tab', { name: /Payouts/ });
+  await expect(lastTab).not.toBeInViewport();
+
+  // Unlike click(), this does not scroll to the tab first.
+  await lastTab.dispatchEvent('click');
+
+  await expect(lastTab).toBeInViewport({ ratio: 1 });
+});

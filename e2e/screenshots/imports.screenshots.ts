@@ -5,6 +5,7 @@ import {
   captureScreen,
   expect,
   failRequests,
+  getButton,
   getSeededPlayer,
   goOffline,
   signIn,
@@ -31,10 +32,6 @@ async function transformFeeds(page: Page, transform: (feeds: FeedDetail[]) => Fe
       json: { items: feeds, nextCursor: null },
     }),
   );
-}
-
-function getButton(page: Page, key: string) {
-  return page.getByRole('button', { name: translate(key) });
 }
 
 test('feeds, and editing one', async ({ page }) => {
@@ -75,7 +72,7 @@ test('no feeds, and adding one', async ({ page }) => {
   await getButton(page, 'imports:actions.add').click();
   await getButton(page, 'imports:form.add').click();
   await captureScreen(page, 'imports-add-errors');
-  await getButton(page, 'imports:form.defaultVenue').click();
+  await page.getByRole('button', { name: translate('imports:form.defaultVenue') }).click();
   await expect(page.getByRole('dialog').getByText('Haggerston Park').first()).toBeVisible();
   await captureScreen(page, 'imports-default-venue');
 });

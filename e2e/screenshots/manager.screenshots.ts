@@ -5,6 +5,7 @@ import {
   createPlayer,
   expect,
   failRequests,
+  getButton,
   getSeededPlayer,
   goOffline,
   signIn,
@@ -12,7 +13,7 @@ import {
   test,
   translate,
 } from '../support';
-import { createManagedVenue, getButton } from '../support/organizing';
+import { createManagedVenue } from '../support/organizing';
 
 function openTab(page: Page, tab: string): Promise<void> {
   return page.getByRole('tab', { name: translate(`manager:tabs.${tab}`) }).click();

@@ -18,11 +18,18 @@ function getFirstName(displayName: string): string {
   return displayName.split(' ')[0] ?? '';
 }
 
-/** Return the first name of `player`, or the full name if another of `players` shares the first. */
+/** Return "Tom R." for "Tom Reyes". A single word is returned as it is. */
+function getFirstNameAndInitial(displayName: string): string {
+  const [firstName = '', ...otherNames] = displayName.split(' ');
+  const [initial] = otherNames.at(-1) ?? '';
+  return initial ? `${firstName} ${initial}.` : firstName;
+}
+
+/** Return the shortest form of the name of `player` that no other of `players` shares. */
 export function getShortName(player: ChallengePlayer, players: ChallengePlayer[]): string {
-  const firstName = getFirstName(player.displayName);
-  const isShared = players.some(
-    ({ id, displayName }) => id !== player.id && getFirstName(displayName) === firstName,
+  const otherNames = players.filter(({ id }) => id !== player.id).map((other) => other.displayName);
+  const shortenName = [getFirstName, getFirstNameAndInitial].find(
+    (shorten) => !otherNames.map(shorten).includes(shorten(player.displayName)),
   );
-  return isShared ? player.displayName : firstName;
+  return shortenName?.(player.displayName) ?? player.displayName;
 }

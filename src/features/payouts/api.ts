@@ -12,8 +12,8 @@ export const {
   endpoints: {
     getPayoutOverview: { providesTags: ['PayoutAccount'] },
     requestPayoutAccount: { invalidatesTags: ['PayoutAccount'] },
-    activatePayoutAccount: { invalidatesTags: ['PayoutAccount'] },
-    rejectPayoutAccount: { invalidatesTags: ['PayoutAccount'] },
+    activatePayoutAccount: { invalidatesTags: ['PayoutAccount', 'Moderation'] },
+    rejectPayoutAccount: { invalidatesTags: ['PayoutAccount', 'Moderation'] },
     recordPayout: { invalidatesTags: ['PayoutAccount'] },
     retryRefund: { invalidatesTags: ['Payment'] },
   },

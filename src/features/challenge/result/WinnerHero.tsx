@@ -71,7 +71,7 @@ export function WinnerHero({ state, team }: { state: ChallengeState; team: Chall
       </Text>
       <View className="mt-4 flex-row flex-wrap justify-center gap-y-2">
         {team.players.map((player) => (
-          <View key={player.id} className="w-16 items-center gap-1">
+          <View key={player.id} className="min-w-16 max-w-32 items-center gap-1 px-1">
             <Avatar name={player.displayName} photoUrl={player.photoUrl} size={44} />
             <Text variant="caption" numberOfLines={1}>
               {getShortName(player, team.players) || t('common:formerPlayer')}

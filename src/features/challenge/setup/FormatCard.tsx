@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Stepper, Toggle } from '@/shared/components';
+import { useIsCompact } from '@/shared/hooks';
 
 import type { ChallengeDraft } from './draftSlice';
 import { TEAM_COLORS } from './useChallengeDraft';
@@ -13,6 +14,7 @@ type FormatCardProps = {
 
 export function FormatCard({ draft, onChange }: FormatCardProps) {
   const { t } = useTranslation('challenge');
+  const cellClass = useIsCompact() ? 'w-full' : 'flex-1';
   return (
     <Card className="gap-3">
       <View className="flex-row items-end gap-3">
@@ -35,7 +37,7 @@ export function FormatCard({ draft, onChange }: FormatCardProps) {
       </View>
       <View className="flex-row flex-wrap items-end gap-3">
         <Stepper
-          className="grow basis-36"
+          className={cellClass}
           label={t('setup.matchLength')}
           value={draft.matchMinutes}
           min={3}
@@ -43,7 +45,7 @@ export function FormatCard({ draft, onChange }: FormatCardProps) {
           formatValue={(count) => t('setup.minutes', { count })}
           onChange={(matchMinutes) => onChange({ matchMinutes })}
         />
-        <View className="grow basis-36 pb-0.5">
+        <View className={`pb-0.5 ${cellClass}`}>
           <Toggle
             label={t('setup.playoffs')}
             value={draft.playoffs}

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { ChallengeState, ChallengeTeam } from '@/shared/api/generated';
 import { Card, Text } from '@/shared/components';
-import { joinDetails } from '@/shared/format';
 import { useIsCompact } from '@/shared/hooks';
 
 import { Score } from '../components/Score';
@@ -33,13 +32,16 @@ function LastResult({ state }: { state: ChallengeState }) {
   const home = t(`team.${getTeam(state, homeTeamId).color}`);
   const away = t(`team.${getTeam(state, awayTeamId).color}`);
   return (
-    <Text variant="small" color="secondary" className="text-center">
-      {joinDetails(
-        t('tracker.lastResult', { home, away, homeGoals, awayGoals }),
-        shootoutWinnerId &&
-          t('shootout.winner', { team: shootoutWinnerId === homeTeamId ? home : away }),
+    <View>
+      <Text variant="small" color="secondary" className="text-center">
+        {t('tracker.lastResult', { home, away, homeGoals, awayGoals })}
+      </Text>
+      {shootoutWinnerId !== null && (
+        <Text variant="small" color="secondary" className="text-center">
+          {t('shootout.winner', { team: shootoutWinnerId === homeTeamId ? home : away })}
+        </Text>
       )}
-    </Text>
+    </View>
   );
 }
 

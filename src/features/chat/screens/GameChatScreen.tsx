@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useGetTimeslotQuery, type ChatMessage } from '@/shared/api/generated';
 import { EmptyState, Header, QueryPlaceholder, Screen, StaleDataNotice } from '@/shared/components';
@@ -21,11 +21,6 @@ export function GameChatScreen({ route, navigation }: ScreenProps<'GameChat'>) {
   const { messages, query, isForbidden } = useMessages(timeslotId);
   const [selectedMessage, setSelectedMessage] = useState<ChatMessage | null>(null);
   const header = <Header title={timeslot?.title ?? timeslot?.venue.name ?? t('title')} />;
-
-  function selectMessage(message: ChatMessage) {
-    Keyboard.dismiss();
-    setSelectedMessage(message);
-  }
 
   function loadOlderMessages() {
     if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
@@ -63,7 +58,7 @@ export function GameChatScreen({ route, navigation }: ScreenProps<'GameChat'>) {
           messages={messages}
           isLoadingOlder={query.isFetchingNextPage}
           onLoadOlder={loadOlderMessages}
-          onPressMessage={selectMessage}
+          onPressMessage={setSelectedMessage}
         />
       ) : (
         <ScrollView contentContainerClassName="grow justify-center p-gutter">

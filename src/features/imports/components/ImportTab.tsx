@@ -42,7 +42,7 @@ export function ImportTab() {
         <>
           <StaleDataNotice query={query} isOnline={isOnline} />
           {Boolean(feeds?.length) && (
-            <View className="flex-row items-center gap-3 pt-2">
+            <View className="flex-row items-center gap-3 pt-3">
               <Text variant="small" color="secondary" className="flex-1">
                 {t('schedule')}
               </Text>

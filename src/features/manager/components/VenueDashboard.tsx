@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRefetchOnScreenFocus } from '@/shared/api';
 import {
   EmptyState,
   QueryPlaceholder,
@@ -27,7 +26,6 @@ export function VenueDashboard({ venueId }: { venueId: string }) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('games');
   const [selectedMonday, setSelectedMonday] = useState<string>();
   const weekQuery = managerApi.useGetDashboardQuery({ venueId, date: selectedMonday });
-  useRefetchOnScreenFocus(weekQuery.refetch);
   // `data` is the previous week while another loads; it only keeps the chart's frame in place.
   const { data: lastLoadedWeek, currentData: week } = weekQuery;
   const query = { ...weekQuery, data: week };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useRefetchOnScreenFocus } from '@/shared/api';
 import {
   Button,
   Chip,
@@ -28,10 +29,12 @@ export function ManagerDashboardScreen({ navigation, route }: ScreenProps<'Manag
   const venues = query.data?.items ?? [];
   const venueId = (venues.find(({ id }) => id === selectedVenueId) ?? venues[0])?.id;
 
-  function refreshAll() {
+  function refreshDashboard() {
+    // The `Timeslot` tag covers the expanded booking lists.
     dispatch(managerApi.util.invalidateTags(['ManagerDashboard', 'Series', 'Timeslot']));
     return query.refetch();
   }
+  useRefetchOnScreenFocus(refreshDashboard);
 
   if (venueId === undefined) {
     return (
@@ -79,7 +82,7 @@ export function ManagerDashboardScreen({ navigation, route }: ScreenProps<'Manag
           />
         </Footer>
       }
-      onRefresh={refreshAll}
+      onRefresh={refreshDashboard}
     >
       <ChipScroller>
         {venues.map(({ id, name }) => (

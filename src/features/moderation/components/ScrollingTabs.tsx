@@ -1,23 +1,40 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '@/shared/components';
+import { Icon, SegmentedControl } from '@/shared/components';
 import { colors, getTint, sizes } from '@/shared/theme';
 
 const FADE_COLORS = [getTint('screen', 0), colors.screen] as const;
-const FADE_STYLE = {
-  position: 'absolute',
-  top: 0,
-  right: 0,
-  bottom: 0,
-  width: 56,
-  pointerEvents: 'none',
+const EDGES = {
+  left: { icon: 'chevron-back', className: 'left-0 items-start', start: [1, 0], end: [0.45, 0] },
+  right: { icon: 'chevron-forward', className: 'right-0 items-end', start: [0, 0], end: [0.55, 0] },
 } as const;
+
+/** Hidden from screen readers, which scroll to each tab by themselves. */
+function ScrollArrow({ edge, onPress }: { edge: keyof typeof EDGES; onPress: () => void }) {
+  const { icon, className, start, end } = EDGES[edge];
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={onPress}
+      className={`absolute inset-y-0 w-12 justify-center px-1.5 active:opacity-70 ${className}`}
+    >
+      <LinearGradient
+        colors={FADE_COLORS}
+        start={[...start]}
+        end={[...end]}
+        style={StyleSheet.absoluteFill}
+      />
+      <Icon name={icon} size={18} />
+    </Pressable>
+  );
+}
 
 type ScrollingTabsProps<Value extends string> = Parameters<typeof SegmentedControl<Value>>[0];
 
-/** A `SegmentedControl` wider than the screen. Its right edge fades while more tabs follow. */
+/** A `SegmentedControl` wider than the screen, with an arrow at each edge that hides more tabs. */
 export function ScrollingTabs<Value extends string>({
   options,
   value,
@@ -28,10 +45,16 @@ export function ScrollingTabs<Value extends string>({
   const [viewWidth, setViewWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const maxOffset = Math.max(0, contentWidth - viewWidth);
+  const pageWidth = viewWidth / 2;
+
+  function scrollToOffset(x: number) {
+    scrollRef.current?.scrollTo({ x: Math.min(maxOffset, Math.max(0, x)) });
+  }
 
   function selectTab(newValue: Value) {
     const index = options.findIndex((option) => option.value === newValue);
-    scrollRef.current?.scrollTo({ x: (maxOffset * index) / (options.length - 1) });
+    const tabCenter = (contentWidth * (index + 0.5)) / options.length;
+    scrollToOffset(tabCenter - viewWidth / 2);
     onChange(newValue);
   }
 
@@ -42,7 +65,7 @@ export function ScrollingTabs<Value extends string>({
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow px-gutter"
-        scrollEventThrottle={50}
+        scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
         onContentSizeChange={(width) => setContentWidth(width)}
       >
@@ -50,8 +73,11 @@ export function ScrollingTabs<Value extends string>({
           <SegmentedControl options={options} value={value} onChange={selectTab} />
         </View>
       </ScrollView>
+      {offset > sizes.gutter && (
+        <ScrollArrow edge="left" onPress={() => scrollToOffset(offset - pageWidth)} />
+      )}
       {offset < maxOffset - sizes.gutter && (
-        <LinearGradient colors={FADE_COLORS} start={[0, 0]} end={[1, 0]} style={FADE_STYLE} />
+        <ScrollArrow edge="right" onPress={() => scrollToOffset(offset + pageWidth)} />
       )}
     </View>
   );

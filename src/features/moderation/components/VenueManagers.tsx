@@ -13,6 +13,7 @@ import {
   showMutationResult,
   showSuccess,
 } from '@/shared/components';
+import { useIsOnline } from '@/state';
 
 import { moderationApi } from '../api';
 
@@ -27,6 +28,7 @@ export function VenueManagers({ venue: { id: venueId, status }, managers }: Venu
   const [unverifyVenue] = moderationApi.useUnverifyVenueMutation();
   const [addVenueManager] = moderationApi.useAddVenueManagerMutation();
   const [removeVenueManager] = moderationApi.useRemoveVenueManagerMutation();
+  const isOnline = useIsOnline();
   const closeSheet = () => setOpenSheet(null);
 
   async function addManager(email: string) {
@@ -76,6 +78,7 @@ export function VenueManagers({ venue: { id: venueId, status }, managers }: Venu
           <ListRow
             icon="checkmark-circle-outline"
             title={t('managers.verify')}
+            isDisabled={!isOnline}
             hasChevron={false}
             onPress={() =>
               showMutationResult(

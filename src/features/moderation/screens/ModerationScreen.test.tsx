@@ -12,12 +12,16 @@ const PENDING_VENUE = {
   nearbyVenues: [EXISTING_VENUE],
 };
 
+const COUNTS = {
+  pendingVenueCount: 1,
+  openReportCount: 100,
+  openClaimCount: 0,
+  openSafetyReportCount: 2,
+  payoutRequestCount: 3,
+};
+
 function renderQueue() {
-  stubEndpoint('getModerationCounts', {
-    pendingVenueCount: 1,
-    openReportCount: 100,
-    openClaimCount: 0,
-  });
+  stubEndpoint('getModerationCounts', COUNTS);
   stubEndpoint('listPendingVenues', { items: [PENDING_VENUE], nextCursor: null });
   renderWithProviders(ModerationScreen);
 }
@@ -30,6 +34,23 @@ it('shows a capped count on a tab', async () => {
   renderQueue();
 
   expect(await screen.findByRole('tab', { name: 'Reports · 99+' })).toBeOnTheScreen();
+});
+
+it.each(['Safety · 2', 'Payouts · 3'])('shows the tab %s', async (name) => {
+  renderQueue();
+
+  expect(await screen.findByRole('tab', { name })).toBeOnTheScreen();
+});
+
+it('refreshes the counts when a tab is selected', async () => {
+  stubEndpoint('listVenueClaims', { items: [], nextCursor: null });
+  renderQueue();
+  await screen.findByRole('tab', { name: 'New · 1' });
+  stubEndpoint('getModerationCounts', { ...COUNTS, openClaimCount: 4 });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Verify' }));
+
+  expect(await screen.findByRole('tab', { name: 'Verify · 4' })).toBeOnTheScreen();
 });
 
 it('names a likely duplicate', async () => {

@@ -6,10 +6,11 @@ import { useSearchOrigin } from '@/features/map';
 import { PayoutsTab } from '@/features/payouts';
 import { SafetyTab } from '@/features/safety';
 import { VenueSearchSheet } from '@/features/venues';
-import { hasErrorCode, useRefetchOnScreenFocus } from '@/shared/api';
+import { hasErrorCode, useRefetchOnScreenFocus, type TagType } from '@/shared/api';
 import { EmptyState, Header, IconButton, Screen } from '@/shared/components';
 import { joinDetails } from '@/shared/format';
 import type { ScreenProps } from '@/shared/navigation';
+import { useAppDispatch } from '@/state';
 
 import { moderationApi } from '../api';
 import { ScrollingTabs } from '../components/ScrollingTabs';
@@ -23,6 +24,8 @@ const TABS = {
   import: ImportTab,
   payouts: PayoutsTab,
 };
+const QUEUE_TAGS: TagType[] = ['Moderation', 'Feed', 'PayoutAccount', 'Payment'];
+const COUNT_POLLING_INTERVAL_MS = 30_000;
 const MAX_DISPLAYED_COUNT = 99;
 
 type TabName = keyof typeof TABS;
@@ -33,11 +36,21 @@ function formatCount(count = 0): string | false {
 
 export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
   const { t } = useTranslation(['moderation', 'common']);
+  const dispatch = useAppDispatch();
   const { origin } = useSearchOrigin();
   const [tabName, setTabName] = useState<TabName>('new');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const { data, error, refetch } = moderationApi.useGetModerationCountsQuery();
-  useRefetchOnScreenFocus(refetch);
+  const { data, error, refetch } = moderationApi.useGetModerationCountsQuery(undefined, {
+    pollingInterval: COUNT_POLLING_INTERVAL_MS,
+    skipPollingIfUnfocused: true,
+  });
+  useRefetchOnScreenFocus(() => dispatch(moderationApi.util.invalidateTags(QUEUE_TAGS)));
+
+  // A tab fetches its queue when it mounts, and its count must match.
+  function selectTab(name: TabName) {
+    setTabName(name);
+    void refetch();
+  }
 
   if (hasErrorCode(error, 'moderator_required')) {
     return (
@@ -51,6 +64,8 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
     new: data?.pendingVenueCount,
     reports: data?.openReportCount,
     verify: data?.openClaimCount,
+    safety: data?.openSafetyReportCount,
+    payouts: data?.payoutRequestCount,
   };
   const options = (Object.keys(TABS) as TabName[]).map((name) => ({
     value: name,
@@ -74,7 +89,7 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
         />
       }
     >
-      <ScrollingTabs options={options} value={tabName} onChange={setTabName} />
+      <ScrollingTabs options={options} value={tabName} onChange={selectTab} />
       <Tab />
       <VenueSearchSheet
         isOpen={isSearchOpen}

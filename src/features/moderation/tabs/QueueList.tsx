@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRefetchOnScreenFocus, type PagedQueryResult } from '@/shared/api';
+import type { PagedQueryResult } from '@/shared/api';
 import { EmptyState, PagedList, StaleDataNotice, type IconName } from '@/shared/components';
 import { useIsOnline } from '@/state';
 
@@ -21,7 +21,6 @@ export function QueueList<Item extends { id: string }>({
 }: QueueListProps<Item>) {
   const { t } = useTranslation('moderation');
   const isOnline = useIsOnline();
-  useRefetchOnScreenFocus(query.refetch);
   return (
     <PagedList
       items={query.items}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { InboxItem, NotificationKind } from '@/shared/api/generated';
-import { Card, IconTile, Text, type IconName } from '@/shared/components';
+import { Card, Icon, IconTile, Text, type IconName } from '@/shared/components';
 import { useFormatters } from '@/shared/format';
 import type { ColorName } from '@/shared/theme';
 
@@ -45,11 +45,9 @@ export function InboxCard({ item }: { item: InboxItem }) {
   const { t } = useTranslation('notifications');
   const { formatRelativeTime } = useFormatters();
   const openNotification = useOpenNotification();
+  const isLink = item.destination !== 'inbox';
   return (
-    <Card
-      className="flex-row gap-3"
-      onPress={item.destination === 'inbox' ? undefined : () => openNotification(item)}
-    >
+    <Card className="flex-row gap-3" onPress={isLink ? () => openNotification(item) : undefined}>
       <IconTile {...(APPEARANCES[item.kind] ?? DEFAULT_APPEARANCE)} />
       <View className="flex-1 gap-0.5">
         <Text weight="semibold">{item.title}</Text>
@@ -60,9 +58,16 @@ export function InboxCard({ item }: { item: InboxItem }) {
           {formatRelativeTime(item.createdAt)}
         </Text>
       </View>
-      {!item.isRead && (
-        <View role="img" aria-label={t('unread')} className="mt-2 h-2 w-2 rounded-full bg-lime" />
-      )}
+      <View className="-mr-1 w-4 items-center justify-center">
+        {!item.isRead && (
+          <View
+            role="img"
+            aria-label={t('unread')}
+            className="absolute top-1 h-2 w-2 rounded-full bg-lime"
+          />
+        )}
+        {isLink && <Icon name="chevron-forward" size={18} color="secondary" />}
+      </View>
     </Card>
   );
 }

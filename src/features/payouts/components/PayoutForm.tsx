@@ -28,6 +28,10 @@ export function PayoutForm({ account, balance, onRecorded }: PayoutFormProps) {
       const example = formatMoneyInput(owedMinor, currencyDecimals);
       return form.setError('amountMinor', { message: t('record.invalidAmount', { example }) });
     }
+    if (amountMinor > owedMinor) {
+      const amount = formatMoney(owedMinor, balance);
+      return form.setError('amountMinor', { message: t('record.amountTooHigh', { amount }) });
+    }
     const { error } = await recordPayout({
       userId: account.userId,
       payoutCreation: { amountMinor, currency, reference: values.reference },

@@ -82,7 +82,7 @@ export function PayoutsTab() {
   const { t } = useTranslation('payouts');
   const [selectedQueue, setSelectedQueue] = useState<Queue>('requested');
   const chips = (
-    <View className="pt-2">
+    <View className="pt-3">
       <ChipGroup>
         {QUEUES.map((queue) => (
           <Chip

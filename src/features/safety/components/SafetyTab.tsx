@@ -65,7 +65,7 @@ export function SafetyTab() {
         header={
           <>
             <StaleDataNotice query={reportsQuery} isOnline={isOnline} />
-            <Card padding="rows">
+            <Card padding="rows" className="mt-3">
               <ListRow
                 icon="lock-closed-outline"
                 title={t('suspended.title')}
