@@ -7,20 +7,20 @@ from zoneinfo import ZoneInfo
 
 import recurring_ical_events
 from icalendar import Calendar, Component, vGeo
+from icalendar.timezone import tzp
 
 from floodlit.adapters.feeds import FeedError, FeedErrorCode
 from floodlit.imports.schemas import EventSkipReason
 from floodlit.imports.text import clean_line, convert_to_plain_text, truncate_text
 from floodlit.imports.urls import parse_web_url
+from floodlit.organizing.schemas import MAX_NOTES_LENGTH, MAX_TITLE_LENGTH
+from floodlit.organizing.validation import MAX_DURATION
 
 DEFAULT_DURATION = timedelta(minutes=90)
-MAX_DURATION = timedelta(hours=24)
 RECURRENCE_WINDOW = timedelta(days=60)
 SINGLE_EVENT_WINDOW = timedelta(days=365)
 MAX_OCCURRENCE_COUNT = 120
 MAX_EVENT_COUNT = 2000
-MAX_TITLE_LENGTH = 60
-MAX_NOTES_LENGTH = 500
 MAX_MARKUP_LENGTH = 10_000
 SUPPORTED_FREQUENCIES = {"DAILY", "WEEKLY", "MONTHLY", "YEARLY"}
 
@@ -86,6 +86,8 @@ def parse_calendar(content: bytes, time_zone: ZoneInfo, now: datetime) -> Parsed
 
 
 def _read_event_components(content: bytes) -> list[Component]:
+    # This clears the library's cache of custom zones, whose names are unique only in one feed.
+    tzp.use_default()
     try:
         calendar = Calendar.from_ical(content)
     except ValueError as error:
@@ -138,7 +140,8 @@ def _validate_component(component: Component, zone: ZoneInfo) -> None:
         raise UnusableEventError(EventSkipReason.UNKNOWN_TIME_ZONE)
     # The expansion would swap the two, which moves the start.
     end = _get_time(component, "DTEND") if "DTEND" in component else start
-    if _to_instant(end, zone) < _to_instant(start, zone):
+    is_duration_negative = "DURATION" in component and component.get("DURATION").dt < timedelta(0)
+    if is_duration_negative or _to_instant(end, zone) < _to_instant(start, zone):
         raise UnusableEventError(EventSkipReason.UNREADABLE)
     rules = component.get("RRULE", [])
     for rule in rules if isinstance(rules, list) else [rules]:

@@ -72,7 +72,10 @@ def _send_deliveries(
         tickets = client.send(messages)
     except PushError as error:
         logger.warning("push of message_count=%d failed: %s", len(messages), error)
-        return {delivery for delivery, _ in targets if error.is_retryable}
+        if error.is_retryable or len(deliveries) == 1:
+            return {delivery for delivery, _ in targets if error.is_retryable}
+        # One bad token makes Expo refuse the whole request, so each delivery gets its own.
+        return {failed for each in deliveries for failed in _send_deliveries(client, [each])}
 
     failed_deliveries = set()
     for (delivery, token), ticket in zip(targets, tickets, strict=True):
@@ -83,7 +86,7 @@ def _send_deliveries(
 
 
 def send_push_batch() -> bool:
-    """Send one batch of due push messages. Return whether to go on with another."""
+    """Send one batch of due push messages. Return whether to continue."""
     deliveries = outbox.lock_due_deliveries(Channel.PUSH, MAX_MESSAGES_PER_REQUEST)
     client = get_adapters().push_client
     if not deliveries:
@@ -100,7 +103,7 @@ def send_push_batch() -> bool:
 
 
 def read_receipt_batch(client: PushClient) -> bool:
-    """Read one batch of receipts and drop dead tokens. Return whether to go on with another."""
+    """Read one batch of receipts and drop dead tokens. Return whether to continue."""
     now = get_current_time()
     db.session.execute(delete(PushTicket).where(PushTicket.created_at < now - RECEIPT_LIFETIME))
     query = (
