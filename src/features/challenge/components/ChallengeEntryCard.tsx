@@ -14,7 +14,7 @@ export function ChallengeEntryCard({ timeslot }: { timeslot: TimeslotDetail }) {
   const { t } = useTranslation('challenge');
   const navigation = useNavigation();
   const { id: timeslotId, viewer, status } = timeslot;
-  const isEnabled = viewer.state === 'going' || viewer.isOrganizer || viewer.canCancel;
+  const isEnabled = viewer.state === 'going' || viewer.isOrganizer || viewer.canManage;
   const { data } = useChallenge(timeslotId, { isEnabled });
   const state = data?.state;
   if (!isEnabled) return null;

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
 import type { ChallengeMatch } from '@/shared/api/generated';
@@ -33,6 +33,8 @@ export function MatchClock({ match, matchMinutes, onSetPaused }: MatchClockProps
   const { t } = useTranslation('challenge');
   const { haptics } = useAdapters();
   const now = useNow(TICK_INTERVAL_MS);
+  // With large text, the status needs more than its equal share beside the clock.
+  const statusClass = useWindowDimensions().fontScale > 1 ? 'grow' : 'flex-1';
   const totalSeconds = matchMinutes * 60;
   const elapsedSeconds = match ? Math.floor(getElapsedMs(match, now) / 1000) : 0;
   const isTimeUp = elapsedSeconds >= totalSeconds;
@@ -46,8 +48,8 @@ export function MatchClock({ match, matchMinutes, onSetPaused }: MatchClockProps
 
   return (
     <View className="gap-2.5">
-      <View className="min-h-touch flex-row items-center gap-1">
-        <View aria-live="polite" className="flex-1">
+      <View className="min-h-touch flex-row flex-wrap items-center gap-1">
+        <View aria-live="polite" className={statusClass}>
           {status === 'running' ? (
             <LiveDot />
           ) : (
@@ -63,7 +65,7 @@ export function MatchClock({ match, matchMinutes, onSetPaused }: MatchClockProps
         <Text role="timer" variant="display" color={isTimeUp ? 'warning' : 'primary'} isTabular>
           {elapsedSeconds > totalSeconds ? `+${clockText}` : clockText}
         </Text>
-        <View className="flex-1 items-end">
+        <View className="min-w-touch flex-1 items-end">
           {match && onSetPaused && (
             <IconButton
               variant="control"

@@ -99,6 +99,15 @@ it('disables Send while offline', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
+it('disables Delete while offline', async () => {
+  const { setIsOnline } = await renderChat([buildMessage({ senderId: TEST_SESSION.userId })]);
+  setIsOnline(false);
+
+  fireEvent.press(screen.getByText('Who has a ball?'));
+
+  expect(await screen.findByRole('button', { name: 'Delete' })).toBeDisabled();
+});
+
 it('tells a non-member how to get in', async () => {
   stubEndpointError('listMessages', 403, { code: 'chat_member_required' });
 

@@ -5,15 +5,25 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, SegmentedControl } from '@/shared/components';
 import { colors, getTint, sizes } from '@/shared/theme';
 
-const FADE_COLORS = [getTint('screen', 0), colors.screen] as const;
+const TRANSPARENT = getTint('screen', 0);
 const EDGES = {
-  left: { icon: 'chevron-back', className: 'left-0 items-start', start: [1, 0], end: [0.45, 0] },
-  right: { icon: 'chevron-forward', className: 'right-0 items-end', start: [0, 0], end: [0.55, 0] },
+  left: {
+    icon: 'chevron-back',
+    className: 'left-0 items-start',
+    colors: [colors.screen, TRANSPARENT],
+    locations: [0.5, 1],
+  },
+  right: {
+    icon: 'chevron-forward',
+    className: 'right-0 items-end',
+    colors: [TRANSPARENT, colors.screen],
+    locations: [0, 0.5],
+  },
 } as const;
 
 /** Hidden from screen readers, which scroll to each tab by themselves. */
 function ScrollArrow({ edge, onPress }: { edge: keyof typeof EDGES; onPress: () => void }) {
-  const { icon, className, start, end } = EDGES[edge];
+  const { icon, className, ...gradientProps } = EDGES[edge];
   return (
     <Pressable
       aria-hidden
@@ -22,9 +32,9 @@ function ScrollArrow({ edge, onPress }: { edge: keyof typeof EDGES; onPress: () 
       className={`absolute inset-y-0 w-12 justify-center px-1.5 active:opacity-70 ${className}`}
     >
       <LinearGradient
-        colors={FADE_COLORS}
-        start={[...start]}
-        end={[...end]}
+        {...gradientProps}
+        start={[0, 0]}
+        end={[1, 0]}
         style={StyleSheet.absoluteFill}
       />
       <Icon name={icon} size={18} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { LedgerEntry } from '@/shared/api/generated';
 import { IconTile, ListRow, Text } from '@/shared/components';
 import { joinDetails, useFormatters } from '@/shared/format';
+import { useIsCompact } from '@/shared/hooks';
 
 const APPEARANCES = {
   pending_takings: { icon: 'hourglass-outline', iconColor: 'warning', amountColor: 'secondary' },
@@ -17,12 +18,13 @@ export function LedgerRow({ entry }: { entry: LedgerEntry }) {
   const navigation = useNavigation();
   const { formatMoney, formatShortDate, formatDayAndMonth } = useFormatters();
   const { icon, iconColor, amountColor } = APPEARANCES[entry.kind];
+  const isCompact = useIsCompact();
   const isPayout = entry.kind === 'payout';
 
   return (
     <View className="py-1">
       <ListRow
-        leading={<IconTile icon={icon} color={iconColor} />}
+        leading={!isCompact && <IconTile icon={icon} color={iconColor} />}
         title={isPayout ? t('ledger.payout') : (entry.description ?? '')}
         subtitle={joinDetails(
           formatShortDate(isPayout ? new Date(entry.occurredAt) : entry.occurredAt),

@@ -17,8 +17,8 @@ function OwedBalanceRow({ account, balance }: { account: PayoutQueueItem; balanc
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const owedAmount = formatMoney(balance.owedMinor, balance);
   return (
-    <View className="flex-row items-center gap-2">
-      <Text variant="heading" isTabular className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-2">
+      <Text variant="heading" isTabular className="grow">
         {owedAmount}
       </Text>
       <Button

@@ -14,6 +14,7 @@ import {
   StaleDataNotice,
 } from '@/shared/components';
 import { useFormatters } from '@/shared/format';
+import { useIsCompact } from '@/shared/hooks';
 import { useIsOnline } from '@/state';
 
 type RestrictedPlayerListProps = {
@@ -31,6 +32,7 @@ export function RestrictedPlayerList({
   const { t } = useTranslation(['safety', 'common']);
   const { formatFullDate } = useFormatters();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
 
   function renderPlayer({ item: player }: { item: RestrictedPlayer }) {
     const name = player.displayName || t('common:formerPlayer');
@@ -40,23 +42,25 @@ export function RestrictedPlayerList({
         t(`${restriction}.lifted`, { name }),
       );
     }
+    const liftButton = (
+      <Button
+        size="small"
+        variant="secondary"
+        label={t(`${restriction}.lift`)}
+        accessibilityLabel={`${t(`${restriction}.lift`)} ${name}`}
+        isDisabled={!isOnline}
+        onPress={liftPlayerRestriction}
+      />
+    );
     return (
-      <Card key={player.id} padding="rows">
+      <Card key={player.id} padding="compact" className="gap-2">
         <PlayerRow
           name={name}
           photoUrl={player.photoUrl}
           subtitle={t('since', { date: formatFullDate(new Date(player.restrictedAt)) })}
-          trailing={
-            <Button
-              size="small"
-              variant="secondary"
-              label={t(`${restriction}.lift`)}
-              accessibilityLabel={`${t(`${restriction}.lift`)} ${name}`}
-              isDisabled={!isOnline}
-              onPress={liftPlayerRestriction}
-            />
-          }
+          trailing={!isCompact && liftButton}
         />
+        {isCompact && liftButton}
       </Card>
     );
   }
