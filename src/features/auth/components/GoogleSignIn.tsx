@@ -18,7 +18,7 @@ function LinkAccountForm({ idToken, email }: PendingLink) {
   const { t } = useTranslation('auth');
   const startSession = useStartSession();
   const [signInWithGoogle] = useSignInWithGoogleMutation();
-  const { control, submit, isSubmitting } = useRequiredFieldsForm({ password: '' }, (values) =>
+  const form = useRequiredFieldsForm({ password: '' }, (values) =>
     signInWithGoogle({ googleCredentials: { idToken, ...values } })
       .unwrap()
       .then(startSession),
@@ -26,8 +26,8 @@ function LinkAccountForm({ idToken, email }: PendingLink) {
   return (
     <>
       <Text color="secondary">{t('google.linkMessage', { email })}</Text>
-      <PasswordField control={control} name="password" onSubmitEditing={submit} />
-      <Button label={t('google.link')} isLoading={isSubmitting} onPress={submit} />
+      <PasswordField control={form.control} name="password" onSubmitEditing={form.submitForm} />
+      <Button label={t('google.link')} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </>
   );
 }

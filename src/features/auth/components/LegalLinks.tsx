@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
 import { useGetServerConfigQuery } from '@/shared/api/generated';
-import { Text, TextButton } from '@/shared/components';
+import { showError, Text, TextButton } from '@/shared/components';
 
 export function LegalLinks() {
   const { t } = useTranslation('auth');
@@ -19,10 +19,16 @@ export function LegalLinks() {
       ) : null}
       <View className="flex-row flex-wrap justify-center gap-6">
         {termsUrl ? (
-          <TextButton label={t('legal.terms')} onPress={() => linking.openBrowser(termsUrl)} />
+          <TextButton
+            label={t('legal.terms')}
+            onPress={() => linking.openBrowser(termsUrl).catch(showError)}
+          />
         ) : null}
         {privacyUrl ? (
-          <TextButton label={t('legal.privacy')} onPress={() => linking.openBrowser(privacyUrl)} />
+          <TextButton
+            label={t('legal.privacy')}
+            onPress={() => linking.openBrowser(privacyUrl).catch(showError)}
+          />
         ) : null}
       </View>
     </View>

@@ -24,12 +24,12 @@ export function useRequiredFieldsForm<Values extends Record<string, string>>(
   });
   const { isSubmitting } = form.formState;
 
-  async function submit() {
+  async function submitForm() {
     if (isSubmitting) return;
     await form.handleSubmit((values) =>
       onSubmit(values).catch((error: unknown) => showSubmitError(error, form)),
     )();
   }
 
-  return { form, control: form.control, submit, isSubmitting };
+  return { ...form, submitForm, isSubmitting };
 }

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { useChangePasswordMutation } from '@/shared/api/generated';
-import { Header, Screen, showSuccess } from '@/shared/components';
+import { showSuccess } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation';
 
 import { PasswordField } from '../components/CredentialFields';
-import { FormIntro } from '../components/FormIntro';
-import { SubmitFooter } from '../components/SubmitFooter';
+import { CredentialFormScreen } from '../components/CredentialFormScreen';
 import { useRequiredFieldsForm } from '../hooks/useRequiredFieldsForm';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation(['auth', 'common']);
   const [changePassword] = useChangePasswordMutation();
-  const { form, control, submit, isSubmitting } = useRequiredFieldsForm(
+  const form = useRequiredFieldsForm(
     { currentPassword: '', newPassword: '' },
     async (passwordChange) => {
       await changePassword({ passwordChange }).unwrap();
@@ -21,31 +20,27 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     },
   );
   return (
-    <Screen
-      header={<Header />}
-      footer={
-        <SubmitFooter label={t('common:actions.save')} isLoading={isSubmitting} onPress={submit} />
-      }
+    <CredentialFormScreen
+      form={form}
+      icon="key-outline"
+      title={t('changePassword.title')}
+      message={t('changePassword.message')}
+      submitLabel={t('common:actions.save')}
     >
-      <FormIntro
-        icon="key-outline"
-        title={t('changePassword.title')}
-        message={t('changePassword.message')}
-      />
       <PasswordField
-        control={control}
+        control={form.control}
         name="currentPassword"
         label={t('fields.currentPassword')}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <PasswordField
-        control={control}
+        control={form.control}
         name="newPassword"
         label={t('fields.newPassword')}
         isNew
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submitForm}
       />
-    </Screen>
+    </CredentialFormScreen>
   );
 }

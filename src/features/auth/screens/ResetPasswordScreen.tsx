@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useResetPasswordMutation, useSendPasswordResetCodeMutation } from '@/shared/api/generated';
-import { Header, Screen, showSuccess } from '@/shared/components';
+import { showSuccess } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation';
 
 import { CodeField, EmailField, PasswordField } from '../components/CredentialFields';
-import { FormIntro } from '../components/FormIntro';
+import { CredentialFormScreen } from '../components/CredentialFormScreen';
 import { ResendCodeButton } from '../components/ResendCodeButton';
-import { SubmitFooter } from '../components/SubmitFooter';
 import { useRequiredFieldsForm } from '../hooks/useRequiredFieldsForm';
 import { useStartSession } from '../hooks/useStartSession';
 
@@ -16,17 +15,22 @@ type StepProps = { email: string; sendCode: (email: string) => Promise<void> };
 
 function EmailStep({ email, sendCode }: StepProps) {
   const { t } = useTranslation('auth');
-  const { control, submit, isSubmitting } = useRequiredFieldsForm({ email }, (values) =>
-    sendCode(values.email),
-  );
+  const form = useRequiredFieldsForm({ email }, (values) => sendCode(values.email));
   return (
-    <Screen
-      header={<Header />}
-      footer={<SubmitFooter label={t('code.send')} isLoading={isSubmitting} onPress={submit} />}
+    <CredentialFormScreen
+      form={form}
+      icon="key-outline"
+      title={t('reset.title')}
+      message={t('reset.message')}
+      submitLabel={t('code.send')}
     >
-      <FormIntro icon="key-outline" title={t('reset.title')} message={t('reset.message')} />
-      <EmailField control={control} name="email" returnKeyType="send" onSubmitEditing={submit} />
-    </Screen>
+      <EmailField
+        control={form.control}
+        name="email"
+        returnKeyType="send"
+        onSubmitEditing={form.submitForm}
+      />
+    </CredentialFormScreen>
   );
 }
 
@@ -34,33 +38,29 @@ function NewPasswordStep({ email, sendCode, onBack }: StepProps & { onBack: () =
   const { t } = useTranslation('auth');
   const startSession = useStartSession();
   const [resetPassword] = useResetPasswordMutation();
-  const { control, submit, isSubmitting } = useRequiredFieldsForm(
-    { code: '', password: '' },
-    async (values) => {
-      startSession(await resetPassword({ passwordReset: { email, ...values } }).unwrap());
-      showSuccess(t('changePassword.done'));
-    },
-  );
+  const form = useRequiredFieldsForm({ code: '', password: '' }, async (values) => {
+    startSession(await resetPassword({ passwordReset: { email, ...values } }).unwrap());
+    showSuccess(t('changePassword.done'));
+  });
   return (
-    <Screen
-      header={<Header onBack={onBack} />}
-      footer={<SubmitFooter label={t('reset.submit')} isLoading={isSubmitting} onPress={submit} />}
+    <CredentialFormScreen
+      form={form}
+      icon="mail-open-outline"
+      title={t('code.title')}
+      message={t('reset.codeMessage', { email })}
+      submitLabel={t('reset.submit')}
+      onBack={onBack}
     >
-      <FormIntro
-        icon="mail-open-outline"
-        title={t('code.title')}
-        message={t('reset.codeMessage', { email })}
-      />
-      <CodeField control={control} name="code" />
+      <CodeField control={form.control} name="code" />
       <PasswordField
-        control={control}
+        control={form.control}
         name="password"
         label={t('fields.newPassword')}
         isNew
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submitForm}
       />
       <ResendCodeButton sendCode={() => sendCode(email)} />
-    </Screen>
+    </CredentialFormScreen>
   );
 }
 

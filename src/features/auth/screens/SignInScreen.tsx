@@ -55,10 +55,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const [signIn, signInResult] = useSignInMutation();
   const [registerAccount] = useRegisterAccountMutation();
   const startSession = useStartSession();
-  const { form, control, submit, isSubmitting } = useRequiredFieldsForm(
-    { email: '', password: '' },
-    submitCredentials,
-  );
+  const form = useRequiredFieldsForm({ email: '', password: '' }, submitCredentials);
   useSessionRevocation();
 
   async function submitCredentials(credentials: Credentials): Promise<void> {
@@ -85,15 +82,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         />
         <Card className="gap-3.5">
           <EmailField
-            control={control}
+            control={form.control}
             name="email"
             onSubmitEditing={() => form.setFocus('password')}
           />
           <PasswordField
-            control={control}
+            control={form.control}
             name="password"
             isNew={mode === 'createAccount'}
-            onSubmitEditing={submit}
+            onSubmitEditing={form.submitForm}
           />
           {mode === 'signIn' && config?.isMailEnabled !== false && (
             <TextButton
@@ -116,7 +113,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           />
         )}
         {!isOnline && <Notice tone="warning" message={t('common:offline.actionDisabled')} />}
-        <Button label={t(mode)} isLoading={isSubmitting} isDisabled={!isOnline} onPress={submit} />
+        <Button
+          label={t(mode)}
+          isLoading={form.isSubmitting}
+          isDisabled={!isOnline}
+          onPress={form.submitForm}
+        />
         <GoogleSignIn />
         <LegalLinks />
       </View>

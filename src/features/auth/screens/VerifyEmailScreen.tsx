@@ -29,14 +29,11 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>) {
   const [verifyEmail] = useVerifyEmailMutation();
   const [codeRecipient, setCodeRecipient] = useState<string>();
   const isCodeSent = codeRecipient !== undefined && codeRecipient === meQuery.data?.email;
-  const { control, submit, isSubmitting } = useRequiredFieldsForm(
-    { code: '' },
-    async (emailVerification) => {
-      await verifyEmail({ emailVerification }).unwrap();
-      showSuccess(t('verify.done'));
-      navigation.goBack();
-    },
-  );
+  const form = useRequiredFieldsForm({ code: '' }, async (emailVerification) => {
+    await verifyEmail({ emailVerification }).unwrap();
+    showSuccess(t('verify.done'));
+    navigation.goBack();
+  });
 
   async function sendCode() {
     await sendEmailVerificationCode().unwrap();
@@ -44,7 +41,11 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>) {
   }
 
   const footer = isCodeSent ? (
-    <SubmitFooter label={t('verify.submit')} isLoading={isSubmitting} onPress={submit} />
+    <SubmitFooter
+      label={t('verify.submit')}
+      isLoading={form.isSubmitting}
+      onPress={form.submitForm}
+    />
   ) : (
     <SubmitFooter label={t('code.send')} onPress={() => sendCode().catch(showError)} />
   );
@@ -60,7 +61,7 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>) {
                 title={t('code.title')}
                 message={t('verify.codeMessage', { email })}
               />
-              <CodeField control={control} name="code" onSubmitEditing={submit} />
+              <CodeField control={form.control} name="code" onSubmitEditing={form.submitForm} />
               <ResendCodeButton sendCode={sendCode} />
             </>
           ) : (
