@@ -12,7 +12,7 @@ export type MarkerLayout = {
 };
 
 type FullShape = Exclude<PinShape, 'dot'>;
-type Footprint = MapPoint & { width: number; height: number };
+type MarkerBox = MapPoint & { width: number; height: number };
 
 const DAYS_PER_WEEK = 7;
 const ZOOM_STEPS_PER_LEVEL = 4;
@@ -45,7 +45,7 @@ export function getMapScale(mapWidth: number, lngSpan: number): number {
   return 2 ** (zoomStep / ZOOM_STEPS_PER_LEVEL);
 }
 
-function isOverlapping(first: Footprint, second: Footprint, scale: number): boolean {
+function isOverlapping(first: MarkerBox, second: MarkerBox, scale: number): boolean {
   const distanceX = Math.abs(wrapLongitude(first.lng - second.lng)) * scale;
   const distanceY = (Math.abs(first.lat - second.lat) * scale) / getLongitudeScale(first.lat);
   return (
@@ -58,34 +58,34 @@ function isOverlapping(first: Footprint, second: Footprint, scale: number): bool
  * and a pin shrinks when one earlier in `comparePins` order takes its room.
  */
 export function declutterMarkers({ pins, clusters }: VenuePins, scale: number): MarkerLayout {
-  const mergedClusters: (VenueCluster & Footprint)[] = [];
-  const findCluster = (footprint: Footprint) =>
-    mergedClusters.find((cluster) => isOverlapping(cluster, footprint, scale));
+  const mergedClusters: (VenueCluster & MarkerBox)[] = [];
+  const findCluster = (markerBox: MarkerBox) =>
+    mergedClusters.find((cluster) => isOverlapping(cluster, markerBox, scale));
   for (const cluster of [...clusters].sort((first, second) => second.count - first.count)) {
-    const footprint = { ...cluster, ...CLUSTER_SIZE };
-    const neighbor = findCluster(footprint);
+    const markerBox = { ...cluster, ...CLUSTER_SIZE };
+    const neighbor = findCluster(markerBox);
     if (neighbor) neighbor.count += cluster.count;
-    else mergedClusters.push(footprint);
+    else mergedClusters.push(markerBox);
   }
 
-  const footprints: Footprint[] = [...mergedClusters];
+  const markerBoxes: MarkerBox[] = [...mergedClusters];
   const shapedPins: MarkerLayout['shapedPins'] = [];
   for (const pin of [...pins].sort(comparePins)) {
-    const getFootprint = (shape: FullShape) => ({
+    const getMarkerBox = (shape: FullShape) => ({
       lat: pin.lat,
       lng: pin.lng,
       ...PIN_SIZES[shape],
     });
-    const cluster = findCluster(getFootprint('ball'));
+    const cluster = findCluster(getMarkerBox('ball'));
     if (cluster && pin.status !== 'pending') {
       cluster.count += 1;
       continue;
     }
     const shape = [getFullShape(pin), 'ball' as const].find(
       (candidate) =>
-        !footprints.some((other) => isOverlapping(other, getFootprint(candidate), scale)),
+        !markerBoxes.some((other) => isOverlapping(other, getMarkerBox(candidate), scale)),
     );
-    if (shape) footprints.push(getFootprint(shape));
+    if (shape) markerBoxes.push(getMarkerBox(shape));
     shapedPins.push({ pin, shape: shape ?? 'dot' });
   }
 

@@ -7,7 +7,7 @@ export { createRegion, WORLD_REGION } from './regions';
 export { CityPickerSheet } from './origin/CityPickerSheet';
 export { PositionFailureNotice } from './origin/PositionFailureNotice';
 export { SearchOriginSheet } from './origin/SearchOriginSheet';
-export { useRequestDevicePosition, type PositionFailure } from './origin/useRequestDevicePosition';
+export { useDevicePositionRequest } from './origin/useDevicePositionRequest';
 export { useDevicePosition, useSearchOrigin, type SearchOrigin } from './origin/useSearchOrigin';
 
 export const mapFeature: Feature = { tabs: { Map: MapScreen } };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { translateError } from '@/shared/i18n';
+import { sizes } from '@/shared/theme';
 
 import { MapActions } from './MapActions';
 import { MapMessageCard } from './MapMessageCard';
@@ -17,12 +18,15 @@ type MapFooterProps = {
   onChooseCity: () => void;
   onClearFilters: () => void;
   onRetry: () => unknown;
+  /** Called with the height that the footer covers at the left, where the map draws its logo. */
+  onInsetChange: (inset: number) => void;
   /** Shown while `status` is `ready`. */
   children: ReactNode;
 };
 
 export function MapFooter({ status, error, children, ...handlers }: MapFooterProps) {
   const { t } = useTranslation(['map', 'common']);
+  const hasAddButton = status === 'ready';
   const contents: Record<MapStatus, ReactNode> = {
     ready: children,
     noOrigin: (
@@ -68,9 +72,15 @@ export function MapFooter({ status, error, children, ...handlers }: MapFooterPro
     ),
   };
   return (
-    <View pointerEvents="box-none" className="absolute bottom-0 left-0 right-0 gap-3 pb-3">
+    <View
+      pointerEvents="box-none"
+      className="absolute bottom-0 left-0 right-0 gap-3 pb-3"
+      onLayout={({ nativeEvent: { layout } }) =>
+        handlers.onInsetChange(hasAddButton ? layout.height : layout.height - sizes.touch)
+      }
+    >
       <MapActions
-        onAddVenue={status === 'ready' ? handlers.onAddVenue : null}
+        onAddVenue={hasAddButton ? handlers.onAddVenue : null}
         onLocate={handlers.onLocate}
       />
       {contents[status]}

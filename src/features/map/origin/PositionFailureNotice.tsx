@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters';
 import { Notice, TextButton } from '@/shared/components';
 
-import type { PositionFailure } from './useRequestDevicePosition';
+import type { PositionFailure } from './useDevicePositionRequest';
 
 export function PositionFailureNotice({ failure }: { failure: PositionFailure }) {
   const { t } = useTranslation('map');

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +14,7 @@ import {
   type NamedPoint,
 } from './originSlices';
 import { PositionFailureNotice } from './PositionFailureNotice';
-import { useRequestDevicePosition, type PositionFailure } from './useRequestDevicePosition';
+import { useDevicePositionRequest } from './useDevicePositionRequest';
 
 type SearchOriginSheetProps = {
   isOpen: boolean;
@@ -27,8 +26,7 @@ type SearchOriginSheetProps = {
 export function SearchOriginSheet({ isOpen, onClose, onSelect }: SearchOriginSheetProps) {
   const { t } = useTranslation('map');
   const dispatch = useAppDispatch();
-  const requestDevicePosition = useRequestDevicePosition();
-  const [failure, setFailure] = useState<PositionFailure | null>(null);
+  const { requestPosition, failure } = useDevicePositionRequest();
   const { searchedCity } = useAppSelector(selectStoredOrigin);
   const homeCity = useGetMeQuery(undefined, { refetchOnMountOrArgChange: false }).data?.homeCity;
 
@@ -38,11 +36,10 @@ export function SearchOriginSheet({ isOpen, onClose, onSelect }: SearchOriginShe
   }
 
   async function selectDevicePosition() {
-    const result = await requestDevicePosition();
-    if (typeof result === 'string') return setFailure(result);
-    setFailure(null);
+    const position = await requestPosition();
+    if (!position) return;
     dispatch(devicePositionSelected());
-    onSelect?.(result);
+    onSelect?.(position);
     onClose();
   }
 

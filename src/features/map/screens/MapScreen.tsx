@@ -19,11 +19,11 @@ import { useVenuePins, type MapFilters } from '../hooks/useVenuePins';
 import { devicePositionSelected } from '../origin/originSlices';
 import { PositionFailureNotice } from '../origin/PositionFailureNotice';
 import { SearchOriginSheet } from '../origin/SearchOriginSheet';
-import { useRequestDevicePosition, type PositionFailure } from '../origin/useRequestDevicePosition';
+import { useDevicePositionRequest } from '../origin/useDevicePositionRequest';
 import { useSearchOrigin } from '../origin/useSearchOrigin';
 import { isInRegion } from '../regions';
 
-const FOOTER_HEIGHT = 168;
+const MIN_BOTTOM_INSET = 168;
 const MAX_CITY_SPAN_DEGREES = 1;
 
 export function MapScreen() {
@@ -36,10 +36,10 @@ export function MapScreen() {
   const [filters, setFilters] = useState<MapFilters>({});
   const [swipedVenueId, setSwipedVenueId] = useState<string>();
   const [isOriginSheetOpen, setIsOriginSheetOpen] = useState(false);
-  const [positionFailure, setPositionFailure] = useState<PositionFailure | null>(null);
+  const [bottomInset, setBottomInset] = useState(MIN_BOTTOM_INSET);
 
   const { origin, isLoading: isOriginLoading } = useSearchOrigin();
-  const requestDevicePosition = useRequestDevicePosition();
+  const { requestPosition, failure: positionFailure, clearFailure } = useDevicePositionRequest();
   const { mapRef, initialRegion, region, handleRegionChange, centerOnPoint, zoomInOnPoint } =
     useMapCamera(origin);
   const pinsQuery = useVenuePins(region, filters);
@@ -61,11 +61,10 @@ export function MapScreen() {
   );
 
   async function locateDevice() {
-    const result = await requestDevicePosition();
-    if (typeof result === 'string') return setPositionFailure(result);
-    setPositionFailure(null);
+    const position = await requestPosition();
+    if (!position) return;
     dispatch(devicePositionSelected());
-    centerOnPoint(result);
+    centerOnPoint(position);
   }
 
   function getStatus(): MapStatus {
@@ -89,7 +88,7 @@ export function MapScreen() {
           ref={mapRef}
           accessibilityLabel={t('label')}
           initialRegion={initialRegion}
-          bottomInset={FOOTER_HEIGHT}
+          bottomInset={bottomInset}
           onRegionChange={handleRegionChange}
         >
           <DevicePositionMarker />
@@ -119,7 +118,7 @@ export function MapScreen() {
           cityName={origin?.name ?? null}
           isLoading={isOriginLoading || (pinsQuery.isFetching && !pinsQuery.currentData)}
           onPress={() => {
-            setPositionFailure(null);
+            clearFailure();
             setIsOriginSheetOpen(true);
           }}
         />
@@ -134,6 +133,8 @@ export function MapScreen() {
         onChooseCity={() => setIsOriginSheetOpen(true)}
         onClearFilters={() => setFilters({})}
         onRetry={pinsQuery.refetch}
+        // The inset never shrinks: it sets the region, which sets the footer, so it could oscillate.
+        onInsetChange={(inset) => setBottomInset(Math.max(bottomInset, inset))}
       >
         {visiblePins.length > 0 && (
           <VenueCarousel

@@ -8,9 +8,8 @@ import {
   CityPickerSheet,
   createRegion,
   PositionFailureNotice,
-  useRequestDevicePosition,
+  useDevicePositionRequest,
   WORLD_REGION,
-  type PositionFailure,
 } from '@/features/map';
 import type { VenueSummary } from '@/shared/api/generated';
 import { IconButton, Text } from '@/shared/components';
@@ -43,11 +42,10 @@ export function LocationField({
 }: LocationFieldProps) {
   const { t } = useTranslation(['venues', 'map']);
   const { MapView } = useAdapters().map;
-  const requestDevicePosition = useRequestDevicePosition();
+  const { requestPosition, failure: positionFailure } = useDevicePositionRequest();
   const mapRef = useRef<MapHandle>(null);
   const [isPrecise, setIsPrecise] = useState(initialPoint !== null);
   const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
-  const [positionFailure, setPositionFailure] = useState<PositionFailure | null>(null);
 
   function handleRegionChange({ lat, lng, latSpan }: MapRegion) {
     const isZoomedIn = latSpan <= MAX_PRECISE_LAT_SPAN;
@@ -59,10 +57,8 @@ export function LocationField({
   }
 
   async function centerOnDevice() {
-    const result = await requestDevicePosition();
-    if (typeof result === 'string') return setPositionFailure(result);
-    setPositionFailure(null);
-    mapRef.current?.animateToRegion(createRegion(result, PITCH_SPAN_METERS));
+    const position = await requestPosition();
+    if (position) mapRef.current?.animateToRegion(createRegion(position, PITCH_SPAN_METERS));
   }
 
   return (
