@@ -6,6 +6,7 @@ import { MyGamesScreen } from './screens/MyGamesScreen';
 
 export { useGameSearchPages } from './api';
 export { GameRow } from './components/GameRow';
+export { GameRowsCard } from './components/GameRowsCard';
 export { KindBadge } from './components/KindBadge';
 export { useGameTitle } from './useGameTitle';
 

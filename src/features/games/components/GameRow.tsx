@@ -45,7 +45,6 @@ function useDefaultDetail(game: GameRowProps['game']): string {
   );
 }
 
-/** A game in a venue's list. Stack rows in a `Card` with `padding="rows"`, between `Divider`s. */
 export const GameRow = memo(function GameRow({ game, detail }: GameRowProps) {
   const navigation = useNavigation();
   const { formatWeekday, formatDayOfMonth, formatTime } = useFormatters();

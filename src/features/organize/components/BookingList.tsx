@@ -3,20 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Booking } from '@/shared/api/generated';
-import {
-  ConfirmSheet,
-  IconButton,
-  PlayerRow,
-  QueryBoundary,
-  showError,
-  showInfo,
-  Skeleton,
-  Text,
-} from '@/shared/components';
+import { IconButton, PlayerRow, QueryBoundary, Skeleton, Text } from '@/shared/components';
 import { joinDetails, useFormatters, type CurrencyFields } from '@/shared/format';
 import { useIsOnline } from '@/state';
 
 import { organizeApi } from '../api';
+import { RemoveAttendeeSheet } from './RemoveAttendeeSheet';
 
 const LISTED_STATES = ['going', 'held', 'waitlisted', 'left'] as const;
 
@@ -66,30 +58,10 @@ function BookingRow({ booking, currencyFields, hasRemovalColumn, onRemove }: Boo
 
 /** A game's bookings by state, with removal. Put it in a `Card` with `padding="rows"`. */
 export function BookingList({ timeslotId }: { timeslotId: string }) {
-  const { t } = useTranslation(['organize', 'common']);
-  const { formatMoney } = useFormatters();
+  const { t } = useTranslation('organize');
   const query = organizeApi.useListBookingsQuery({ timeslotId });
-  const [removeAttendee] = organizeApi.useRemoveAttendeeMutation();
   // The booking outlives `isOpen`, so that the sheet keeps its text while it closes.
   const [removal, setRemoval] = useState<{ booking: Booking; isOpen: boolean }>();
-  const closeSheet = () => setRemoval(removal && { ...removal, isOpen: false });
-
-  async function confirmRemoval({ userId, displayName }: Booking): Promise<void> {
-    const { error } = await removeAttendee({ timeslotId, userId });
-    if (error) return showError(error);
-    closeSheet();
-    showInfo(t('remove.done', { name: displayName || t('common:formerPlayer') }));
-  }
-
-  function describeRemoval({ guestCount, paidMinor }: Booking, currencyFields: CurrencyFields) {
-    return [
-      t('remove.message'),
-      guestCount > 0 && t('remove.guests', { count: guestCount }),
-      paidMinor > 0 && t('remove.refund', { amount: formatMoney(paidMinor, currencyFields) }),
-    ]
-      .filter(Boolean)
-      .join(' ');
-  }
 
   return (
     <QueryBoundary query={query} skeleton={<Skeleton className="my-2 h-24 rounded-control" />}>
@@ -121,16 +93,11 @@ export function BookingList({ timeslotId }: { timeslotId: string }) {
             ),
           )}
           {removal && (
-            <ConfirmSheet
-              isOpen={removal.isOpen}
-              onClose={closeSheet}
-              title={t('remove.title', {
-                name: removal.booking.displayName || t('common:formerPlayer'),
-              })}
-              message={describeRemoval(removal.booking, currencyFields)}
-              confirmLabel={t('remove.confirm')}
-              onConfirm={() => confirmRemoval(removal.booking)}
-              isDestructive
+            <RemoveAttendeeSheet
+              {...removal}
+              timeslotId={timeslotId}
+              currencyFields={currencyFields}
+              onClose={() => setRemoval({ ...removal, isOpen: false })}
             />
           )}
         </>

@@ -87,7 +87,7 @@ export function GameForm({
             label={getSubmitLabel()}
             className="flex-1"
             isDisabled={!isOnline || (draft.venueId !== null && form.options === undefined)}
-            onPress={form.submit}
+            onPress={form.submitForm}
           />
         </Footer>
       }

@@ -15,7 +15,7 @@ export function RepeatFields({ form }: { form: GameFormState }) {
   const isShortened = setup.mode === 'editSeries' && draft.lastDate !== null;
 
   function toggleWeekday(weekday: number): void {
-    setValues({ weekdays: WEEKDAYS.filter((each) => isSelected(each) !== (each === weekday)) });
+    setValues({ weekdays: WEEKDAYS.filter((day) => isSelected(day) !== (day === weekday)) });
   }
 
   return (

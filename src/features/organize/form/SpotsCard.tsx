@@ -42,10 +42,10 @@ export function SpotsCard({ form }: { form: GameFormState }) {
   const { formatSkill } = useFormatters();
   const { draft, errors, setup, setValues } = form;
   const { skillMin, skillMax, freeReason, currencyFields } = draft;
-  const isSubCall = draft.kind === 'sub_needed';
+  const isSubNeeded = draft.kind === 'sub_needed';
   // On an existing game the organizer joins and leaves like any player.
   const canChoosePlaying = setup.mode !== 'editTimeslot';
-  const canCountOrganizer = isSubCall && (canChoosePlaying || draft.isOrganizerPlaying);
+  const canCountOrganizer = isSubNeeded && (canChoosePlaying || draft.isOrganizerPlaying);
 
   function describeSkillRange(): string {
     if (skillMin === 1 && skillMax === 5) return t('common:skillRange.all');
@@ -62,7 +62,7 @@ export function SpotsCard({ form }: { form: GameFormState }) {
     <Card className="gap-3">
       <View className="flex-row items-end gap-3">
         <Stepper
-          label={t(isSubCall ? 'form.subs' : 'form.players')}
+          label={t(isSubNeeded ? 'form.subs' : 'form.players')}
           value={draft.playerCount}
           min={canCountOrganizer ? MIN_CAPACITY - 1 : MIN_CAPACITY}
           max={MAX_CAPACITY}

@@ -58,7 +58,7 @@ export function useGameForm(currentSetup: FormSetup, saveDraft: SaveDraft) {
     else showError(error);
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     clearErrors();
     const inputErrors = findInputErrors(draft);
     if (inputErrors.length > 0) return showFieldErrors(inputErrors);
@@ -74,6 +74,6 @@ export function useGameForm(currentSetup: FormSetup, saveDraft: SaveDraft) {
     today: getLocalDate(options?.localNow ?? new Date()),
     hasChanges: isDirty,
     setValues,
-    submit,
+    submitForm,
   };
 }

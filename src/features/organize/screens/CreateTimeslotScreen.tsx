@@ -28,7 +28,7 @@ export function CreateTimeslotScreen({ navigation, route }: ScreenProps<'CreateT
     return <FormPlaceholder title={title} queries={[sourceQuery, optionsQuery]} />;
   }
 
-  async function publish(draft: Draft): Promise<void> {
+  async function publishDraft(draft: Draft): Promise<void> {
     if (draft.isRepeating) {
       const { id } = await createSeries({ seriesCreation: buildSeriesRequest(draft) }).unwrap();
       showSuccess(t('form.seriesPublished'));
@@ -48,6 +48,10 @@ export function CreateTimeslotScreen({ navigation, route }: ScreenProps<'CreateT
     ? copyTimeslotValues(source, localNow)
     : createDefaultValues({ kind: knownKind, venueId, isRepeating }, localNow);
   return (
-    <GameForm title={title} setup={{ mode: 'create', initialValues, source }} onSave={publish} />
+    <GameForm
+      title={title}
+      setup={{ mode: 'create', initialValues, source }}
+      onSave={publishDraft}
+    />
   );
 }

@@ -28,7 +28,7 @@ export function EditSeriesScreen({ navigation, route }: ScreenProps<'EditSeries'
     return <FormPlaceholder title={t('form.editSeriesTitle')} queries={queries} />;
   }
 
-  async function save(draft: Draft, initialDraft: Draft): Promise<void> {
+  async function saveDraft(draft: Draft, initialDraft: Draft): Promise<void> {
     const changes = pickChangedFields(buildSeriesRequest(initialDraft), buildSeriesRequest(draft));
     // The game on which the form was opened may not have the series' currency.
     const currency = changes.priceMinor ? draft.currencyFields?.currency : changes.currency;
@@ -53,7 +53,7 @@ export function EditSeriesScreen({ navigation, route }: ScreenProps<'EditSeries'
       }
       moveMessage={t('form.moveMessage')}
       ownTimeslotIds={series.timeslots.map(({ id }) => id)}
-      onSave={save}
+      onSave={saveDraft}
     />
   );
 }

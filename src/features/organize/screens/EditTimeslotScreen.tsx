@@ -23,7 +23,7 @@ export function EditTimeslotScreen({ navigation, route }: ScreenProps<'EditTimes
     return <FormPlaceholder title={t('form.editTitle')} queries={queries} />;
   }
 
-  async function save(draft: Draft, initialDraft: Draft): Promise<void> {
+  async function saveDraft(draft: Draft, initialDraft: Draft): Promise<void> {
     const timeslotUpdate = buildTimeslotUpdate(initialDraft, draft);
     await updateTimeslot({ timeslotId, timeslotUpdate }).unwrap();
     showSuccess(t('form.saved'));
@@ -44,7 +44,7 @@ export function EditTimeslotScreen({ navigation, route }: ScreenProps<'EditTimes
       scopeMessage={series ? t('form.scopeOne') : undefined}
       moveMessage={isPricingLocked ? moveMessage : undefined}
       ownTimeslotIds={[timeslotId]}
-      onSave={save}
+      onSave={saveDraft}
     />
   );
 }

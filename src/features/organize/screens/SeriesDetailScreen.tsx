@@ -1,13 +1,12 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GameRow } from '@/features/games';
+import { GameRowsCard } from '@/features/games';
 import { useRefetchOnScreenFocus } from '@/shared/api';
 import {
   Button,
   Card,
   ConfirmSheet,
-  Divider,
   EmptyState,
   Footer,
   Header,
@@ -35,16 +34,7 @@ function MonthlyGames({ games }: { games: TimeslotRow[] }) {
   return [...new Set(games.map(getMonth))].map((month) => (
     <Fragment key={month}>
       <SectionHeader title={formatMonth(`${month}-01`)} />
-      <Card padding="rows">
-        {games
-          .filter((game) => getMonth(game) === month)
-          .map((game, index) => (
-            <Fragment key={game.id}>
-              {index > 0 && <Divider />}
-              <GameRow game={game} />
-            </Fragment>
-          ))}
-      </Card>
+      <GameRowsCard games={games.filter((game) => getMonth(game) === month)} />
     </Fragment>
   ));
 }

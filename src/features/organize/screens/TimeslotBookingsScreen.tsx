@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { GameRow } from '@/features/games';
+import { GameRowsCard } from '@/features/games';
 import { Card, Header, Screen, StaleDataNotice } from '@/shared/components';
 import type { ScreenProps } from '@/shared/navigation';
 import { useIsOnline } from '@/state';
@@ -17,11 +17,7 @@ export function TimeslotBookingsScreen({ route }: ScreenProps<'TimeslotBookings'
   return (
     <Screen header={<Header title={t('bookings.title')} />} onRefresh={query.refetch}>
       <StaleDataNotice query={query} isOnline={isOnline} />
-      {timeslot && (
-        <Card padding="rows">
-          <GameRow game={timeslot} />
-        </Card>
-      )}
+      {timeslot && <GameRowsCard games={[timeslot]} />}
       <Card padding="rows">
         <BookingList timeslotId={timeslotId} />
       </Card>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
 import { useGetServerConfigQuery } from '@/shared/api/generated';
-import { Card, ListRow, showInfo } from '@/shared/components';
+import { Card, ListRow, showError, showInfo } from '@/shared/components';
 
 export function OperatorLinks() {
   const { t } = useTranslation(['profile', 'auth']);
@@ -27,14 +27,14 @@ export function OperatorLinks() {
         <ListRow
           icon="document-text-outline"
           title={t('auth:legal.terms')}
-          onPress={() => linking.openBrowser(termsUrl)}
+          onPress={() => linking.openBrowser(termsUrl).catch(showError)}
         />
       ) : null}
       {privacyUrl ? (
         <ListRow
           icon="finger-print-outline"
           title={t('auth:legal.privacy')}
-          onPress={() => linking.openBrowser(privacyUrl)}
+          onPress={() => linking.openBrowser(privacyUrl).catch(showError)}
         />
       ) : null}
     </Card>

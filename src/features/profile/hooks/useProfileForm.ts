@@ -25,10 +25,10 @@ export function useProfileForm(me: Me, onSaved?: () => void) {
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName, position, skill, homeCity },
   });
-  const submit = form.handleSubmit(({ homeCity: city, ...values }) =>
+  const submitForm = form.handleSubmit(({ homeCity: city, ...values }) =>
     updateMe({ profileUpdate: { ...values, homeCityId: city?.id ?? null } })
       .unwrap()
       .then(onSaved, (error: unknown) => showSubmitError(error, form)),
   );
-  return { control: form.control, submit, hasChanges: form.formState.isDirty };
+  return { control: form.control, submitForm, hasChanges: form.formState.isDirty };
 }

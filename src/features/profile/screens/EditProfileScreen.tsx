@@ -23,14 +23,14 @@ function EditProfileHeader() {
 function EditProfileForm({ me }: { me: Me }) {
   const { t } = useTranslation(['profile', 'common']);
   const navigation = useNavigation<ScreenProps<'EditProfile'>['navigation']>();
-  const { control, submit, hasChanges } = useProfileForm(me, () => {
+  const { control, submitForm, hasChanges } = useProfileForm(me, () => {
     showSuccess(t('edit.saved'));
     navigation.popTo('Tabs', { screen: 'Profile' });
   });
   return (
     <Screen
       header={<EditProfileHeader />}
-      footer={<SubmitFooter label={t('common:actions.save')} onPress={submit} />}
+      footer={<SubmitFooter label={t('common:actions.save')} onPress={submitForm} />}
     >
       <ProfileFields control={control} />
       <DiscardChangesGuard hasChanges={hasChanges} />

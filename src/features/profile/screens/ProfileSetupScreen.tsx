@@ -27,11 +27,11 @@ function ProfileSetupHeader() {
 function ProfileSetupForm({ me }: { me: Me }) {
   const { t } = useTranslation('profile');
   const signOut = useSignOut();
-  const { control, submit } = useProfileForm(me);
+  const { control, submitForm } = useProfileForm(me);
   return (
     <Screen
       header={<ProfileSetupHeader />}
-      footer={<SubmitFooter label={t('setup.submit')} onPress={submit} />}
+      footer={<SubmitFooter label={t('setup.submit')} onPress={submitForm} />}
     >
       <ProfileFields control={control} />
       <View className="mt-auto items-center gap-1 pt-4">

@@ -6,7 +6,7 @@ import { Button, Footer, showError } from '@/shared/components';
 import { useFormatters } from '@/shared/format';
 import { useIsOnline } from '@/state';
 
-import { useJoin } from '../hooks/useJoin';
+import { useJoinAction } from '../hooks/useJoinAction';
 import { InterestButton } from './InterestButton';
 import { LeaveButton } from './LeaveButton';
 
@@ -15,7 +15,7 @@ function MainAction({ timeslot }: { timeslot: TimeslotDetail }) {
   const { linking } = useAdapters();
   const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
-  const join = useJoin(timeslot);
+  const runJoinAction = useJoinAction(timeslot);
   const { externalUrl, priceMinor, viewer } = timeslot;
 
   if (timeslot.source === 'imported') {
@@ -45,7 +45,7 @@ function MainAction({ timeslot }: { timeslot: TimeslotDetail }) {
       label={getJoinLabel()}
       className="flex-1"
       isDisabled={!isOnline || viewer.joinAction === null}
-      onPress={join}
+      onPress={runJoinAction}
     />
   );
 }

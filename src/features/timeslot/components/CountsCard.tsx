@@ -19,7 +19,7 @@ function Count({ label, value }: { label: string; value: string | number }) {
   );
 }
 
-function Remark({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {
+function NoteRow({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {
   return (
     <View className="flex-row gap-2">
       <View className="h-5 justify-center">
@@ -41,12 +41,12 @@ export function CountsCard({ timeslot }: { timeslot: TimeslotDetail }) {
   if (capacity === null) {
     return (
       <Card className="gap-3">
-        <Remark
+        <NoteRow
           icon="star-outline"
           color="primary"
           text={t('interestedCount', { count: timeslot.interestedCount })}
         />
-        <Remark
+        <NoteRow
           icon="globe-outline"
           color="secondary"
           text={t('importedFrom', { source: timeslot.sourceName })}
@@ -64,14 +64,14 @@ export function CountsCard({ timeslot }: { timeslot: TimeslotDetail }) {
       </View>
       <FillBar value={goingCount + heldCount} max={capacity} />
       {isUpcoming && heldCount > 0 && timeslot.viewer.state !== 'held' && (
-        <Remark
+        <NoteRow
           icon="timer-outline"
           color="secondary"
           text={t('heldSpots', { count: heldCount })}
         />
       )}
       {isUpcoming && playersNeeded && minPlayersDeadline ? (
-        <Remark
+        <NoteRow
           icon="people-outline"
           color="warning"
           text={t('playersNeeded', {
@@ -82,7 +82,7 @@ export function CountsCard({ timeslot }: { timeslot: TimeslotDetail }) {
         />
       ) : null}
       {isUpcoming && timeslot.isConfirmed && (
-        <Remark icon="checkmark-circle" color="success" text={t('confirmed')} />
+        <NoteRow icon="checkmark-circle" color="success" text={t('confirmed')} />
       )}
     </Card>
   );

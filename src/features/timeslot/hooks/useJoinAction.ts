@@ -7,7 +7,7 @@ import { showError } from '@/shared/components';
 import { useJoinTimeslotMutation } from '../api';
 
 /** Returns a function that takes the viewer's `joinAction`: join, queue, or open the checkout. */
-export function useJoin(timeslot: TimeslotDetail): () => Promise<void> {
+export function useJoinAction(timeslot: TimeslotDetail): () => Promise<void> {
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const [joinTimeslot] = useJoinTimeslotMutation();

@@ -29,7 +29,7 @@ export function MessageSheet({ field, onSubmit, children, ...sheetProps }: Messa
   const [text, setText] = useState('');
   const [fieldError, setFieldError] = useState<string>();
 
-  async function submit() {
+  async function submitText() {
     const { error } = await onSubmit(text.trim());
     const [message] = Object.values(translateFieldErrors(error));
     setFieldError(message);
@@ -40,7 +40,7 @@ export function MessageSheet({ field, onSubmit, children, ...sheetProps }: Messa
   }
 
   return (
-    <ConfirmSheet {...sheetProps} isConfirmDisabled={!isOnline} onConfirm={submit}>
+    <ConfirmSheet {...sheetProps} isConfirmDisabled={!isOnline} onConfirm={submitText}>
       {children}
       <TextField
         multiline

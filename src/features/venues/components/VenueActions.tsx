@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useAdapters } from '@/adapters';
 import type { VenueDetail } from '@/shared/api/generated';
-import { Button } from '@/shared/components';
+import { Button, showError } from '@/shared/components';
 import { getDirectionsUrl } from '@/shared/directions';
 
 import { ReportVenueSheet } from './ReportVenueSheet';
@@ -20,7 +20,7 @@ export function VenueActions({ venue }: { venue: VenueDetail }) {
         {...buttonProps}
         label={t('directions')}
         icon="navigate-outline"
-        onPress={() => linking.openUrl(getDirectionsUrl(venue))}
+        onPress={() => linking.openUrl(getDirectionsUrl(venue)).catch(showError)}
       />
       {venue.viewer.canCreateTimeslot && (
         <Button

@@ -1,13 +1,10 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GameRow } from '@/features/games';
+import { GameRowsCard } from '@/features/games';
 import type { PagedQueryResult } from '@/shared/api';
 import type { TimeslotPage } from '@/shared/api/generated';
 import {
   Button,
-  Card,
-  Divider,
   EmptyState,
   QueryBoundary,
   SectionHeader,
@@ -32,14 +29,7 @@ export function VenueGames({ query }: { query: PagedQueryResult<TimeslotPage> })
               message={t('games.emptyMessage')}
             />
           ) : (
-            <Card padding="rows">
-              {timeslots.map((timeslot, index) => (
-                <Fragment key={timeslot.id}>
-                  {index > 0 && <Divider />}
-                  <GameRow game={timeslot} />
-                </Fragment>
-              ))}
-            </Card>
+            <GameRowsCard games={timeslots} />
           )
         }
       </QueryBoundary>

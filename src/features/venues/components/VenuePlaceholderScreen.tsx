@@ -17,6 +17,9 @@ import {
 export function VenuePlaceholderScreen({ query }: { query: QueryState<unknown> }) {
   const { t } = useTranslation('venues');
   const navigation = useNavigation();
+  // A mistyped link has a malformed id.
+  const isNotFound =
+    hasErrorCode(query.error, 'venue_not_found') || hasErrorCode(query.error, 'validation_failed');
   const skeleton = (
     <View className="gap-3">
       <Skeleton className="h-36 rounded-card" />
@@ -27,7 +30,7 @@ export function VenuePlaceholderScreen({ query }: { query: QueryState<unknown> }
   );
   return (
     <Screen header={<Header />}>
-      {hasErrorCode(query.error, 'venue_not_found') ? (
+      {isNotFound ? (
         <EmptyState
           icon="map-outline"
           title={t('notFound.title')}

@@ -7,7 +7,7 @@ import { usePhotoUploads } from '@/shared/photos';
 
 import { venuesApi } from '../api';
 import { PhotosField } from './PhotosField';
-import { getUploadedPhotoIds, useUploadBlocker } from './useUploadBlocker';
+import { getUploadedPhotoIds, useSubmitDisabledReason } from './useSubmitDisabledReason';
 
 type VenuePhotosSheetProps = { venue: VenueDetail; isOpen: boolean; onClose: () => void };
 
@@ -15,7 +15,7 @@ type VenuePhotosSheetProps = { venue: VenueDetail; isOpen: boolean; onClose: () 
 export function VenuePhotosSheet({ venue, isOpen, onClose }: VenuePhotosSheetProps) {
   const { t } = useTranslation(['venues', 'common']);
   const { uploads, startUpload, retryUpload, removeUpload } = usePhotoUploads();
-  const blocker = useUploadBlocker(uploads);
+  const disabledReason = useSubmitDisabledReason(uploads);
   const [photoToRemove, setPhotoToRemove] = useState<UploadedPhoto | null>(null);
   const [addVenuePhotos] = venuesApi.useAddVenuePhotosMutation();
   const [removeVenuePhoto] = venuesApi.useRemoveVenuePhotoMutation();
@@ -48,15 +48,15 @@ export function VenuePhotosSheet({ venue, isOpen, onClose }: VenuePhotosSheetPro
           onRetry={retryUpload}
           onRemove={removeUpload}
         />
-        {blocker && (
+        {disabledReason && (
           <Text variant="small" color="secondary" className="text-center">
-            {blocker}
+            {disabledReason}
           </Text>
         )}
         {uploads.length > 0 ? (
           <Button
             label={t('common:actions.save')}
-            isDisabled={blocker !== null}
+            isDisabled={disabledReason !== null}
             onPress={saveUploads}
           />
         ) : (

@@ -4,7 +4,7 @@ import type { PhotoUpload } from '@/shared/photos';
 import { useIsOnline } from '@/state';
 
 /** Return the reason that a form with these uploads cannot be submitted now, or null. */
-export function useUploadBlocker(uploads: PhotoUpload[]): string | null {
+export function useSubmitDisabledReason(uploads: PhotoUpload[]): string | null {
   const { t } = useTranslation(['venues', 'common']);
   const isOnline = useIsOnline();
   if (!isOnline) return t('common:offline.actionDisabled');

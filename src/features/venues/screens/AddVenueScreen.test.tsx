@@ -36,7 +36,7 @@ function moveMap(region: object) {
   fireEvent(screen.getByLabelText('Map with a pin at its centre'), 'regionChange', region);
 }
 
-function submit() {
+function submitForm() {
   fireEvent.press(screen.getByRole('button', { name: 'Add to the map' }));
 }
 
@@ -46,7 +46,7 @@ it('sends the fields with the point under the pin', async () => {
   fireEvent.press(screen.getByRole('switch', { name: 'Floodlights' }));
   moveMap({ lat: 51.501, lng: -0.102, latSpan: 0.002, lngSpan: 0.003 });
 
-  submit();
+  submitForm();
 
   await waitFor(() => expect(request).toHaveBeenCalledTimes(1));
   expect(request.mock.lastCall?.[0].body).toEqual({
@@ -64,7 +64,7 @@ it('shows an error under each missing field', async () => {
   renderAddVenue();
   await screen.findByLabelText('Name');
 
-  submit();
+  submitForm();
 
   expect(await screen.findByText('Use at least 3 characters.')).toBeOnTheScreen();
   expect(screen.getByText('Choose a surface.')).toBeOnTheScreen();
@@ -75,7 +75,7 @@ it('refuses a pin on a map that is zoomed out', async () => {
   await fillForm();
   moveMap({ ...POINT, latSpan: 2, lngSpan: 3 });
 
-  submit();
+  submitForm();
 
   expect(await screen.findByText('Zoom in and put the pin on the pitch.')).toBeOnTheScreen();
   expect(request).not.toHaveBeenCalled();
@@ -102,7 +102,7 @@ it('attaches a photo whose upload succeeded on retry', async () => {
 
   fireEvent.press(retryButton);
   await waitFor(() => expect(screen.getByRole('button', { name: 'Add to the map' })).toBeEnabled());
-  submit();
+  submitForm();
 
   await waitFor(() => expect(request.mock.lastCall?.[0].body.photoIds).toEqual(['photo-1']));
 });
@@ -121,7 +121,7 @@ it('keeps the values after a failed save', async () => {
   stubEndpointError('createVenue', 429, { code: 'rate_limited' });
   await fillForm();
 
-  submit();
+  submitForm();
 
   await screen.findByText(/Too many tries/);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(' Canal cage ');

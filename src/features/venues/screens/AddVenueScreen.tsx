@@ -27,7 +27,7 @@ import { VenueFeatureFields } from '../form/VenueFeatureFields';
 import { newVenueSchema } from '../form/venueForm';
 import { VenueNameField } from '../form/VenueNameField';
 import { PhotosField } from '../photos/PhotosField';
-import { getUploadedPhotoIds, useUploadBlocker } from '../photos/useUploadBlocker';
+import { getUploadedPhotoIds, useSubmitDisabledReason } from '../photos/useSubmitDisabledReason';
 
 function useInitialPoint(params: Partial<MapPoint> | undefined) {
   const { origin, isLoading } = useSearchOrigin();
@@ -38,7 +38,7 @@ function useInitialPoint(params: Partial<MapPoint> | undefined) {
 
 export function AddVenueScreen({ navigation, route }: ScreenProps<'AddVenue'>) {
   const { t } = useTranslation('venues');
-  const initial = useInitialPoint(route.params);
+  const initialLocation = useInitialPoint(route.params);
   const [point, setPoint] = useState<MapPoint | null>(null);
   const form = useForm({
     resolver: zodResolver(newVenueSchema),
@@ -46,7 +46,7 @@ export function AddVenueScreen({ navigation, route }: ScreenProps<'AddVenue'>) {
   });
   const { isDirty, isSubmitted } = form.formState;
   const { uploads, startUpload, retryUpload, removeUpload } = usePhotoUploads();
-  const blocker = useUploadBlocker(uploads);
+  const disabledReason = useSubmitDisabledReason(uploads);
   const [createVenue] = venuesApi.useCreateVenueMutation();
 
   const name = useDebouncedValue(useWatch({ control: form.control, name: 'name' }).trim());
@@ -54,7 +54,7 @@ export function AddVenueScreen({ navigation, route }: ScreenProps<'AddVenue'>) {
   const nearbyVenues = (point && nearbyQuery.data?.items) ?? [];
   const hasDuplicate = nearbyVenues.some((venue) => venue.isDuplicate);
 
-  const submit = form.handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit(async (values) => {
     if (!point) return;
     const venueCreation = { ...values, ...point, photoIds: getUploadedPhotoIds(uploads) };
     const { data: venue, error } = await createVenue({ venueCreation });
@@ -68,21 +68,21 @@ export function AddVenueScreen({ navigation, route }: ScreenProps<'AddVenue'>) {
       <Screen
         header={<Header title={t('add.title')} leading="close" />}
         footer={
-          <Footer note={blocker}>
+          <Footer note={disabledReason}>
             <Button
               label={t(hasDuplicate ? 'add.submitDuplicate' : 'add.submit')}
               className="flex-1"
-              isDisabled={blocker !== null}
-              onPress={() => submit()}
+              isDisabled={disabledReason !== null}
+              onPress={() => submitForm()}
             />
           </Footer>
         }
       >
-        {initial.isLoading ? (
+        {initialLocation.isLoading ? (
           <Skeleton className="h-56 rounded-card" />
         ) : (
           <LocationField
-            initialPoint={initial.point}
+            initialPoint={initialLocation.point}
             onChange={setPoint}
             neighbors={nearbyVenues}
             error={isSubmitted && !point ? t('form.locationRequired') : undefined}

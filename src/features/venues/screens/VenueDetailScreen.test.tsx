@@ -55,8 +55,11 @@ it('lists the games of the surviving venue after a merge', async () => {
   expect(gamesRequest.mock.lastCall?.[0].params.venueId).toBe('survivor');
 });
 
-it('explains a venue that does not exist', async () => {
-  stubEndpointError('getVenue', 404, { code: 'venue_not_found' });
+it.each([
+  [404, 'venue_not_found'],
+  [422, 'validation_failed'],
+])('explains a link to no venue, answered with %i', async (status, code) => {
+  stubEndpointError('getVenue', status, { code });
   renderWithProviders(VenueDetailScreen, { params: { venueId: 'venue-1' } });
 
   expect(await screen.findByText('This venue isn’t on the map')).toBeOnTheScreen();
