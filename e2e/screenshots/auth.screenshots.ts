@@ -1,18 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import {
   captureScreen,
   createPlayer,
   expect,
   goOffline,
+  pressButton,
   signIn,
   test,
   translate,
 } from '../support';
-
-function pressButton(page: Page, key: string): Promise<void> {
-  return page.getByRole('button', { name: translate(key), exact: true }).click();
-}
 
 test('sign-in', async ({ page }) => {
   await page.goto('/');

@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import {
   captureScreen,
+  captureWhenVisible,
   createPlayer,
   expect,
   failRequests,
@@ -21,11 +20,6 @@ import {
 } from '../support/payments';
 import { addPlayers, SAMPLE_PROFILES } from '../support/timeslots';
 
-async function captureWhenShown(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible({ timeout: 40_000 });
-  await captureScreen(page, name);
-}
-
 test('paying', async ({ page }) => {
   const { id } = await createPaidTimeslot({
     isOrganizerPlaying: true,
@@ -34,7 +28,7 @@ test('paying', async ({ page }) => {
   });
   await addPayer(id, { profile: SAMPLE_PROFILES[0] });
   await signIn(page, await createPlayer(), `/games/${id}`);
-  await captureWhenShown(page, 'Tom Reyes', 'timeslot-paid');
+  await captureWhenVisible(page, 'Tom Reyes', 'timeslot-paid');
 
   await page.goto(`/checkout/${id}`);
   await expect(getCardForm(page).getByLabel('Card number')).toBeVisible();
@@ -46,12 +40,12 @@ test('paying', async ({ page }) => {
   await captureScreen(page, 'checkout-declined');
 
   await page.getByRole('button', { name: translate('actions.close'), exact: true }).click();
-  await captureWhenShown(page, translate('timeslot:leave.hold.action'), 'timeslot-held');
+  await captureWhenVisible(page, translate('timeslot:leave.hold.action'), 'timeslot-held');
 
   await page.goto(`/checkout/${id}`);
   await submitCard(page, TEST_CARDS.timesOut);
-  await captureWhenShown(page, translate('checkout:processing.notice'), 'checkout-processing');
-  await captureWhenShown(page, translate('checkout:paid.title'), 'checkout-paid');
+  await captureWhenVisible(page, translate('checkout:processing.notice'), 'checkout-processing');
+  await captureWhenVisible(page, translate('checkout:paid.title'), 'checkout-paid');
 });
 
 test('expired, refunded and sold out', async ({ page }) => {
@@ -62,18 +56,18 @@ test('expired, refunded and sold out', async ({ page }) => {
   await expect(page.getByRole('timer')).toBeVisible();
 
   await expireHolds(id);
-  await captureWhenShown(page, translate('checkout:expired.title'), 'checkout-expired');
+  await captureWhenVisible(page, translate('checkout:expired.title'), 'checkout-expired');
 
   await addPayer(id);
   await chargeCard(paymentId);
-  await captureWhenShown(page, translate('checkout:refundReason.late'), 'checkout-refunded');
+  await captureWhenVisible(page, translate('checkout:refundReason.late'), 'checkout-refunded');
 
   await page.reload();
-  await captureWhenShown(page, translate('checkout:soldOut.title'), 'checkout-sold-out');
+  await captureWhenVisible(page, translate('checkout:soldOut.title'), 'checkout-sold-out');
 
   await failRequests(page, /\/checkout$/);
   await page.reload();
-  await captureWhenShown(page, translate('checkout:startFailed'), 'checkout-error');
+  await captureWhenVisible(page, translate('checkout:startFailed'), 'checkout-error');
 });
 
 test('offer', async ({ page }) => {
@@ -82,7 +76,7 @@ test('offer', async ({ page }) => {
   const [waitingPlayer] = await addPlayers(id, 2);
   await payer.api.leaveTimeslot({ timeslotId: id });
   await signIn(page, waitingPlayer!, `/games/${id}`);
-  await captureWhenShown(page, translate('timeslot:hold.offered'), 'timeslot-offer');
+  await captureWhenVisible(page, translate('timeslot:hold.offered'), 'timeslot-offer');
 });
 
 test('guests and cancellation', async ({ page }) => {
@@ -97,13 +91,13 @@ test('guests and cancellation', async ({ page }) => {
 
   await host.api.cancelTimeslot({ timeslotId: id });
   await page.reload();
-  await captureWhenShown(page, translate('timeslot:cancelled.organizer'), 'timeslot-cancelled');
+  await captureWhenVisible(page, translate('timeslot:cancelled.organizer'), 'timeslot-cancelled');
 });
 
 test('payment history', async ({ page }) => {
   await signIn(page, await getSeededPlayer('player'), '/payments');
-  await captureWhenShown(page, translate('checkout:history.status.settled'), 'payments');
+  await captureWhenVisible(page, translate('checkout:history.status.settled'), 'payments');
 
   await signIn(page, await createPlayer(), '/payments');
-  await captureWhenShown(page, translate('checkout:history.emptyTitle'), 'payments-empty');
+  await captureWhenVisible(page, translate('checkout:history.emptyTitle'), 'payments-empty');
 });

@@ -1,10 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import {
   captureScreen,
+  captureWhenVisible,
   createPlayer,
   denyLocation,
-  expect,
   failRequests,
   getSeededPlayer,
   goOffline,
@@ -16,11 +14,6 @@ import {
 } from '../support';
 
 const SEARCH_PATH = /\/timeslots$/;
-
-async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('games', async ({ page }) => {
   await signIn(page, await getSeededPlayer('player'), '/games');

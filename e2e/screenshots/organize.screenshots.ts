@@ -6,6 +6,7 @@ import {
   createPlayer,
   expect,
   failRequests,
+  getButton,
   goOffline,
   signIn,
   test,
@@ -14,7 +15,6 @@ import {
 import {
   createApprovedVenue,
   createSeries,
-  getButton,
   getDateFromToday,
   pickValue,
 } from '../support/organizing';

@@ -10,11 +10,11 @@ export function PaymentCountdown({
   payment: PaymentDetail;
   fetchedAt: number | undefined;
 }) {
-  const { t } = useTranslation('checkout');
+  const { t } = useTranslation('timeslot');
   if (payment.holdExpiresAt === null) return null;
   return (
     <HoldCountdown
-      label={t('held', { count: payment.spotCount })}
+      label={t('hold.held', { count: payment.spotCount })}
       expiresAt={payment.holdExpiresAt}
       serverTime={payment.serverTime}
       fetchedAt={fetchedAt}

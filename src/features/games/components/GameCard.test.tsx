@@ -62,6 +62,14 @@ it('does not tell the viewer that they are going to a cancelled game', () => {
   expect(screen.queryByText('You’re going')).toBeNull();
 });
 
+it('shows Verified again after the viewer has left', () => {
+  const venue = { ...buildTimeslotCard().venue, isVerified: true };
+
+  renderCard({ venue, viewer: buildViewerSummary({ state: 'left' }) });
+
+  expect(screen.getByText('Verified')).toBeOnTheScreen();
+});
+
 it('opens the game', () => {
   const { navigate } = renderCard({ id: 'game-7' });
 

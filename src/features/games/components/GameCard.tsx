@@ -23,8 +23,9 @@ function GameBadges({ game, variant }: GameCardProps) {
   const { t } = useTranslation(['games', 'common']);
   const { formatSkillRange } = useFormatters();
   // The viewer's own badge takes the room of "Verified", which matters when choosing a game.
-  const isViewerInvolved =
-    game.viewer.state !== null || game.viewer.isOrganizer || game.viewer.isInterested;
+  const { state, isOrganizer, isInterested } = game.viewer;
+  const isBooked = state === 'going' || state === 'held' || state === 'waitlisted';
+  const isViewerInvolved = isBooked || isOrganizer || isInterested;
   return (
     <BadgeGroup>
       <ViewerBadge game={game} />

@@ -41,7 +41,7 @@ function useDefaultDetail(game: GameRowProps['game']): string {
     game.status === 'full' && t('card.full'),
     game.waitlistCount > 0
       ? t('card.waitlistCount', { count: game.waitlistCount })
-      : t('card.interestedCount', { count: game.interestedCount }),
+      : game.interestedCount > 0 && t('card.interestedCount', { count: game.interestedCount }),
   );
 }
 

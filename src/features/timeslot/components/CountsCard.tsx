@@ -62,7 +62,11 @@ export function CountsCard({ timeslot }: { timeslot: TimeslotDetail }) {
         <Count label={t('counts.interested')} value={timeslot.interestedCount} />
         <Count label={t('counts.waitlist')} value={timeslot.waitlistCount} />
       </View>
-      <FillBar value={goingCount + heldCount} max={capacity} />
+      <FillBar
+        value={goingCount + heldCount}
+        max={capacity}
+        color={isUpcoming ? undefined : 'disabled'}
+      />
       {isUpcoming && heldCount > 0 && timeslot.viewer.state !== 'held' && (
         <NoteRow
           icon="timer-outline"

@@ -36,7 +36,7 @@ function PartyRows({
           accessory={
             <>
               {attendee.isOrganizer && <Badge color="lime" label={t('organizer')} />}
-              {isViewer && <Badge label={t('you')} />}
+              {isViewer && !attendee.isOrganizer && <Badge label={t('you')} />}
             </>
           }
           onPress={
@@ -70,7 +70,9 @@ export function PlayerList({ timeslot }: { timeslot: TimeslotDetail }) {
         <EmptyState
           icon="people-outline"
           title={t('noPlayers.title')}
-          message={viewer.joinAction ? t('noPlayers.message') : undefined}
+          message={
+            viewer.joinAction && viewer.state !== 'held' ? t('noPlayers.message') : undefined
+          }
         />
       ) : (
         <View role="list" aria-label={t('tabs.players')}>

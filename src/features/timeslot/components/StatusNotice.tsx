@@ -26,7 +26,9 @@ export function StatusNotice({ timeslot, fetchedAt, onHoldExpire }: StatusNotice
   if (viewer.holdExpiresAt !== null) {
     return (
       <HoldCountdown
-        label={t(viewer.isOffer ? 'hold.offered' : 'hold.held')}
+        label={
+          viewer.isOffer ? t('hold.offered') : t('hold.held', { count: 1 + viewer.guests.length })
+        }
         expiresAt={viewer.holdExpiresAt}
         serverTime={timeslot.serverTime}
         fetchedAt={fetchedAt}

@@ -1,5 +1,5 @@
 import { renderWithProviders, stubEndpoint, stubEndpointError } from '@test';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildVenueDetail } from '../../../../test/builders/venue';
 import { VenueDetailScreen } from './VenueDetailScreen';
@@ -34,7 +34,7 @@ it('says why a pending venue takes no games', async () => {
 it('opens directions to the venue', async () => {
   const { adapters } = renderVenueDetail();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Directions' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Directions' }));
 
   expect(adapters.linking.openUrl).toHaveBeenCalledWith(expect.stringContaining('51.533,-0.067'));
 });
