@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useSearchOrigin } from '@/features/map';
+import { baseApi } from '@/shared/api';
 import { renderWithProviders, stubEndpoint, stubEndpointError } from '@test';
 
 import {
@@ -69,6 +70,38 @@ it('sends one search for a burst of typing', async () => {
 
   await screen.findByText('No games match');
   expect(request.mock.calls.map(([{ params }]) => params.query)).toEqual(['victoria']);
+});
+
+it('ignores the late response to an earlier search', async () => {
+  const { store } = await renderLoadedScreen();
+  let resolveEarlierSearch;
+  const request = stubEndpoint('searchTimeslots', ({ params }) =>
+    params.query === 'spring'
+      ? new Promise((resolve) => (resolveEarlierSearch = resolve))
+      : buildTimeslotPage(buildTimeslotCard({ title: 'Summer cup' })),
+  );
+  typeSearch('spring');
+  await waitFor(() => expect(request).toHaveBeenCalled());
+  typeSearch('summer');
+  await screen.findByText('Summer cup');
+
+  await act(async () => {
+    resolveEarlierSearch(buildTimeslotPage(buildTimeslotCard({ title: 'Spring cup' })));
+    await Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk()));
+  });
+
+  expect(screen.getByText('Summer cup')).toBeOnTheScreen();
+  expect(screen.queryByText('Spring cup')).toBeNull();
+});
+
+it('draws cached games before the server responds', async () => {
+  const { store, unmount } = await renderLoadedScreen();
+  unmount();
+  stubEndpoint('searchTimeslots', () => new Promise(() => undefined));
+
+  renderWithProviders(GamesScreen, { store });
+
+  expect(await screen.findByText('Evening 7s')).toBeOnTheScreen();
 });
 
 it('recovers from a failed load', async () => {

@@ -1,10 +1,12 @@
 import { createFakeAdapters, renderWithProviders, stubEndpoint, stubEndpointError } from '@test';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { MapMarkerProps } from '@/adapters/map';
 import type { VenuePins } from '@/shared/api/generated';
+import { sizes } from '@/shared/theme';
 
 import { buildVenuePin } from '../../../../test/builders/venue';
+import { refreshDevicePosition } from '../origin/originSlices';
 import { createRegion } from '../regions';
 import { MapScreen } from './MapScreen';
 
@@ -97,6 +99,42 @@ it('links to the settings when locating is denied', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
 
   expect(adapters.linking.openSettings).toHaveBeenCalled();
+});
+
+it('drops the location notice once the permission is granted in the settings', async () => {
+  stubPins();
+  const adapters = createAdaptersWithoutLocation();
+  const { store } = renderWithProviders(<MapScreen />, { adapters });
+  fireEvent.press(await screen.findByRole('button', { name: 'Use my location' }));
+  await screen.findByText('Location is off for Floodlit.');
+
+  const { location } = createFakeAdapters();
+  await act(() => store.dispatch(refreshDevicePosition({ location, shouldPrompt: false })));
+
+  await screen.findByText('No venues yet, add one');
+  expect(screen.queryByText('Location is off for Floodlit.')).toBeNull();
+});
+
+it('keeps the map’s logo above a tall message card', async () => {
+  stubPins();
+  const { adapters } = renderWithProviders(<MapScreen />);
+  const message = await screen.findByText('No venues yet, add one');
+
+  fireEvent(message, 'layout', { nativeEvent: { layout: { height: 300 } } });
+
+  expect(screen.UNSAFE_getByType(adapters.map.MapView).props.bottomInset).toBe(300 - sizes.touch);
+});
+
+it('draws cached pins before the server responds', async () => {
+  stubPins({ pins: [buildVenuePin()] });
+  const { store, unmount } = renderWithProviders(<MapScreen />);
+  await findMarker('Haggerston Park');
+  unmount();
+  stubEndpoint('getVenuePins', () => new Promise(() => undefined));
+
+  renderWithProviders(<MapScreen />, { store });
+
+  expect(await findMarker('Haggerston Park')).toBeOnTheScreen();
 });
 
 it('re-renders no unchanged marker after a pan that loads new pins', async () => {

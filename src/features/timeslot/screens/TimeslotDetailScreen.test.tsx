@@ -165,6 +165,14 @@ it('counts a hold down on the server’s clock', async () => {
   expect(screen.getByRole('button', { name: /Finish paying/ })).toBeOnTheScreen();
 });
 
+it('counts the guests in a hold', async () => {
+  const guests = [{ id: 'guest-id', name: 'Jo', position: 'GK', skill: 2 }];
+
+  renderTimeslot({ viewer: { state: 'held', holdExpiresAt: '2030-01-10T12:08:59Z', guests } });
+
+  expect(await screen.findByText('Your spots are held')).toBeOnTheScreen();
+});
+
 it('shares the game’s link', async () => {
   const { adapters } = renderTimeslot();
 
@@ -213,6 +221,17 @@ it('offers no action on a cancelled game', async () => {
 
   expect(await screen.findByText(/too few players joined/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
+});
+
+it('draws a cached game before the server responds', async () => {
+  const { store, unmount } = renderTimeslot();
+  await screen.findByText('Tuesday night 7s');
+  unmount();
+  stubEndpoint('getTimeslot', () => new Promise(() => undefined));
+
+  renderScreen({ store });
+
+  expect(await screen.findByText('Tuesday night 7s')).toBeOnTheScreen();
 });
 
 it('loads the game on retry after a server error', async () => {
