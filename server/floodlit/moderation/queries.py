@@ -21,6 +21,8 @@ from floodlit.moderation.schemas import (
     PendingVenuePage,
     VenueModeration,
 )
+from floodlit.payouts.models import PayoutAccount, PayoutAccountStatus
+from floodlit.safety.models import SafetyReport
 from floodlit.timeslots.models import Timeslot
 from floodlit.venues.duplicates import SUGGESTION_RADIUS_METERS, build_duplicate_condition
 from floodlit.venues.models import (
@@ -94,6 +96,14 @@ _COUNTS_STATEMENT = select(
     _count_rows(select(Venue.id).where(IS_PENDING)).label("pending_venue_count"),
     _count_rows(select(VenueReport.id).filter_by(resolved_at=None)).label("open_report_count"),
     _count_rows(select(VenueClaim.id)).label("open_claim_count"),
+    _count_rows(select(SafetyReport.id).filter_by(resolved_at=None)).label(
+        "open_safety_report_count"
+    ),
+    _count_rows(
+        select(PayoutAccount.user_id)
+        .join(User, User.id == PayoutAccount.user_id)
+        .where(PayoutAccount.status == PayoutAccountStatus.PENDING, User.deleted_at.is_(None))
+    ).label("payout_request_count"),
 )
 _PENDING_VENUES_STATEMENT = (
     select(*SUMMARY_COLUMNS, Venue.lit, Venue.paid, Venue.created_at)
@@ -159,14 +169,13 @@ def list_open_claims(query: PageQuery) -> OpenVenueClaimPage:
     return OpenVenueClaimPage.model_validate(_fetch_page(_CLAIMS_STATEMENT, VenueClaim, query))
 
 
-def list_future_timeslot_ids(venue_id: UUID) -> list[UUID]:
-    """Return the ids in the order that timeslots are locked."""
-    statement = select(Timeslot.id).where(
+def _count_upcoming_timeslots(venue_id: UUID) -> int:
+    statement = select(func.count()).where(
         Timeslot.venue_id == venue_id,
         Timeslot.starts_at > get_current_time(),
         Timeslot.cancelled_at.is_(None),
     )
-    return list(db.session.scalars(statement.order_by(Timeslot.id)))
+    return db.session.execute(statement).scalar_one()
 
 
 def get_venue_moderation(venue_id: UUID, moderator: User) -> VenueModeration:
@@ -191,7 +200,7 @@ def get_venue_moderation(venue_id: UUID, moderator: User) -> VenueModeration:
     return VenueModeration.model_validate(
         {
             "managers": db.session.execute(managers).all(),
-            "future_game_count": len(list_future_timeslot_ids(venue.id)),
+            "future_game_count": _count_upcoming_timeslots(venue.id),
             "actions": db.session.execute(actions).all(),
         }
     )

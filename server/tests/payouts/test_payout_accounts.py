@@ -1,5 +1,6 @@
 import pytest
 
+from floodlit.core.clock import get_current_time
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.payouts.models import PayoutAccountStatus
 from floodlit.payouts.queries import has_active_payout_account
@@ -53,12 +54,17 @@ def test_pending_account_is_not_active(organizer, pending_account):
     assert not has_active_payout_account(organizer.id)
 
 
-def test_activation_enables_the_account_and_notifies(
+def test_activation_enables_the_account(organizer, pending_account, moderator_client):
+    activate_account(moderator_client, organizer)
+
+    assert has_active_payout_account(organizer.id)
+
+
+def test_organizer_is_told_of_activation(
     organizer, pending_account, moderator_client, get_notification_kinds
 ):
     activate_account(moderator_client, organizer)
 
-    assert has_active_payout_account(organizer.id)
     assert get_notification_kinds(organizer) == [NotificationKind.PAYOUT_ACCOUNT_ACTIVATED]
 
 
@@ -94,3 +100,12 @@ def test_active_account_keeps_its_holder(organizer, create_payout_account, organ
     create_payout_account(organizer)
 
     assert request_account(organizer_client).json["code"] == "payout_account_active"
+
+
+def test_moderation_counts_include_only_queued_requests(
+    pending_account, create_payout_account, create_user, moderator_client
+):
+    create_payout_account(create_user())
+    create_payout_account(create_user(deleted_at=get_current_time()), PayoutAccountStatus.PENDING)
+
+    assert moderator_client.get("/api/v1/moderation/counts").json["payoutRequestCount"] == 1

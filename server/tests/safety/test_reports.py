@@ -30,11 +30,6 @@ def message(timeslot, create_attendance, player):
 
 
 @pytest.fixture
-def moderator_client(create_client, create_user):
-    return create_client(create_user(role=Role.MODERATOR))
-
-
-@pytest.fixture
 def report_player(create_client, create_user, player):
     def report(reporter=None):
         client = create_client(reporter or create_user())
@@ -200,3 +195,14 @@ def test_simultaneous_decisions_give_one_result_and_one_conflict(
     ]
 
     assert sorted(response.status_code for response in run_concurrently(decisions)) == [204, 409]
+
+
+def test_moderation_counts_include_only_open_reports(
+    report_player, resolve_first_report, moderator_client
+):
+    report_player()
+    report_player()
+
+    resolve_first_report("dismiss")
+
+    assert moderator_client.get("/api/v1/moderation/counts").json["openSafetyReportCount"] == 1

@@ -1683,6 +1683,8 @@ export type ModerationCounts = {
   pendingVenueCount: number;
   openReportCount: number;
   openClaimCount: number;
+  openSafetyReportCount: number;
+  payoutRequestCount: number;
 };
 export type FeedVenue = {
   id: string;
@@ -2241,6 +2243,8 @@ export type TimeslotViewer = {
   /** 0 when the viewer cannot add or change guests. */
   maxGuestCount: number;
   canLeave: boolean;
+  /** The organizer or a co-manager, who may copy the game and see its bookings. */
+  canManage: boolean;
   canEdit: boolean;
   /** Also allows removing an attendee. */
   canCancel: boolean;
