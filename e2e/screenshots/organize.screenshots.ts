@@ -98,7 +98,7 @@ test('managing a paid game', async ({ page }) => {
   await getButton(page, 'actions.decrease', { label: translate('organize:form.players') }).click();
   await getButton(page, 'organize:form.save').click();
   await expect(
-    page.getByText(translate('organize:errors.capacity_below_occupied', { count: 4 })),
+    page.getByText(translate('organize:errors.capacity_below_occupied', { count: 4 })).first(),
   ).toBeVisible();
   await captureScreen(page, 'edit-game-refused');
 });

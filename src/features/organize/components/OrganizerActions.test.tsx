@@ -21,7 +21,7 @@ it('shows nothing to another player', () => {
 });
 
 it('offers a copy of a past game, and no edit', async () => {
-  const { navigate } = renderActions({ isOrganizer: true });
+  const { navigate } = renderActions({ canManage: true });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Copy to a new date' }));
 
@@ -30,7 +30,7 @@ it('offers a copy of a past game, and no edit', async () => {
 });
 
 it('states the refund before cancelling', async () => {
-  renderActions({ isOrganizer: true, canCancel: true });
+  renderActions({ canManage: true, canCancel: true });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Cancel game' }));
 

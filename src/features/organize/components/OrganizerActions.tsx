@@ -146,6 +146,5 @@ function OrganizerCard({ timeslot }: { timeslot: TimeslotDetail }) {
 
 /** Edit, bookings, copy and cancel for Timeslot detail. Renders nothing for other players. */
 export function OrganizerActions({ timeslot }: { timeslot: TimeslotDetail }) {
-  const { isOrganizer, canCancel } = timeslot.viewer;
-  return isOrganizer || canCancel ? <OrganizerCard timeslot={timeslot} /> : null;
+  return timeslot.viewer.canManage ? <OrganizerCard timeslot={timeslot} /> : null;
 }

@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { showError, showErrorMessage } from '@/shared/components';
 import { getLocalDate, useFormatters } from '@/shared/format';
@@ -23,7 +22,6 @@ export type SaveDraft = (draft: Draft, initialDraft: Draft) => Promise<void>;
 export type GameFormState = ReturnType<typeof useGameForm>;
 
 export function useGameForm(currentSetup: FormSetup, saveDraft: SaveDraft) {
-  const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   // A refetch must not move the baseline from which the changes are taken.
   const [initialValues] = useState(currentSetup.initialValues);
@@ -47,7 +45,7 @@ export function useGameForm(currentSetup: FormSetup, saveDraft: SaveDraft) {
   function showFieldErrors(messages: FieldMessages): void {
     for (const [field, message] of messages) setError(field, { message });
     // The field may be out of view.
-    showErrorMessage(t('errors.validation_failed'));
+    showErrorMessage(messages.map(([, message]) => message).join(' '));
   }
 
   function showRefusal(error: unknown): void {

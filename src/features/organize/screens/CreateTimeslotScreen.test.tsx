@@ -28,6 +28,11 @@ function expectBody(request: jest.Mock, fields: object) {
   );
 }
 
+/** The message stands at its field, and is flashed because the field may be out of view. */
+function expectFieldError(message: string | RegExp) {
+  return waitFor(() => expect(screen.getAllByText(message)).toHaveLength(2));
+}
+
 it('publishes a free evening game with the organizer playing, with no input', async () => {
   const { request } = await renderForm();
 
@@ -73,7 +78,7 @@ it('explains an ambiguous price and sends nothing', async () => {
   fireEvent.changeText(screen.getByLabelText('Price each'), '6.505');
   pressPublish();
 
-  expect(await screen.findByText(/up to 2 decimals/)).toBeOnTheScreen();
+  await expectFieldError(/up to 2 decimals/);
   expect(request).not.toHaveBeenCalled();
 });
 
@@ -102,7 +107,7 @@ it('shows a refusal at its field and keeps what was typed', async () => {
   fireEvent.changeText(screen.getByLabelText('Title'), 'Office five');
   pressPublish();
 
-  expect(await screen.findByText('That time has already passed at the venue.')).toBeOnTheScreen();
+  await expectFieldError('That time has already passed at the venue.');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Office five');
 });
 
@@ -111,7 +116,7 @@ it('asks for a venue', async () => {
 
   pressPublish();
 
-  expect(await screen.findByText('Every game needs a pitch.')).toBeOnTheScreen();
+  await expectFieldError('Every game needs a pitch.');
 });
 
 it('disables publishing while offline', async () => {
