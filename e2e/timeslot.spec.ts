@@ -83,6 +83,19 @@ test('a failed join is reported and can be repeated', async ({ page }) => {
   await expect(page.getByText('You’re going')).toBeVisible();
 });
 
+test('the Notes tab scrolls its panel into view', async ({ page }) => {
+  const organizer = await createPlayer();
+  const { id } = await createTimeslot(organizer, { notes: 'Meet at the north gate.' });
+  await page.setViewportSize({ width: 390, height: 640 });
+  await signIn(page, organizer, `/games/${id}`);
+  const notesTab = page.getByRole('tab', { name: 'Notes' });
+  await notesTab.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+
+  await notesTab.click();
+
+  await expect(page.getByText('Meet at the north gate.')).toBeInViewport();
+});
+
 test('Share passes the game’s link to the system', async ({ page }) => {
   const { id, shareUrl } = await createTimeslot(await createPlayer());
   await signIn(page, await createPlayer(), `/games/${id}`);

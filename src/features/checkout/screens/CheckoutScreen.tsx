@@ -71,7 +71,7 @@ export function CheckoutScreen({ route, navigation }: ScreenProps<'Checkout'>) {
   return (
     <Screen header={<Header title={t('title')} leading="close" onBack={returnToGame} />}>
       {!isOnline && <OfflineBanner message={t('offline')} />}
-      <CheckoutContent key={timeslotId} timeslotId={timeslotId} onClose={returnToGame} />
+      <CheckoutContent timeslotId={timeslotId} onClose={returnToGame} />
     </Screen>
   );
 }

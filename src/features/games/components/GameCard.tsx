@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { UnreadMessagesBadge } from '@/features/chat';
 import type { TimeslotCard } from '@/shared/api/generated';
 import { Badge, BadgeGroup, Card, Text } from '@/shared/components';
-import { getForeignZoneLabel, useFormatters } from '@/shared/format';
+import { getForeignZoneLabel, joinDetails, useFormatters } from '@/shared/format';
 
 import { useGameTitle } from '../useGameTitle';
 import { GameCardFooter } from './GameCardFooter';
@@ -62,18 +62,12 @@ export const GameCard = memo(function GameCard({ game, variant }: GameCardProps)
           <Text weight="semibold" numberOfLines={2}>
             {title}
           </Text>
-          <View className="flex-row">
-            <Text variant="small" color="secondary" numberOfLines={1} className="shrink">
-              {game.venue.name}
-            </Text>
-            {game.distanceMeters !== null && (
-              <Text
-                variant="small"
-                color="secondary"
-                className="shrink-0"
-              >{`\u00A0· ${formatDistance(game.distanceMeters)}`}</Text>
+          <Text variant="small" color="secondary" numberOfLines={3}>
+            {joinDetails(
+              game.venue.name,
+              game.distanceMeters !== null && formatDistance(game.distanceMeters),
             )}
-          </View>
+          </Text>
         </View>
         <View className="items-end border-l border-border pl-3.5">
           <Text variant="heading" color={isClosed ? 'secondary' : 'lime'} isTabular>

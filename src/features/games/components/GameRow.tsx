@@ -70,7 +70,7 @@ export const GameRow = memo(function GameRow({ game, detail }: GameRowProps) {
       </View>
       <View className="flex-1 gap-1">
         <View className="flex-row gap-3">
-          <Text variant="small" weight="semibold" numberOfLines={1} className="flex-1">
+          <Text variant="small" weight="semibold" numberOfLines={2} className="flex-1">
             {joinDetails(formatTime(start), title)}
           </Text>
           {hasSpots && (

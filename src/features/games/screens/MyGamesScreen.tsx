@@ -34,8 +34,11 @@ function MyGameList({ scope }: { scope: MyGamesScope }) {
   const isOnline = useIsOnline();
   const query = useMyGamePages({ scope });
   useRefetchOnScreenFocus(query.refetch);
-  const liveChallengeIds = useLiveChallengeIds();
-  const hasLiveCards = scope !== 'past' && liveChallengeIds.length > 0;
+  const liveChallengeIds = useLiveChallengeIds().filter(
+    (id) =>
+      scope === 'upcoming' ||
+      (scope === 'organizing' && query.items?.some((game) => game.id === id)),
+  );
   const startGameAction = useStartGameAction();
   const findGameAction: ButtonProps = {
     label: t('myGames.findGame'),
@@ -52,7 +55,7 @@ function MyGameList({ scope }: { scope: MyGamesScope }) {
         games={query.items}
         variant="own"
         header={
-          hasLiveCards &&
+          liveChallengeIds.length > 0 &&
           liveChallengeIds.map((id) => <LiveChallengeCard key={id} timeslotId={id} />)
         }
         query={query}

@@ -6,6 +6,7 @@ import type { VenuePin } from '@/shared/api/generated';
 import { Badge, BadgeGroup, Icon, Text, VenueImage } from '@/shared/components';
 import { joinDetails, useFormatters } from '@/shared/format';
 import { getDistanceMeters } from '@/shared/geography';
+import { useIsCompact } from '@/shared/hooks';
 
 import { useDevicePosition } from '../origin/useSearchOrigin';
 
@@ -21,7 +22,7 @@ function NextGameLine({ pin: { status, nextGameStart, nextGameSpotsLeft } }: { p
   }
   if (nextGameStart === null) {
     return (
-      <Text variant="small" color="secondary" numberOfLines={1}>
+      <Text variant="small" color="secondary">
         {t('card.noGames')}
       </Text>
     );
@@ -30,7 +31,7 @@ function NextGameLine({ pin: { status, nextGameStart, nextGameSpotsLeft } }: { p
     nextGameSpotsLeft !== null &&
     (nextGameSpotsLeft > 0 ? t('card.spotsLeft', { count: nextGameSpotsLeft }) : t('card.full'));
   return (
-    <Text variant="small" weight="semibold" color="lime" numberOfLines={1}>
+    <Text variant="small" weight="semibold" color="lime">
       {joinDetails(formatDayAndTime(nextGameStart), spotsText)}
     </Text>
   );
@@ -41,6 +42,7 @@ type VenueCardProps = { pin: VenuePin; onPress: (venueId: string) => void };
 export const VenueCard = memo(function VenueCard({ pin, onPress }: VenueCardProps) {
   const { t } = useTranslation(['map', 'common']);
   const { formatDistance } = useFormatters();
+  const isCompact = useIsCompact();
   const position = useDevicePosition();
   return (
     <Pressable
@@ -48,11 +50,13 @@ export const VenueCard = memo(function VenueCard({ pin, onPress }: VenueCardProp
       onPress={() => onPress(pin.id)}
       className="flex-row items-center gap-3 rounded-card border border-border bg-card p-3 active:bg-control"
     >
-      <VenueImage
-        surface={pin.surface}
-        photoUrl={pin.thumbnailUrl}
-        className="h-[72px] w-[72px] rounded-control"
-      />
+      {!isCompact && (
+        <VenueImage
+          surface={pin.surface}
+          photoUrl={pin.thumbnailUrl}
+          className="h-[72px] w-[72px] rounded-control"
+        />
+      )}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
           <Text weight="semibold" numberOfLines={1} className="shrink">

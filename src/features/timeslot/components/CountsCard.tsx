@@ -6,13 +6,21 @@ import { Card, FillBar, Icon, Text, type IconName } from '@/shared/components';
 import { useFormatters } from '@/shared/format';
 import type { ColorName } from '@/shared/theme';
 
+// Three counts share one row.
+const MAX_FONT_SCALE = 1.3;
+
 function Count({ label, value }: { label: string; value: string | number }) {
   return (
     <View accessible aria-label={`${label}: ${value}`} className="flex-1 items-center">
-      <Text variant="title" weight="bold" isTabular>
+      <Text variant="title" weight="bold" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {value}
       </Text>
-      <Text variant="caption" color="secondary" className="text-center">
+      <Text
+        variant="caption"
+        color="secondary"
+        className="text-center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </View>

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ChatPanel, useUnreadMessageCount } from '@/features/chat';
 import type { TimeslotDetail } from '@/shared/api/generated';
@@ -11,10 +12,22 @@ import { PlayerList } from './PlayerList';
 
 type TabName = 'players' | 'chat' | 'notes';
 
-export function TimeslotTabs({ timeslot }: { timeslot: TimeslotDetail }) {
+type TimeslotTabsProps = {
+  timeslot: TimeslotDetail;
+  /** Called once the chat or the notes are laid out, which may be below the viewport. */
+  onRevealPanel: () => void;
+};
+
+export function TimeslotTabs({ timeslot, onRevealPanel }: TimeslotTabsProps) {
   const { t } = useTranslation('timeslot');
   const [selectedTab, setSelectedTab] = useState<TabName>('players');
   const unreadCount = useUnreadMessageCount(timeslot);
+  const laidOutTabRef = useRef(selectedTab);
+
+  function handlePanelLayout(): void {
+    if (selectedTab !== laidOutTabRef.current && selectedTab !== 'players') onRevealPanel();
+    laidOutTabRef.current = selectedTab;
+  }
 
   if (timeslot.source === 'imported')
     return timeslot.notes ? <NotesPanel timeslot={timeslot} /> : null;
@@ -33,9 +46,11 @@ export function TimeslotTabs({ timeslot }: { timeslot: TimeslotDetail }) {
           { value: 'notes', label: t('tabs.notes') },
         ]}
       />
-      {selectedTab === 'players' && <PlayerList timeslot={timeslot} />}
-      {selectedTab === 'chat' && <ChatPanel timeslot={timeslot} />}
-      {selectedTab === 'notes' && <NotesPanel timeslot={timeslot} />}
+      <View key={selectedTab} className="gap-3" onLayout={handlePanelLayout}>
+        {selectedTab === 'players' && <PlayerList timeslot={timeslot} />}
+        {selectedTab === 'chat' && <ChatPanel timeslot={timeslot} />}
+        {selectedTab === 'notes' && <NotesPanel timeslot={timeslot} />}
+      </View>
     </>
   );
 }

@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { ChallengeEntryCard } from '@/features/challenge';
 import { OrganizerActions } from '@/features/organize';
@@ -24,6 +26,7 @@ const POLLING_INTERVAL_MS = 15_000;
 export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'TimeslotDetail'>) {
   const { t } = useTranslation('timeslot');
   const isOnline = useIsOnline();
+  const scrollRef = useRef<ScrollView>(null);
   const isFocused = useIsFocused();
   const query = useGetTimeslotQuery(
     { timeslotId: route.params.timeslotId },
@@ -70,7 +73,7 @@ export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'Timeslo
 
   return (
     <Screen
-      key={timeslot.id}
+      scrollRef={scrollRef}
       header={<Header isOverlay trailing={<ShareButton timeslot={timeslot} />} />}
       hero={<TimeslotHero timeslot={timeslot} />}
       footer={<BookingFooter timeslot={timeslot} />}
@@ -87,7 +90,7 @@ export function TimeslotDetailScreen({ route, navigation }: ScreenProps<'Timeslo
       <ChallengeEntryCard timeslot={timeslot} />
       <OrganizerActions timeslot={timeslot} />
       <GuestsCard timeslot={timeslot} />
-      <TimeslotTabs timeslot={timeslot} />
+      <TimeslotTabs timeslot={timeslot} onRevealPanel={() => scrollRef.current?.scrollToEnd()} />
     </Screen>
   );
 }

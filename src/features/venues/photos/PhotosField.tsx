@@ -40,7 +40,12 @@ export function PhotosField({
   return (
     <Field
       label={t('photos.title')}
-      detail={t('photos.count', { number: photoCount, total: MAX_PHOTO_COUNT })}
+      // A merge can leave a venue with more than MAX_PHOTO_COUNT photos.
+      detail={
+        photoCount > MAX_PHOTO_COUNT
+          ? String(photoCount)
+          : t('photos.count', { number: photoCount, total: MAX_PHOTO_COUNT })
+      }
       hint={photoCount > 1 ? t('photos.hint') : undefined}
       error={firstError ? translateError(firstError) : undefined}
     >
