@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Text as MockText } from 'react-native';
 
 import { baseApi } from '@/shared/api';
 import { renderWithProviders, stubEndpoint } from '@test';
@@ -6,6 +7,22 @@ import { renderWithProviders, stubEndpoint } from '@test';
 import { buildTimeslotCard, buildTimeslotPage } from '../../../../test/builders/games';
 import * as gameTitle from '../useGameTitle';
 import { MyGamesScreen } from './MyGamesScreen';
+
+jest.mock('@/features/challenge', () => ({
+  useLiveChallengeIds: () => ['live-game'],
+  LiveChallengeCard: () => <MockText>Live score</MockText>,
+}));
+
+it('leaves another organizer’s live game out of Organizing', async () => {
+  stubEndpoint('listMyGames', buildTimeslotPage());
+  renderWithProviders(MyGamesScreen);
+  await screen.findByText('Live score');
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Organizing' }));
+
+  await screen.findByText('You’re not organizing a game');
+  expect(screen.queryByText('Live score')).toBeNull();
+});
 
 it('loads the games of the selected tab', async () => {
   stubEndpoint('listMyGames', ({ params }) =>

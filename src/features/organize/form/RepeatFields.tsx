@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { DateField, Field, Text, TextButton } from '@/shared/components';
+import { useIsCompact } from '@/shared/hooks';
 
 import { useWeekdayNames, WEEKDAYS } from '../weekdays';
 import type { GameFormState } from './useGameForm';
@@ -9,6 +10,7 @@ import type { GameFormState } from './useGameForm';
 export function RepeatFields({ form }: { form: GameFormState }) {
   const { t } = useTranslation('organize');
   const { getShortName, getInitial } = useWeekdayNames();
+  const isCompact = useIsCompact();
   const { draft, errors, setup, setValues } = form;
   const isSelected = (weekday: number) => draft.weekdays.includes(weekday);
   const isWeekdayDropped = setup.initialValues.weekdays?.some((weekday) => !isSelected(weekday));
@@ -55,7 +57,7 @@ export function RepeatFields({ form }: { form: GameFormState }) {
           onChange={(lastDate) => setValues({ lastDate })}
           min={draft.date}
           error={errors.lastDate?.message}
-          isLong
+          isLong={!isCompact}
         />
         {draft.lastDate !== null && (
           <View className="absolute right-0 top-0">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card, DateField, Text, TimeField, Toggle } from '@/shared/components';
 import { addDaysToDate, getForeignZoneLabel, joinDetails } from '@/shared/format';
+import { useIsCompact } from '@/shared/hooks';
 
 import { ErrorLine } from './ErrorLine';
 import { RepeatFields } from './RepeatFields';
@@ -13,6 +14,7 @@ const MAX_ADVANCE_DAYS = 365;
 
 export function WhenCard({ form }: { form: GameFormState }) {
   const { t } = useTranslation('organize');
+  const isCompact = useIsCompact();
   const { draft, errors, options, setup, today, setValues } = form;
   const isForeignZone = options !== undefined && getForeignZoneLabel(options.localNow) !== null;
   const timeHint = joinDetails(
@@ -30,7 +32,7 @@ export function WhenCard({ form }: { form: GameFormState }) {
           min={today}
           max={addDaysToDate(today, MAX_ADVANCE_DAYS)}
           error={errors.date?.message}
-          isLong
+          isLong={!isCompact}
         />
       )}
       <View className="flex-row gap-3">
