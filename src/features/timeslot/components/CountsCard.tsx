@@ -6,20 +6,28 @@ import { Card, FillBar, Icon, Text, type IconName } from '@/shared/components';
 import { useFormatters } from '@/shared/format';
 import type { ColorName } from '@/shared/theme';
 
+// Three counts share one row.
+const MAX_FONT_SCALE = 1.3;
+
 function Count({ label, value }: { label: string; value: string | number }) {
   return (
     <View accessible aria-label={`${label}: ${value}`} className="flex-1 items-center">
-      <Text variant="title" weight="bold" isTabular>
+      <Text variant="title" weight="bold" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {value}
       </Text>
-      <Text variant="caption" color="secondary" className="text-center">
+      <Text
+        variant="caption"
+        color="secondary"
+        className="text-center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </View>
   );
 }
 
-function Remark({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {
+function NoteRow({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {
   return (
     <View className="flex-row gap-2">
       <View className="h-5 justify-center">
@@ -41,12 +49,12 @@ export function CountsCard({ timeslot }: { timeslot: TimeslotDetail }) {
   if (capacity === null) {
     return (
       <Card className="gap-3">
-        <Remark
+        <NoteRow
           icon="star-outline"
           color="primary"
           text={t('interestedCount', { count: timeslot.interestedCount })}
         />
-        <Remark
+        <NoteRow
           icon="globe-outline"
           color="secondary"
           text={t('importedFrom', { source: timeslot.sourceName })}
@@ -62,16 +70,20 @@ export function CountsCard({ timeslot }: { timeslot: TimeslotDetail }) {
         <Count label={t('counts.interested')} value={timeslot.interestedCount} />
         <Count label={t('counts.waitlist')} value={timeslot.waitlistCount} />
       </View>
-      <FillBar value={goingCount + heldCount} max={capacity} />
+      <FillBar
+        value={goingCount + heldCount}
+        max={capacity}
+        color={isUpcoming ? undefined : 'disabled'}
+      />
       {isUpcoming && heldCount > 0 && timeslot.viewer.state !== 'held' && (
-        <Remark
+        <NoteRow
           icon="timer-outline"
           color="secondary"
           text={t('heldSpots', { count: heldCount })}
         />
       )}
       {isUpcoming && playersNeeded && minPlayersDeadline ? (
-        <Remark
+        <NoteRow
           icon="people-outline"
           color="warning"
           text={t('playersNeeded', {
@@ -82,7 +94,7 @@ export function CountsCard({ timeslot }: { timeslot: TimeslotDetail }) {
         />
       ) : null}
       {isUpcoming && timeslot.isConfirmed && (
-        <Remark icon="checkmark-circle" color="success" text={t('confirmed')} />
+        <NoteRow icon="checkmark-circle" color="success" text={t('confirmed')} />
       )}
     </Card>
   );

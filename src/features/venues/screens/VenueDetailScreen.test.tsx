@@ -1,5 +1,5 @@
 import { renderWithProviders, stubEndpoint, stubEndpointError } from '@test';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildVenueDetail } from '../../../../test/builders/venue';
 import { VenueDetailScreen } from './VenueDetailScreen';
@@ -34,7 +34,7 @@ it('says why a pending venue takes no games', async () => {
 it('opens directions to the venue', async () => {
   const { adapters } = renderVenueDetail();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Directions' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Directions' }));
 
   expect(adapters.linking.openUrl).toHaveBeenCalledWith(expect.stringContaining('51.533,-0.067'));
 });
@@ -55,8 +55,11 @@ it('lists the games of the surviving venue after a merge', async () => {
   expect(gamesRequest.mock.lastCall?.[0].params.venueId).toBe('survivor');
 });
 
-it('explains a venue that does not exist', async () => {
-  stubEndpointError('getVenue', 404, { code: 'venue_not_found' });
+it.each([
+  [404, 'venue_not_found'],
+  [422, 'validation_failed'],
+])('explains a link to no venue, answered with %i', async (status, code) => {
+  stubEndpointError('getVenue', status, { code });
   renderWithProviders(VenueDetailScreen, { params: { venueId: 'venue-1' } });
 
   expect(await screen.findByText('This venue isn’t on the map')).toBeOnTheScreen();
