@@ -1,9 +1,7 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GameRow } from '@/features/games';
+import { GameRowsCard } from '@/features/games';
 import type { DashboardTimeslot } from '@/shared/api/generated';
-import { Card, Divider } from '@/shared/components';
 import { joinDetails, useFormatters } from '@/shared/format';
 
 export function WeekGames({ games }: { games: DashboardTimeslot[] }) {
@@ -22,14 +20,5 @@ export function WeekGames({ games }: { games: DashboardTimeslot[] }) {
     );
   }
 
-  return (
-    <Card padding="rows">
-      {games.map((game, index) => (
-        <Fragment key={game.id}>
-          {index > 0 && <Divider />}
-          <GameRow game={game} detail={describeGame(game)} />
-        </Fragment>
-      ))}
-    </Card>
-  );
+  return <GameRowsCard games={games} describeGame={describeGame} />;
 }
