@@ -6,6 +6,7 @@ import {
   createPlayer,
   expect,
   failRequests,
+  getButton,
   goOffline,
   signIn,
   test,
@@ -14,7 +15,6 @@ import {
 import {
   createApprovedVenue,
   createSeries,
-  getButton,
   getDateFromToday,
   pickValue,
 } from '../support/organizing';
@@ -98,7 +98,7 @@ test('managing a paid game', async ({ page }) => {
   await getButton(page, 'actions.decrease', { label: translate('organize:form.players') }).click();
   await getButton(page, 'organize:form.save').click();
   await expect(
-    page.getByText(translate('organize:errors.capacity_below_occupied', { count: 4 })),
+    page.getByText(translate('organize:errors.capacity_below_occupied', { count: 4 })).first(),
   ).toBeVisible();
   await captureScreen(page, 'edit-game-refused');
 });

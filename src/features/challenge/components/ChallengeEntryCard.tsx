@@ -9,12 +9,12 @@ import { getTeam } from '../selectors';
 import { useChallenge } from '../sync';
 import { LiveSummaryCard } from './LiveSummaryCard';
 
-/** The way from a game to its challenge: the start for its organizer, the live score, or the result. */
+/** Links a game to its challenge: the setup for its organizer, the live score, or the result. */
 export function ChallengeEntryCard({ timeslot }: { timeslot: TimeslotDetail }) {
   const { t } = useTranslation('challenge');
   const navigation = useNavigation();
   const { id: timeslotId, viewer, status } = timeslot;
-  const isEnabled = viewer.state === 'going' || viewer.isOrganizer || viewer.canCancel;
+  const isEnabled = viewer.state === 'going' || viewer.isOrganizer || viewer.canManage;
   const { data } = useChallenge(timeslotId, { isEnabled });
   const state = data?.state;
   if (!isEnabled) return null;

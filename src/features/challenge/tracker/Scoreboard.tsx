@@ -28,13 +28,20 @@ function TeamColumn({ team }: { team: ChallengeTeam }) {
 
 function LastResult({ state }: { state: ChallengeState }) {
   const { t } = useTranslation('challenge');
-  const { homeTeamId, awayTeamId, homeGoals, awayGoals } = getLatestMatch(state);
+  const { homeTeamId, awayTeamId, homeGoals, awayGoals, shootoutWinnerId } = getLatestMatch(state);
   const home = t(`team.${getTeam(state, homeTeamId).color}`);
   const away = t(`team.${getTeam(state, awayTeamId).color}`);
   return (
-    <Text variant="small" color="secondary" className="text-center">
-      {t('tracker.lastResult', { home, away, homeGoals, awayGoals })}
-    </Text>
+    <View>
+      <Text variant="small" color="secondary" className="text-center">
+        {t('tracker.lastResult', { home, away, homeGoals, awayGoals })}
+      </Text>
+      {shootoutWinnerId !== null && (
+        <Text variant="small" color="secondary" className="text-center">
+          {t('shootout.winner', { team: shootoutWinnerId === homeTeamId ? home : away })}
+        </Text>
+      )}
+    </View>
   );
 }
 

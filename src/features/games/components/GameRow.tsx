@@ -41,11 +41,10 @@ function useDefaultDetail(game: GameRowProps['game']): string {
     game.status === 'full' && t('card.full'),
     game.waitlistCount > 0
       ? t('card.waitlistCount', { count: game.waitlistCount })
-      : t('card.interestedCount', { count: game.interestedCount }),
+      : game.interestedCount > 0 && t('card.interestedCount', { count: game.interestedCount }),
   );
 }
 
-/** A game in a venue's list. Stack rows in a `Card` with `padding="rows"`, between `Divider`s. */
 export const GameRow = memo(function GameRow({ game, detail }: GameRowProps) {
   const navigation = useNavigation();
   const { formatWeekday, formatDayOfMonth, formatTime } = useFormatters();
@@ -71,7 +70,7 @@ export const GameRow = memo(function GameRow({ game, detail }: GameRowProps) {
       </View>
       <View className="flex-1 gap-1">
         <View className="flex-row gap-3">
-          <Text variant="small" weight="semibold" numberOfLines={1} className="flex-1">
+          <Text variant="small" weight="semibold" numberOfLines={2} className="flex-1">
             {joinDetails(formatTime(start), title)}
           </Text>
           {hasSpots && (

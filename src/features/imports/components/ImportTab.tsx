@@ -9,7 +9,7 @@ import { useIsOnline } from '@/state';
 import { useFeedPages } from '../api';
 import { FeedCard } from './FeedCard';
 
-const POLL_INTERVAL_MS = 2000;
+const POLLING_INTERVAL_MS = 2000;
 
 /** The moderator's list of event feeds. It scrolls by itself. */
 export function ImportTab() {
@@ -22,7 +22,7 @@ export function ImportTab() {
 
   useEffect(() => {
     if (!shouldPoll) return;
-    const timer = setTimeout(refetch, POLL_INTERVAL_MS);
+    const timer = setTimeout(refetch, POLLING_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, [shouldPoll, refetch]);
 
@@ -42,7 +42,7 @@ export function ImportTab() {
         <>
           <StaleDataNotice query={query} isOnline={isOnline} />
           {Boolean(feeds?.length) && (
-            <View className="flex-row items-center gap-3 pt-2">
+            <View className="flex-row items-center gap-3 pt-3">
               <Text variant="small" color="secondary" className="flex-1">
                 {t('schedule')}
               </Text>

@@ -10,11 +10,12 @@ import {
   ListRow,
   PlayerRow,
   SectionHeader,
+  showMutationResult,
   showSuccess,
 } from '@/shared/components';
+import { useIsOnline } from '@/state';
 
 import { moderationApi } from '../api';
-import { showOutcome } from '../showOutcome';
 
 type VenueManagersProps = { venue: VenueSummary; managers: ContactablePlayer[] };
 
@@ -27,6 +28,7 @@ export function VenueManagers({ venue: { id: venueId, status }, managers }: Venu
   const [unverifyVenue] = moderationApi.useUnverifyVenueMutation();
   const [addVenueManager] = moderationApi.useAddVenueManagerMutation();
   const [removeVenueManager] = moderationApi.useRemoveVenueManagerMutation();
+  const isOnline = useIsOnline();
   const closeSheet = () => setOpenSheet(null);
 
   async function addManager(email: string) {
@@ -76,9 +78,13 @@ export function VenueManagers({ venue: { id: venueId, status }, managers }: Venu
           <ListRow
             icon="checkmark-circle-outline"
             title={t('managers.verify')}
+            isDisabled={!isOnline}
             hasChevron={false}
             onPress={() =>
-              showOutcome(verifyVenue({ venueId, venueVerification: {} }), t('managers.verified'))
+              showMutationResult(
+                verifyVenue({ venueId, venueVerification: {} }),
+                t('managers.verified'),
+              )
             }
           />
         )}
@@ -107,7 +113,7 @@ export function VenueManagers({ venue: { id: venueId, status }, managers }: Venu
           confirmLabel={t('managers.removeConfirm')}
           isDestructive
           onConfirm={() =>
-            showOutcome(
+            showMutationResult(
               removeVenueManager({ venueId, userId: selectedManager.id }),
               t('managers.removed'),
             ).then(closeSheet)
@@ -122,7 +128,7 @@ export function VenueManagers({ venue: { id: venueId, status }, managers }: Venu
         confirmLabel={t('managers.unverify')}
         isDestructive
         onConfirm={() =>
-          showOutcome(unverifyVenue({ venueId }), t('managers.unverified')).then(closeSheet)
+          showMutationResult(unverifyVenue({ venueId }), t('managers.unverified')).then(closeSheet)
         }
       />
     </>

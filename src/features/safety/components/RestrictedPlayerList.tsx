@@ -10,11 +10,11 @@ import {
   PagedList,
   PlayerRow,
   Screen,
-  showError,
-  showSuccess,
+  showMutationResult,
   StaleDataNotice,
 } from '@/shared/components';
 import { useFormatters } from '@/shared/format';
+import { useIsCompact } from '@/shared/hooks';
 import { useIsOnline } from '@/state';
 
 type RestrictedPlayerListProps = {
@@ -32,31 +32,35 @@ export function RestrictedPlayerList({
   const { t } = useTranslation(['safety', 'common']);
   const { formatFullDate } = useFormatters();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
 
   function renderPlayer({ item: player }: { item: RestrictedPlayer }) {
     const name = player.displayName || t('common:formerPlayer');
-    async function liftPlayerRestriction() {
-      const { error } = await liftRestriction({ userId: player.id });
-      if (error) showError(error);
-      else showSuccess(t(`${restriction}.lifted`, { name }));
+    function liftPlayerRestriction() {
+      return showMutationResult(
+        liftRestriction({ userId: player.id }),
+        t(`${restriction}.lifted`, { name }),
+      );
     }
+    const liftButton = (
+      <Button
+        size="small"
+        variant="secondary"
+        label={t(`${restriction}.lift`)}
+        accessibilityLabel={`${t(`${restriction}.lift`)} ${name}`}
+        isDisabled={!isOnline}
+        onPress={liftPlayerRestriction}
+      />
+    );
     return (
-      <Card padding="rows">
+      <Card key={player.id} padding="compact" className="gap-2">
         <PlayerRow
           name={name}
           photoUrl={player.photoUrl}
           subtitle={t('since', { date: formatFullDate(new Date(player.restrictedAt)) })}
-          trailing={
-            <Button
-              size="small"
-              variant="secondary"
-              label={t(`${restriction}.lift`)}
-              accessibilityLabel={`${t(`${restriction}.lift`)} ${name}`}
-              isDisabled={!isOnline}
-              onPress={liftPlayerRestriction}
-            />
-          }
+          trailing={!isCompact && liftButton}
         />
+        {isCompact && liftButton}
       </Card>
     );
   }
