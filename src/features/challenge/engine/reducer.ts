@@ -96,7 +96,7 @@ function getLiveMatch(state: ChallengeState): ChallengeMatch {
   return match;
 }
 
-function requireInterval(state: ChallengeState): void {
+function requireBetweenMatches(state: ChallengeState): void {
   requireCondition(getLatestMatch(state).status === 'ended' && state.phase !== 'done');
 }
 
@@ -194,7 +194,7 @@ function endMatch(state: ChallengeState, action: EndMatchAction): ChallengeState
 }
 
 function startMatch(state: ChallengeState, action: ChallengeAction): ChallengeState {
-  requireInterval(state);
+  requireBetweenMatches(state);
   if (state.phase === 'league') {
     requireCondition(state.matches.length < MAX_LEAGUE_MATCH_COUNT, 'match_limit_reached');
   }
@@ -202,14 +202,14 @@ function startMatch(state: ChallengeState, action: ChallengeAction): ChallengeSt
 }
 
 function endLeague(state: ChallengeState, action: ChallengeAction): ChallengeState {
-  requireInterval(state);
+  requireBetweenMatches(state);
   requireCondition(state.phase === 'league');
   const phase = state.playoffs ? 'playoffs' : 'done';
   return pushUndoEntry({ ...state, phase }, action, 'league_ended');
 }
 
 function addPlayer(state: ChallengeState, action: AddPlayerAction): ChallengeState {
-  requireInterval(state);
+  requireBetweenMatches(state);
   const { player } = action;
   const players = state.teams.flatMap((team) => team.players);
   const usedIds = players.flatMap(({ id, userId }) => [id, userId]);
