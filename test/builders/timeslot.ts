@@ -1,5 +1,7 @@
 import type { Attendee, TimeslotDetail } from '@/shared/api/generated';
 
+import { buildViewerSummary } from './games';
+
 export type TimeslotOverrides = Partial<Omit<TimeslotDetail, 'viewer'>> & {
   viewer?: Partial<TimeslotDetail['viewer']>;
 };
@@ -73,17 +75,13 @@ export function buildTimeslotDetail({
     shareUrl: 'https://floodlit.example/games/timeslot-id',
     ...overrides,
     viewer: {
-      state: null,
-      isInterested: false,
-      isOrganizer: false,
-      waitlistPosition: null,
-      holdExpiresAt: null,
-      isOffer: false,
+      ...buildViewerSummary(),
       guests: [],
       joinAction: 'join',
       joinRefusal: null,
       maxGuestCount: 0,
       canLeave: false,
+      canManage: false,
       canEdit: false,
       canCancel: false,
       amountDueMinor: null,
