@@ -99,3 +99,17 @@ it('credits the data of an imported venue', async () => {
 
   expect(await screen.findByText(/OpenStreetMap contributors/)).toBeOnTheScreen();
 });
+
+it('counts the photos of a merged venue without the limit that they exceed', async () => {
+  const url = 'https://photos.example/1.jpg';
+  const photos = Array.from({ length: 9 }, (_, index) => ({
+    id: `${index}`,
+    url,
+    thumbnailUrl: url,
+  }));
+  renderVenueDetail(buildVenueDetail({ photos, viewer: { canEditPhotos: true } }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Manage photos' }));
+
+  expect(await screen.findByText('9')).toBeOnTheScreen();
+});
