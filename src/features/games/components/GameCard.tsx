@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UnreadMessagesBadge } from '@/features/chat';
+import { useDevicePosition } from '@/features/map';
 import type { TimeslotCard } from '@/shared/api/generated';
 import { Badge, BadgeGroup, Card, Text } from '@/shared/components';
 import { getForeignZoneLabel, joinDetails, useFormatters } from '@/shared/format';
+import { getDistanceMeters } from '@/shared/geography';
 
 import { useGameTitle } from '../useGameTitle';
 import { GameCardFooter } from './GameCardFooter';
@@ -51,6 +53,11 @@ export const GameCard = memo(function GameCard({ game, variant }: GameCardProps)
   const title = useGameTitle(game);
   const zoneLabel = getForeignZoneLabel(game.start);
   const isClosed = game.status === 'finished' || game.status === 'cancelled';
+  const devicePosition = useDevicePosition();
+  // Only a search has a distance from the server, measured from the searched point.
+  const distanceMeters =
+    game.distanceMeters ??
+    (devicePosition && !isClosed ? getDistanceMeters(devicePosition, game.venue) : null);
 
   return (
     <Card
@@ -65,7 +72,7 @@ export const GameCard = memo(function GameCard({ game, variant }: GameCardProps)
           <Text variant="small" color="secondary" numberOfLines={3}>
             {joinDetails(
               game.venue.name,
-              game.distanceMeters !== null && formatDistance(game.distanceMeters),
+              distanceMeters !== null && formatDistance(distanceMeters),
             )}
           </Text>
         </View>

@@ -11,7 +11,11 @@ import {
 } from '../../../../test/builders/games';
 import { GamesScreen } from './GamesScreen';
 
-jest.mock('@/features/map', () => ({ useSearchOrigin: jest.fn(), SearchOriginSheet: () => null }));
+jest.mock('@/features/map', () => ({
+  useDevicePosition: () => null,
+  useSearchOrigin: jest.fn(),
+  SearchOriginSheet: () => null,
+}));
 
 const pickup = buildTimeslotCard({ id: 'pickup', title: 'Evening 7s' });
 const tournament = buildTimeslotCard({ id: 'cup', title: 'Winter cup', kind: 'tournament' });

@@ -35,6 +35,22 @@ it('loads the games of the selected tab', async () => {
   expect(await screen.findByText('A past game')).toBeOnTheScreen();
 });
 
+it('shows how far an upcoming game is from the phone', async () => {
+  const game = buildTimeslotCard({ distanceMeters: null });
+  stubEndpoint('listMyGames', buildTimeslotPage(game));
+  const { store } = renderWithProviders(MyGamesScreen);
+  const position = { lat: game.venue.lat + 0.029, lng: game.venue.lng };
+
+  act(() => {
+    store.dispatch({
+      type: 'origin/refreshDevicePosition/fulfilled',
+      payload: { permission: 'granted', position },
+    });
+  });
+
+  expect(await screen.findByText(/ · (3\.2\skm|2(\.0)?\smi)$/)).toBeOnTheScreen();
+});
+
 it('leads from an empty list to the search', async () => {
   stubEndpoint('listMyGames', buildTimeslotPage());
   const { navigate } = renderWithProviders(MyGamesScreen);
