@@ -103,7 +103,7 @@ def get_timeslot_detail(timeslot_id: UUID, viewer_id: UUID) -> TimeslotDetail:
         lock_timeslot(timeslot_id)
         row = _read_row(timeslot_id, viewer_id, now)
 
-    fields = build_summary_fields(row, now)
+    fields = row._asdict() | build_summary_fields(row, now)
     fields["venue"].update(paid=row.is_venue_paid, photo_url=row.cover_thumbnail_url)
     fields["viewer"].update(build_viewer_fields(row, fields["viewer"]["state"], now))
     refund_deadline = get_viewer_refund_deadline(row)

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, or_, select, union
 from floodlit.bookings.schemas import MyGamesQuery, MyGamesScope
 from floodlit.core.clock import get_current_time
 from floodlit.core.pagination import get_page_parameters, limit_to_page
+from floodlit.core.schemas import Unvalidated
 from floodlit.core.sql import NOW, VIEWER_ID, AnySelect, fetch_rows
 from floodlit.timeslots.models import Attendance, AttendanceState, Interest, Timeslot
 from floodlit.timeslots.queries import build_card_page, select_cards
@@ -41,7 +42,7 @@ def _build_query(scope: MyGamesScope, *, is_descending: bool) -> AnySelect:
     return select_cards(page, is_descending=is_descending)
 
 
-def find_my_games(query: MyGamesQuery, viewer_id: UUID) -> TimeslotPage:
+def find_my_games(query: MyGamesQuery, viewer_id: UUID) -> Unvalidated[TimeslotPage]:
     now = get_current_time()
     is_descending = query.scope is MyGamesScope.PAST
     parameters = get_page_parameters(query, is_descending=is_descending)

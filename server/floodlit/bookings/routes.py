@@ -7,6 +7,7 @@ from floodlit.bookings.my_games import find_my_games
 from floodlit.bookings.schemas import MyGamesQuery, TimeslotDetail
 from floodlit.core.database import db
 from floodlit.core.routing import ApiBlueprint
+from floodlit.core.schemas import Unvalidated
 from floodlit.timeslots.schemas import BookingRequest, TimeslotPage
 
 blueprint = ApiBlueprint(__name__)
@@ -50,6 +51,6 @@ def remove_interest(timeslot_id: UUID) -> TimeslotDetail:
 
 
 @blueprint.get("/me/timeslots")
-def list_my_games(query: MyGamesQuery) -> TimeslotPage:
+def list_my_games(query: MyGamesQuery) -> Unvalidated[TimeslotPage]:
     """Upcoming games are those that the viewer has booked, waits for or is interested in."""
     return find_my_games(query, get_current_user().id)

@@ -20,10 +20,10 @@ from floodlit.challenges.schemas import (
 )
 from floodlit.challenges.state_schemas import ChallengePhase
 from floodlit.core.database import db
-from floodlit.core.errors import ConflictError, ForbiddenError, UnprocessableError
+from floodlit.core.errors import ConflictError, UnprocessableError
 from floodlit.core.sql import VIEWER_ID, AnyRow, fetch_rows
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.permissions import build_manager_condition
+from floodlit.timeslots.permissions import ManagerRequiredError, build_manager_condition
 from floodlit.timeslots.rules import JoinRefusal
 
 MAX_DEVICE_COUNT = 200
@@ -88,9 +88,7 @@ def _lock_challenge(challenge_id: UUID, user_id: UUID) -> AnyRow:
         db.session.execute(insert(Challenge).values(id=challenge_id).on_conflict_do_nothing())
         if rows := fetch_rows(_LOCK_QUERY, parameters):
             return rows[0]
-    raise ForbiddenError(
-        "organizer_required", f"user_id={user_id} does not manage timeslot_id={challenge_id}"
-    )
+    raise ManagerRequiredError(challenge_id, user_id)
 
 
 def _use_sequence_number(snapshot: ChallengeSnapshot, event: EventEnvelope) -> None:

@@ -6,6 +6,7 @@ from pathlib import Path
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
+import orjson
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
@@ -62,6 +63,7 @@ def init_database(app: Flask, settings: Settings) -> None:
         "max_overflow": 0,
         # Parameters include password hashes and codes, which must not reach the log.
         "hide_parameters": True,
+        "json_deserializer": orjson.loads,
         "paramstyle": "numeric_dollar",
         "connect_args": {
             "connect_timeout": 5,

@@ -7,7 +7,7 @@ transaction, committed when the view returns and rolled back when it raises.
 
 from collections.abc import Callable
 from functools import update_wrapper
-from typing import Any, TypeVar, get_origin, get_type_hints
+from typing import Any, TypeVar, get_args, get_origin, get_type_hints
 
 from flask import Blueprint, Response, current_app, request
 from pydantic import ValidationError, create_model
@@ -16,7 +16,7 @@ from pydantic.alias_generators import to_camel
 from floodlit.core.database import db
 from floodlit.core.errors import convert_validation_error
 from floodlit.core.idempotency import claim_idempotency_key
-from floodlit.core.schemas import RequestSchema
+from floodlit.core.schemas import RequestSchema, Unvalidated
 
 API_PREFIX = "/api/v1"
 MAX_JSON_BYTES = 64 * 1024
@@ -34,6 +34,8 @@ class ApiView:
         self.is_public = is_public
         self.max_body_bytes = max_body_bytes
         return_type = hints.pop("return")
+        if get_origin(return_type) is Unvalidated:
+            [return_type] = get_args(return_type)
         self.response_schema = None if return_type is type(None) else return_type
         self.status = status if self.response_schema else 204
         self.input_schemas: dict[str, type[RequestSchema]] = {

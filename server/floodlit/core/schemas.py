@@ -1,6 +1,8 @@
+from dataclasses import dataclass
 from datetime import UTC, date, datetime
-from typing import Annotated, Any
+from typing import Annotated, Any, Generic, TypeVar
 
+import orjson
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
@@ -24,6 +26,23 @@ class Schema(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+SchemaT = TypeVar("SchemaT", bound=Schema)
+
+
+@dataclass(frozen=True)
+class Unvalidated(Generic[SchemaT]):
+    """A response body that already has the camelCase keys of SchemaT, and no others.
+
+    It is for the largest reads, where validation costs as much as the query. A test must compare
+    the body with its schema.
+    """
+
+    body: dict[str, Any]
+
+    def model_dump_json(self) -> str:
+        return orjson.dumps(self.body, option=orjson.OPT_UTC_Z).decode()
 
 
 class RequestSchema(Schema):

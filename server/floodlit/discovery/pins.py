@@ -7,6 +7,7 @@ from sqlalchemy import Subquery, func, select, true, union_all
 
 from floodlit.accounts.models import Role, User
 from floodlit.core.clock import get_current_time
+from floodlit.core.schemas import Unvalidated
 from floodlit.core.sql import (
     NOW,
     VIEWER_ID,
@@ -53,7 +54,7 @@ _PIN_COLUMNS = (
     Venue.status,
     Venue.surface,
     Venue.lit,
-    Venue.cover_thumbnail_url.label("thumbnail_url"),
+    Venue.cover_thumbnail_url.label("thumbnailUrl"),
     Venue.time_zone,
 )
 
@@ -80,8 +81,8 @@ def _select_pending_venues(filters: ActiveFilters, *, shows_all_pending: bool) -
 def _add_next_game(venues: Subquery, filters: ActiveFilters) -> AnySelect:
     upcoming_games = (
         select(
-            Timeslot.starts_at.label("next_game_start"),
-            select_spots_left(NOW).label("next_game_spots_left"),
+            Timeslot.starts_at.label("nextGameStart"),
+            select_spots_left(NOW).label("nextGameSpotsLeft"),
         )
         .where(Timeslot.venue_id == venues.c.id, Timeslot.is_listed, Timeslot.starts_at > NOW)
         .order_by(Timeslot.starts_at)
@@ -131,7 +132,7 @@ def _get_max_unclustered_count(box: BoundingBox) -> int:
     return MAX_UNCLUSTERED_VENUE_COUNT if box.width <= MAX_UNCLUSTERED_WIDTH_DEGREES else 0
 
 
-def get_venue_pins(query: VenuePinsQuery, viewer: User) -> VenuePins:
+def get_venue_pins(query: VenuePinsQuery, viewer: User) -> Unvalidated[VenuePins]:
     now = get_current_time()
     box = BoundingBox(query.west, query.south, query.east, query.north)
     filters = ActiveFilters(query.surface is not None, query.verified_only, query.has_slots_today)
@@ -151,8 +152,9 @@ def get_venue_pins(query: VenuePinsQuery, viewer: User) -> VenuePins:
         },
     )
     for pin in pins:
-        if start := pin["next_game_start"]:
-            pin["next_game_start"] = to_local_time(datetime.fromisoformat(start), pin["time_zone"])
+        time_zone = pin.pop("time_zone")
+        if start := pin["nextGameStart"]:
+            pin["nextGameStart"] = to_local_time(datetime.fromisoformat(start), time_zone)
     # The boxes around two positions a centimetre apart overlap, and each finds both venues.
     unique_pins = {pin["id"]: pin for pin in pins}
-    return VenuePins.model_validate({"pins": unique_pins.values(), "clusters": clusters})
+    return Unvalidated({"pins": list(unique_pins.values()), "clusters": clusters})

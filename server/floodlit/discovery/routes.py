@@ -3,6 +3,7 @@ from uuid import UUID
 from floodlit.accounts.authentication import get_current_user
 from floodlit.core.rate_limits import limiter
 from floodlit.core.routing import ApiBlueprint
+from floodlit.core.schemas import Unvalidated
 from floodlit.discovery import pins
 from floodlit.discovery.schemas import VenuePins, VenuePinsQuery
 from floodlit.discovery.venue_detail import get_venue_detail
@@ -13,7 +14,7 @@ blueprint = ApiBlueprint(__name__)
 
 
 @blueprint.get("/venues/pins")
-def get_venue_pins(query: VenuePinsQuery) -> VenuePins:
+def get_venue_pins(query: VenuePinsQuery) -> Unvalidated[VenuePins]:
     return pins.get_venue_pins(query, get_current_user())
 
 

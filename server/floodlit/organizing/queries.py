@@ -18,12 +18,15 @@ from floodlit.organizing.validation import MAX_DURATION
 from floodlit.payments.models import Payment
 from floodlit.payments.refunds import IS_TAKING
 from floodlit.timeslots.models import Attendance, AttendanceState, Timeslot, TimeslotKind
-from floodlit.timeslots.permissions import build_manager_condition, require_manager
+from floodlit.timeslots.permissions import ManagerRequiredError, build_manager_condition
 from floodlit.timeslots.rules import is_cancellable
 from floodlit.venues.models import Venue
 
 MAX_BOOKING_COUNT = 200
 
+_MANAGED_TIMESLOT_QUERY = select(Timeslot).where(
+    Timeslot.id == bindparam("timeslot_id"), build_manager_condition(VIEWER_ID)
+)
 _SCHEDULE_QUERY = ROW_QUERY.where(
     Timeslot.venue_id == bindparam("venue_id"),
     Timeslot.starts_at > bindparam("earliest_start"),
@@ -66,11 +69,13 @@ _BOOKINGS_QUERY = (
 
 
 def get_managed_timeslot(timeslot_id: UUID, user: User) -> Timeslot:
-    timeslot = db.session.get(Timeslot, timeslot_id)
-    if timeslot is None:
+    parameters = {"timeslot_id": timeslot_id, "viewer_id": user.id}
+    timeslot: Timeslot | None = db.session.scalar(_MANAGED_TIMESLOT_QUERY, parameters)
+    if timeslot:
+        return timeslot
+    if db.session.get(Timeslot, timeslot_id) is None:
         raise NotFoundError("timeslot_not_found", f"timeslot_id={timeslot_id} does not exist")
-    require_manager(timeslot, user.id)
-    return timeslot
+    raise ManagerRequiredError(timeslot_id, user.id)
 
 
 def get_timeslot_options(venue: Venue, user: User) -> TimeslotOptions:

@@ -5,6 +5,8 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
     Uuid,
     any_,
     bindparam,
@@ -72,9 +74,9 @@ _PAYOUTS = select(
 )
 
 
-def select_balances() -> AnySelect:
+def _select_balances(takings: AnySelect) -> AnySelect:
     """One row per user and currency. Filter it by `user_id`."""
-    entries = union_all(_TAKINGS, _PAYOUTS).subquery("entries").c
+    entries = union_all(takings, _PAYOUTS).subquery("entries").c
 
     def sum_entries(kind: LedgerEntryKind) -> Any:
         return func.coalesce(func.sum(entries.amount_minor).filter(entries.kind == kind.value), 0)
@@ -89,8 +91,15 @@ def select_balances() -> AnySelect:
     ).group_by(entries.user_id, entries.currency)
 
 
+def build_owed_condition(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Whether the user is owed money in any currency. Upcoming games' payments are not read."""
+    balances = _select_balances(_TAKINGS.where(Timeslot.starts_at < NOW - SETTLEMENT_DELAY))
+    columns = balances.selected_columns
+    return balances.where(columns.user_id == user_id).having(columns.owed_minor > 0).exists()
+
+
 def _select_balances_of_users() -> AnySelect:
-    balances = select_balances()
+    balances = _select_balances(_TAKINGS)
     columns = balances.selected_columns
     user_ids = bindparam("user_ids", type_=ARRAY(Uuid))
     return balances.where(columns.user_id == any_(user_ids)).order_by(columns.currency)

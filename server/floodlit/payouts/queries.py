@@ -8,9 +8,9 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, Pager
-from floodlit.core.sql import NOW
+from floodlit.core.sql import NOW, use_generic_plans
 from floodlit.payments.models import Payment, Refund
-from floodlit.payouts.ledger import find_balances, select_balances
+from floodlit.payouts.ledger import build_owed_condition, find_balances
 from floodlit.payouts.models import PayoutAccount, PayoutAccountStatus
 from floodlit.payouts.schemas import (
     FailingRefund,
@@ -27,13 +27,6 @@ from floodlit.payouts.schemas import (
 MIN_REPORTED_FAILURE_COUNT = 3
 # A refund that the processor keeps pending or in review never counts a failure.
 MIN_REPORTED_AGE = timedelta(days=3)
-
-
-def _build_owed_condition() -> ColumnElement[bool]:
-    balances = select_balances()
-    columns = balances.selected_columns
-    own_balances = balances.where(columns.user_id == PayoutAccount.user_id)
-    return own_balances.having(columns.owed_minor > 0).exists()
 
 
 def _create_account_pager(status: PayoutAccountStatus, condition: ColumnElement[bool]) -> Pager:
@@ -57,7 +50,9 @@ _QUEUES = {
     PayoutQueue.REQUESTED: _create_account_pager(
         PayoutAccountStatus.PENDING, User.deleted_at.is_(None)
     ),
-    PayoutQueue.OWED: _create_account_pager(PayoutAccountStatus.ACTIVE, _build_owed_condition()),
+    PayoutQueue.OWED: _create_account_pager(
+        PayoutAccountStatus.ACTIVE, build_owed_condition(PayoutAccount.user_id)
+    ),
 }
 _FAILING_REFUNDS = Pager(
     select(
@@ -100,6 +95,7 @@ def build_payout_overview(user_id: UUID) -> PayoutOverview:
 
 
 def find_payout_queue(query: PayoutQueueQuery) -> PayoutQueuePage:
+    use_generic_plans()
     rows, next_cursor = _QUEUES[query.queue].fetch_page(query, now=get_current_time())
     balances_by_user_id = find_balances([row.user_id for row in rows])
     items = [

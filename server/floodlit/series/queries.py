@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, inspect, select
+from sqlalchemy.orm import joinedload
 
 from floodlit.accounts.models import User
 from floodlit.core.clock import get_current_time
@@ -21,6 +22,9 @@ from floodlit.series.schemas import SeriesDetail, SeriesList, TimeslotManagement
 from floodlit.timeslots.models import Timeslot
 from floodlit.venues.queries import is_venue_manager
 
+_SERIES_QUERY = (
+    select(Series).where(Series.id == bindparam("series_id")).options(joinedload(Series.venue))
+)
 _UPCOMING_ROWS_QUERY = ROW_QUERY.join_from(Timeslot, Occurrence).where(
     Occurrence.series_id == bindparam("series_id"), Timeslot.starts_at > NOW
 )
@@ -39,7 +43,7 @@ def is_series_manager(series: Series, user_id: UUID) -> bool:
 
 
 def get_managed_series(series_id: UUID, user: User) -> Series:
-    series = db.session.get(Series, series_id)
+    series = db.session.scalar(_SERIES_QUERY, {"series_id": series_id})
     if series is None:
         raise NotFoundError("series_not_found", f"series_id={series_id} does not exist")
     if not is_series_manager(series, user.id):

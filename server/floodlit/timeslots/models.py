@@ -140,8 +140,8 @@ class Timeslot(Base):
     cancelled_at: Mapped[datetime | None]
     cancellation_reason: Mapped[CancellationReason | None]
 
-    # Spots, guests included, written by `spots` alone. held_count includes expired holds until
-    # the timeslot is next locked.
+    # Spots, guests included, which a trigger on attendances counts. held_count includes expired
+    # holds until the timeslot is next locked.
     going_count: Mapped[int] = mapped_column(default=0)
     held_count: Mapped[int] = mapped_column(default=0)
     waitlist_count: Mapped[int] = mapped_column(default=0)

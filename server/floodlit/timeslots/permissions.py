@@ -11,6 +11,13 @@ from floodlit.timeslots.models import Timeslot
 from floodlit.venues.models import VenueManager
 
 
+class ManagerRequiredError(ForbiddenError):
+    def __init__(self, timeslot_id: UUID, user_id: UUID) -> None:
+        super().__init__(
+            "organizer_required", f"user_id={user_id} does not manage timeslot_id={timeslot_id}"
+        )
+
+
 def build_manager_condition(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Whether the user organizes the enclosing query's Timeslot, or manages it for its venue."""
     is_venue_manager = (
@@ -29,9 +36,7 @@ _MANAGER_QUERY = select(build_manager_condition(VIEWER_ID)).where(
 
 def require_manager(timeslot: Timeslot, user_id: UUID) -> None:
     if not db.session.scalar(_MANAGER_QUERY, {"timeslot_id": timeslot.id, "viewer_id": user_id}):
-        raise ForbiddenError(
-            "organizer_required", f"user_id={user_id} does not manage timeslot_id={timeslot.id}"
-        )
+        raise ManagerRequiredError(timeslot.id, user_id)
 
 
 def require_open(timeslot: Timeslot) -> None:

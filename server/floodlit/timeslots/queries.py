@@ -7,12 +7,16 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
+import orjson
 from sqlalchemy import (
     ColumnElement,
     SQLColumnExpression,
+    Text,
     case,
+    cast,
     exists,
     func,
+    null,
     select,
 )
 from sqlalchemy.orm import aliased
@@ -20,6 +24,7 @@ from sqlalchemy.orm import aliased
 from floodlit.accounts.models import User
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, split_page
+from floodlit.core.schemas import Unvalidated
 from floodlit.core.sql import NOW, VIEWER_ID, AnyRow, AnySelect, aggregate_as_json_array
 from floodlit.core.time_zones import to_local_time
 from floodlit.timeslots import rules
@@ -129,63 +134,87 @@ SUMMARY_QUERY: AnySelect = (
     )
 )
 
+_NO_DISTANCE = null()
 _AVATARS = aggregate_as_json_array(select_players(AttendanceState.GOING).limit(AVATAR_COUNT))
 
 
-def select_cards(page: AnySelect, *, is_descending: bool = False) -> AnySelect:
+def select_cards(
+    page: AnySelect, *, distance: ColumnElement[Any] = _NO_DISTANCE, is_descending: bool = False
+) -> AnySelect:
     """Select the cards of `page`, which has each timeslot's `id` and `starts_at`."""
     keys = page.subquery("page")
     order = [key.desc() if is_descending else key for key in (keys.c.starts_at, keys.c.id)]
-    cards = SUMMARY_QUERY.add_columns(_AVATARS.label("avatars"))
+    cards = SUMMARY_QUERY.add_columns(
+        cast(_AVATARS, Text).label("avatars"), distance.label("distance_meters")
+    )
     return cards.join(keys, keys.c.id == Timeslot.id).order_by(*order)
 
 
 def build_summary_fields(row: AnyRow, now: datetime) -> dict[str, Any]:
-    """Return the fields of TimeslotSummary and of its viewer, from a row of SUMMARY_QUERY."""
-    fields = dict(zip(row._fields, row, strict=True))
-    is_imported = fields["source"] is TimeslotSource.IMPORTED
-    going_count, minimum = fields["going_count"], fields["undecided_minimum"]
-    spots_left = None if is_imported else fields["capacity"] - going_count - fields["held_count"]
-    fields.update(
-        status=rules.get_status(row, spots_left, now),
-        start=to_local_time(fields["starts_at"], fields["time_zone"]),
-        end=to_local_time(fields["ends_at"], fields["time_zone"]),
-        spots_left=spots_left,
-        players_needed=None if minimum is None else max(minimum - going_count, 0),
-        price_minor=None if is_imported else fields["price_minor"],
-        currency_decimals=get_currency_decimals(fields["currency"]),
-        venue={
-            "id": fields["venue_id"],
-            "name": fields["venue_name"],
-            "lat": fields["lat"],
-            "lng": fields["lng"],
-            "time_zone": fields["time_zone"],
-            "is_verified": fields["is_verified"],
-            "surface": fields["surface"],
+    """Return the JSON fields of TimeslotSummary and its viewer, from a row of SUMMARY_QUERY."""
+    is_imported = row.source is TimeslotSource.IMPORTED
+    going_count, minimum, time_zone = row.going_count, row.undecided_minimum, row.time_zone
+    spots_left = None if is_imported else row.capacity - going_count - row.held_count
+    return {
+        "id": row.id,
+        "title": row.title,
+        "kind": row.kind,
+        "source": row.source,
+        "sourceName": row.source_name,
+        "status": rules.get_status(row, spots_left, now),
+        "start": to_local_time(row.starts_at, time_zone),
+        "end": to_local_time(row.ends_at, time_zone),
+        "venueId": row.venue_id,
+        "venue": {
+            "id": row.venue_id,
+            "name": row.venue_name,
+            "lat": row.lat,
+            "lng": row.lng,
+            "timeZone": time_zone,
+            "isVerified": row.is_verified,
+            "surface": row.surface,
         },
-        viewer=_build_viewer_fields(fields, now),
-    )
-    return fields
+        "capacity": row.capacity,
+        "goingCount": going_count,
+        "heldCount": row.held_count,
+        "spotsLeft": spots_left,
+        "waitlistCount": row.waitlist_count,
+        "interestedCount": row.interested_count,
+        "playersNeeded": None if minimum is None else max(minimum - going_count, 0),
+        "priceMinor": None if is_imported else row.price_minor,
+        "currency": row.currency,
+        "currencyDecimals": get_currency_decimals(row.currency),
+        "skillMin": row.skill_min,
+        "skillMax": row.skill_max,
+        "isLinkOnly": row.is_link_only,
+        "viewer": _build_viewer_fields(row, now),
+    }
 
 
-def _build_viewer_fields(fields: dict[str, Any], now: datetime) -> dict[str, Any]:
-    state, hold_expires_at = fields["state"], fields["hold_expires_at"]
+def _build_viewer_fields(row: AnyRow, now: datetime) -> dict[str, Any]:
+    state, hold_expires_at = row.state, row.hold_expires_at
     if hold_expires_at and hold_expires_at <= now:
         state, hold_expires_at = AttendanceState.LEFT, None
     return {
         "state": state,
-        "is_interested": fields["is_interested"],
-        "is_organizer": fields["is_organizer"],
-        "waitlist_position": fields["waitlist_position"],
-        "hold_expires_at": hold_expires_at and to_local_time(hold_expires_at, fields["time_zone"]),
-        "is_offer": bool(hold_expires_at and fields["is_offer"]),
+        "isInterested": row.is_interested,
+        "isOrganizer": row.is_organizer,
+        "waitlistPosition": row.waitlist_position,
+        "holdExpiresAt": hold_expires_at and to_local_time(hold_expires_at, row.time_zone),
+        "isOffer": bool(hold_expires_at and row.is_offer),
     }
 
 
-def build_card_page(rows: Sequence[AnyRow], query: PageQuery, now: datetime) -> TimeslotPage:
+def _build_card(row: AnyRow, now: datetime) -> dict[str, Any]:
+    card = build_summary_fields(row, now)
+    card.update(avatars=orjson.Fragment(row.avatars), distanceMeters=row.distance_meters)
+    return card
+
+
+def build_card_page(
+    rows: Sequence[AnyRow], query: PageQuery, now: datetime
+) -> Unvalidated[TimeslotPage]:
     """Return a page from the rows of `select_cards`."""
     page_rows, next_cursor = split_page(rows, query, ("starts_at", "id"))
-    cards = [build_summary_fields(row, now) for row in page_rows]
-    for card in cards:
-        card.setdefault("distance_meters", None)
-    return TimeslotPage.model_validate({"items": cards, "next_cursor": next_cursor})
+    cards = [_build_card(row, now) for row in page_rows]
+    return Unvalidated({"items": cards, "nextCursor": next_cursor})

@@ -24,6 +24,7 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.errors import InvalidFieldError
 from floodlit.core.geography import make_point
 from floodlit.core.pagination import ROW_LIMIT, get_page_parameters, limit_to_page
+from floodlit.core.schemas import Unvalidated
 from floodlit.core.sql import NOW, AnySelect, build_word_patterns, fetch_rows, hide_value
 from floodlit.core.time_zones import get_start_of_day, to_instant
 from floodlit.timeslots.grid import get_bounds, list_covering_cells
@@ -83,7 +84,7 @@ def _build_area_query(filter_names: frozenset[str]) -> AnySelect:
         .limit(ROW_LIMIT)
     )
     distance = cast(func.ST_Distance(Timeslot.location, _ORIGIN, _USE_SPHEROID), Integer)
-    return select_cards(matches).add_columns(distance.label("distance_meters"))
+    return select_cards(matches, distance=distance)
 
 
 @cache
@@ -125,7 +126,7 @@ def _get_start_range(query: TimeslotSearchQuery) -> tuple[datetime | None, datet
     return start_from, start_to
 
 
-def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> TimeslotPage:
+def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> Unvalidated[TimeslotPage]:
     now = get_current_time()
     start_from, start_to = _get_start_range(query)
     parameters: dict[str, Any] = {

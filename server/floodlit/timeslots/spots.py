@@ -56,17 +56,6 @@ _NEXT_PARTY_QUERY = (
     .order_by(Attendance.sequence_number)
     .limit(1)
 )
-# Relative, so that ck_timeslots_not_oversold also refuses a writer that skipped the lock.
-_COUNTS_UPDATE = (
-    update(Timeslot)
-    .where(Timeslot.id == bindparam("timeslot_id"))
-    .values(
-        {
-            name: getattr(Timeslot, name) + bindparam(f"{name}_delta")
-            for name in _COUNT_NAMES.values()
-        }
-    )
-)
 
 
 def lock_timeslot(timeslot_id: UUID) -> Timeslot:
@@ -161,7 +150,7 @@ def release_holds(timeslots: list[Timeslot]) -> None:
         )
     )
     for timeslot in timeslots:
-        timeslot.held_count = 0
+        set_committed_value(timeslot, "held_count", 0)
 
 
 def mark_refunded(attendance: Attendance) -> None:
@@ -265,10 +254,7 @@ def _change_state(
 
 
 def _add_to_counts(timeslot: Timeslot, spot_deltas: dict[AttendanceState, int]) -> None:
+    """Save the attendance, whose trigger updates the stored counts, and update the loaded ones."""
     db.session.flush()
-    parameters: dict[str, object] = {"timeslot_id": timeslot.id}
     for state, name in _COUNT_NAMES.items():
-        delta = spot_deltas.get(state, 0)
-        parameters[f"{name}_delta"] = delta
-        set_committed_value(timeslot, name, getattr(timeslot, name) + delta)
-    db.session.connection().execute(_COUNTS_UPDATE, parameters)
+        set_committed_value(timeslot, name, getattr(timeslot, name) + spot_deltas.get(state, 0))
