@@ -26,12 +26,19 @@ FunctionT = TypeVar("FunctionT", bound=Callable[..., Any])
 
 class ApiView:
     def __init__(
-        self, function: Callable[..., Any], *, status: int, is_public: bool, max_body_bytes: int
+        self,
+        function: Callable[..., Any],
+        *,
+        status: int,
+        is_public: bool,
+        max_body_bytes: int,
+        uses_generic_plans: bool,
     ) -> None:
         update_wrapper(self, function)
         hints = get_type_hints(function, include_extras=True)
         self.function = function
         self.is_public = is_public
+        self.uses_generic_plans = uses_generic_plans
         self.max_body_bytes = max_body_bytes
         return_type = hints.pop("return")
         if get_origin(return_type) is Unvalidated:
@@ -96,7 +103,12 @@ def _read_query(schema: type[RequestSchema]) -> dict[str, Any]:
 
 
 class ApiBlueprint(Blueprint):
-    """Routes take the options `status`, `is_public` (no session needed) and `max_body_bytes`."""
+    """Routes take the options `status`, `is_public` (no session needed) and `max_body_bytes`.
+
+    With `uses_generic_plans`, PostgreSQL plans each of the route's statements once, for all
+    parameter values. It is for a statement that takes longer to plan than to run. The one plan can
+    be a bad one, so check it with the benchmark.
+    """
 
     def __init__(self, import_name: str, url_prefix: str = API_PREFIX) -> None:
         super().__init__(import_name.replace(".", "_"), import_name, url_prefix=url_prefix)
@@ -124,10 +136,15 @@ class ApiBlueprint(Blueprint):
         status: int = 200,
         is_public: bool = False,
         max_body_bytes: int = MAX_JSON_BYTES,
+        uses_generic_plans: bool = False,
     ) -> Callable[[FunctionT], FunctionT]:
         def register_view(function: FunctionT) -> FunctionT:
             view = ApiView(
-                function, status=status, is_public=is_public, max_body_bytes=max_body_bytes
+                function,
+                status=status,
+                is_public=is_public,
+                max_body_bytes=max_body_bytes,
+                uses_generic_plans=uses_generic_plans,
             )
             self.add_url_rule(rule, view_func=view, methods=[method])
             return function
@@ -135,6 +152,9 @@ class ApiBlueprint(Blueprint):
         return register_view
 
 
-def is_session_required() -> bool:
+def find_protected_view() -> ApiView | None:
+    """Return the request's view if it needs a session."""
     view = current_app.view_functions.get(request.endpoint or "")
-    return isinstance(view, ApiView) and not view.is_public and request.method != "OPTIONS"
+    if isinstance(view, ApiView) and not view.is_public and request.method != "OPTIONS":
+        return view
+    return None

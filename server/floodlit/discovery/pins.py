@@ -14,7 +14,6 @@ from floodlit.core.sql import (
     AnySelect,
     aggregate_as_json_array,
     fetch_rows,
-    use_generic_plans,
 )
 from floodlit.core.time_zones import to_local_time
 from floodlit.discovery.clusters import (
@@ -138,8 +137,6 @@ def get_venue_pins(query: VenuePinsQuery, viewer: User) -> Unvalidated[VenuePins
     filters = ActiveFilters(query.surface is not None, query.verified_only, query.has_slots_today)
     select_groups, parameters = plan_grouping(box, filters)
     shows_all_pending = viewer.role is Role.MODERATOR and box.width <= MAX_UNCLUSTERED_WIDTH_DEGREES
-    # Planning this statement takes longer than running it, and one plan suits every box.
-    use_generic_plans()
     [(pins, clusters)] = fetch_rows(
         _select_map_contents(select_groups, filters, shows_all_pending=shows_all_pending),
         {

@@ -13,7 +13,7 @@ from floodlit.venues.schemas import VenueCreation, VenueDetail
 blueprint = ApiBlueprint(__name__)
 
 
-@blueprint.get("/venues/pins")
+@blueprint.get("/venues/pins", uses_generic_plans=True)
 def get_venue_pins(query: VenuePinsQuery) -> Unvalidated[VenuePins]:
     return pins.get_venue_pins(query, get_current_user())
 

@@ -10,7 +10,12 @@ from floodlit.accounts.models import User
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.pagination import PageQuery, Pager
-from floodlit.core.sql import NOW, AnySelect, aggregate_as_json_array, fetch_rows, use_generic_plans
+from floodlit.core.sql import (
+    NOW,
+    AnySelect,
+    aggregate_as_json_array,
+    fetch_rows,
+)
 from floodlit.moderation.models import VenueAction
 from floodlit.moderation.schemas import (
     ModerationCounts,
@@ -98,6 +103,8 @@ _COUNTS_STATEMENT = select(
         select(PayoutAccount.user_id)
         .join(User, User.id == PayoutAccount.user_id)
         .where(PayoutAccount.status == PayoutAccountStatus.PENDING, User.deleted_at.is_(None))
+        # The index gives this order. Without one, PostgreSQL scans the users.
+        .order_by(PayoutAccount.requested_at)
     ).label("payout_request_count"),
 )
 _PENDING_VENUES_STATEMENT = (
@@ -151,7 +158,6 @@ _VENUE_MODERATION_STATEMENT = select(
 
 
 def _fetch_page(pager: Pager, query: PageQuery) -> dict[str, Any]:
-    use_generic_plans()
     rows, next_cursor = pager.fetch_page(query)
     return {"items": [row._asdict() for row in rows], "next_cursor": next_cursor}
 

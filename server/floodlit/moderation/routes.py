@@ -2,7 +2,7 @@ from uuid import UUID
 
 from floodlit.accounts.authentication import get_current_moderator
 from floodlit.core.pagination import PageQuery
-from floodlit.core.routing import API_PREFIX, ApiBlueprint, is_session_required
+from floodlit.core.routing import API_PREFIX, ApiBlueprint, find_protected_view
 from floodlit.discovery.venue_detail import get_venue_detail
 from floodlit.moderation import managers, merge, queries, review
 from floodlit.moderation.schemas import (
@@ -25,7 +25,7 @@ blueprint = ApiBlueprint(__name__, url_prefix=f"{API_PREFIX}/moderation")
 
 @blueprint.before_request
 def require_moderator() -> None:
-    if is_session_required():
+    if find_protected_view():
         get_current_moderator()
 
 
@@ -34,7 +34,7 @@ def get_moderation_counts() -> ModerationCounts:
     return queries.get_moderation_counts()
 
 
-@blueprint.get("/venues")
+@blueprint.get("/venues", uses_generic_plans=True)
 def list_pending_venues(query: PageQuery) -> PendingVenuePage:
     return queries.list_pending_venues(query)
 
@@ -99,7 +99,7 @@ def moderate_venue_photo(venue_id: UUID, photo_id: UUID) -> None:
     review.remove_photo(venue_id, photo_id, get_current_moderator())
 
 
-@blueprint.get("/venue-reports")
+@blueprint.get("/venue-reports", uses_generic_plans=True)
 def list_venue_reports(query: PageQuery) -> OpenVenueReportPage:
     return queries.list_open_reports(query)
 
@@ -109,7 +109,7 @@ def resolve_venue_report(report_id: UUID) -> None:
     review.resolve_report(report_id, get_current_moderator())
 
 
-@blueprint.get("/venue-claims")
+@blueprint.get("/venue-claims", uses_generic_plans=True)
 def list_venue_claims(query: PageQuery) -> OpenVenueClaimPage:
     return queries.list_open_claims(query)
 

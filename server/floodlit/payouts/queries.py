@@ -8,7 +8,7 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, Pager
-from floodlit.core.sql import NOW, use_generic_plans
+from floodlit.core.sql import NOW
 from floodlit.payments.models import Payment, Refund
 from floodlit.payouts.ledger import build_owed_condition, find_balances
 from floodlit.payouts.models import PayoutAccount, PayoutAccountStatus
@@ -95,7 +95,6 @@ def build_payout_overview(user_id: UUID) -> PayoutOverview:
 
 
 def find_payout_queue(query: PayoutQueueQuery) -> PayoutQueuePage:
-    use_generic_plans()
     rows, next_cursor = _QUEUES[query.queue].fetch_page(query, now=get_current_time())
     balances_by_user_id = find_balances([row.user_id for row in rows])
     items = [

@@ -28,7 +28,7 @@ from floodlit.payouts.schemas import (
 blueprint = ApiBlueprint(__name__)
 
 
-@blueprint.get("/me/payout-account")
+@blueprint.get("/me/payout-account", uses_generic_plans=True)
 def get_payout_overview() -> PayoutOverview:
     return queries.build_payout_overview(get_current_user().id)
 
@@ -46,7 +46,7 @@ def list_ledger_entries(query: PageQuery) -> LedgerPage:
     return find_ledger_page(get_current_user().id, query)
 
 
-@blueprint.get("/moderation/payout-accounts")
+@blueprint.get("/moderation/payout-accounts", uses_generic_plans=True)
 def list_payout_queue(query: PayoutQueueQuery) -> PayoutQueuePage:
     get_current_moderator()
     return queries.find_payout_queue(query)

@@ -7,6 +7,6 @@ from floodlit.timeslots.search import find_timeslots
 blueprint = ApiBlueprint(__name__)
 
 
-@blueprint.get("/timeslots")
+@blueprint.get("/timeslots", uses_generic_plans=True)
 def search_timeslots(query: TimeslotSearchQuery) -> Unvalidated[TimeslotPage]:
     return find_timeslots(query, get_current_user().id)

@@ -25,7 +25,7 @@ from floodlit.core.errors import InvalidFieldError
 from floodlit.core.geography import make_point
 from floodlit.core.pagination import ROW_LIMIT, get_page_parameters, limit_to_page
 from floodlit.core.schemas import Unvalidated
-from floodlit.core.sql import NOW, AnySelect, build_word_patterns, fetch_rows, hide_value
+from floodlit.core.sql import NOW, AnySelect, build_word_patterns, fetch_rows
 from floodlit.core.time_zones import get_start_of_day, to_instant
 from floodlit.timeslots.grid import get_bounds, list_covering_cells
 from floodlit.timeslots.models import Timeslot
@@ -33,7 +33,10 @@ from floodlit.timeslots.queries import build_card_page, select_cards, select_spo
 from floodlit.timeslots.schemas import TimeslotPage, TimeslotSearchQuery
 from floodlit.venues.models import IS_LIVE, Venue
 
-_ORIGIN = make_point(bindparam("lat", type_=Float), bindparam("lng", type_=Float))
+# A subquery is evaluated once, and not for each row.
+_ORIGIN = select(
+    make_point(bindparam("lat", type_=Float), bindparam("lng", type_=Float))
+).scalar_subquery()
 _USE_SPHEROID = False
 
 _VENUE_ZONE_QUERY = select(Venue.time_zone).where(Venue.id == bindparam("venue_id"))
@@ -63,9 +66,9 @@ def _select_matches(filter_names: frozenset[str]) -> AnySelect:
 @cache
 def _build_area_query(filter_names: frozenset[str]) -> AnySelect:
     """Read at most one page from each cell's index range, then merge those pages."""
-    # With few cells, PostgreSQL would otherwise plan each search anew, to the same plan.
-    cell_numbers = hide_value(bindparam("cells", type_=ARRAY(Integer)))
-    cells = func.unnest(cell_numbers).table_valued("cell").render_derived()
+    cells = (
+        func.unnest(bindparam("cells", type_=ARRAY(Integer))).table_valued("cell").render_derived()
+    )
     cell_matches = (
         _select_matches(filter_names)
         .where(

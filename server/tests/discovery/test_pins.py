@@ -6,6 +6,7 @@ import pytest
 from floodlit.accounts.models import Role
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
+from floodlit.discovery.schemas import VenuePins
 from floodlit.venues.models import Surface, VenueStatus
 
 TOKYO = {"lat": 35.66, "lng": 139.7, "time_zone": "Asia/Tokyo"}
@@ -60,6 +61,17 @@ def test_next_game_has_venue_offset(create_venue, create_game, get_pins):
     create_game(create_venue(**TOKYO), get_current_time() + timedelta(days=1))
 
     assert get_pins(**TOKYO_BOX)["pins"][0]["nextGameStart"].endswith("+09:00")
+
+
+def test_response_equals_its_schema(create_venue, create_game, get_pins):
+    create_game(create_venue(**TOKYO), get_current_time() + timedelta(days=1))
+    create_venue()
+    create_venue()
+
+    response = get_pins(west=-180, south=-85, east=180, north=85)
+
+    assert (len(response["pins"]), len(response["clusters"])) == (1, 1)
+    assert VenuePins.model_validate(response).model_dump(mode="json") == response
 
 
 def test_surface_filter(create_venue, get_pins):

@@ -5,6 +5,7 @@ import time_machine
 
 from floodlit.core.clock import get_current_time
 from floodlit.timeslots.models import AttendanceState, TimeslotKind, TimeslotSource
+from floodlit.timeslots.schemas import TimeslotPage
 from floodlit.venues.models import VenueStatus
 
 LONDON = {"lat": 51.533, "lng": -0.067}
@@ -35,6 +36,17 @@ def test_results_from_several_cells_are_ordered_by_start(create_timeslot, create
     second = create_timeslot(starts_at=get_future_time(days=2), venue=create_venue(lng=0.1))
 
     assert search_ids(**LONDON) == get_ids(first, second, third)
+
+
+def test_response_equals_its_schema(create_timeslot, create_attendance, create_user, create_client):
+    viewer, timeslot = create_user(), create_timeslot(price_minor=650)
+    create_attendance(timeslot, create_user(display_name='Zoë "Z" \\'))
+    create_attendance(timeslot, viewer, state=AttendanceState.HELD)
+
+    response = create_client(viewer).get("/api/v1/timeslots", query_string=LONDON).json
+
+    assert len(response["items"][0]["avatars"]) == 1
+    assert TimeslotPage.model_validate(response).model_dump(mode="json") == response
 
 
 def test_radius_excludes_farther_venue(create_timeslot, create_venue, search_ids):
