@@ -1,12 +1,13 @@
 """Parts of statements that are built once, because building one costs more than running it."""
 
+from collections import namedtuple
 from collections.abc import Sequence
-from typing import Any
+from functools import cache
+from typing import Any, TypeAlias
 
 from sqlalchemy import (
     ColumnElement,
     DateTime,
-    Row,
     Select,
     Uuid,
     bindparam,
@@ -17,7 +18,8 @@ from sqlalchemy import (
 from floodlit.core.database import db
 from floodlit.core.text import normalize_search_text
 
-AnyRow = Row[*tuple[Any, ...]]
+# A Row or a named tuple.
+AnyRow: TypeAlias = Any
 AnySelect = Select[*tuple[Any, ...]]
 
 NOW = bindparam("now", type_=DateTime(timezone=True))
@@ -32,10 +34,19 @@ def aggregate_as_json_array(statement: AnySelect) -> ColumnElement[Any]:
     return select(func.coalesce(rows, func.json_build_array())).scalar_subquery()
 
 
+@cache
+def _create_row_type(column_names: tuple[str, ...]) -> Any:
+    return namedtuple("NamedRow", column_names, rename=True)
+
+
 def fetch_rows(statement: AnySelect, parameters: dict[str, Any]) -> Sequence[AnyRow]:
-    """Run on the session's connection, which skips the ORM's set-up of each column."""
+    """Run on the session's connection, which skips the ORM's set-up of each column.
+
+    The rows are named tuples, whose attributes are many times faster to read than a Row's.
+    """
     db.session.flush()
-    return db.session.connection().execute(statement, parameters).all()
+    result = db.session.connection().execute(statement, parameters)
+    return list(map(_create_row_type(tuple(result.keys()))._make, result.all()))
 
 
 def build_word_patterns(query: str) -> list[str]:

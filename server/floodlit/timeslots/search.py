@@ -66,9 +66,9 @@ def _select_matches(filter_names: frozenset[str]) -> AnySelect:
 @cache
 def _build_area_query(filter_names: frozenset[str]) -> AnySelect:
     """Read at most one page from each cell's index range, then merge those pages."""
-    cells = (
-        func.unnest(bindparam("cells", type_=ARRAY(Integer))).table_valued("cell").render_derived()
-    )
+    # One text parameter, because psycopg adapts a list item by item.
+    cell_numbers = cast(func.string_to_array(bindparam("cells", type_=Text), ","), ARRAY(Integer))
+    cells = func.unnest(cell_numbers).table_valued("cell").render_derived()
     cell_matches = (
         _select_matches(filter_names)
         .where(
@@ -106,7 +106,7 @@ def _build_area_parameters(lat: float, lng: float, radius_meters: float) -> dict
     bounds = get_bounds(lat, lng, radius_meters)
     crosses_antimeridian = bounds.west <= -180 or bounds.east >= 180
     box = bounds._replace(west=-180.0, east=180.0) if crosses_antimeridian else bounds
-    cells = list_covering_cells(bounds)
+    cells = ",".join(map(str, list_covering_cells(bounds)))
     return {"lat": lat, "lng": lng, "radius_meters": radius_meters, "cells": cells, **box._asdict()}
 
 
