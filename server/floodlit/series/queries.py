@@ -55,7 +55,7 @@ def get_managed_series(series_id: UUID, user: User) -> Series:
 
 def lock_series(series: Series) -> None:
     """Lock order: the venue, the series, then its timeslots."""
-    db.session.refresh(series, with_for_update={"key_share": True})
+    db.session.refresh(series, with_for_update={"key_share": True, "of": Series})
 
 
 def get_series_detail(series: Series) -> SeriesDetail:
