@@ -6,7 +6,7 @@ import sys
 import pytest
 from sqlalchemy import NullPool, create_engine, inspect, text
 
-from dev.services import create_database, drop_database, get_database_url
+from dev.services import drop_database, get_database_url
 from floodlit.core.database import Base, get_engine_url
 
 SCHEMA_OBJECTS_QUERY = text("""
@@ -16,15 +16,6 @@ SCHEMA_OBJECTS_QUERY = text("""
     UNION ALL SELECT sequencename || '=' || last_value FROM pg_sequences
     ORDER BY 1
 """)
-
-
-@pytest.fixture
-def empty_database_url():
-    database_url = get_database_url("_test_restored")
-    drop_database(database_url)
-    create_database(database_url)
-    yield database_url
-    drop_database(database_url)
 
 
 @pytest.fixture

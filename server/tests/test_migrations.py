@@ -7,7 +7,6 @@ from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from geoalchemy2 import alembic_helpers
 
-from dev.services import create_database, drop_database, get_database_url
 from floodlit.core.database import Base, db
 
 INSERT_GAME_IN_TOKYO = """
@@ -29,19 +28,10 @@ INSERT_GAME_IN_TOKYO = """
 
 
 @pytest.fixture
-def database_url():
-    database_url = get_database_url("_test_upgraded")
-    drop_database(database_url)
-    create_database(database_url)
-    yield database_url
-    drop_database(database_url)
-
-
-@pytest.fixture
-def upgrade_database(start_process, database_url):
+def upgrade_database(start_process, empty_database_url):
     def upgrade(revision):
         command = [sys.executable, "-m", "flask", "--app", "floodlit.wsgi", "db", "upgrade"]
-        assert start_process([*command, revision], DATABASE_URL=database_url).wait() == 0
+        assert start_process([*command, revision], DATABASE_URL=empty_database_url).wait() == 0
 
     return upgrade
 
@@ -54,9 +44,9 @@ def test_migrations_match_models():
     assert compare_metadata(context, Base.metadata) == []
 
 
-def test_upgrade_adds_day_to_stored_game(database_url, upgrade_database):
+def test_upgrade_adds_day_to_stored_game(empty_database_url, upgrade_database):
     upgrade_database("0018")
-    with psycopg.connect(database_url, autocommit=True) as connection:
+    with psycopg.connect(empty_database_url, autocommit=True) as connection:
         [stored_game] = connection.execute(INSERT_GAME_IN_TOKYO).fetchone()
 
         upgrade_database("head")
