@@ -3,7 +3,7 @@ import { createManagedVenue, getNextWeekDate } from './support/organizing';
 import { addPayer } from './support/payments';
 import { addPlayers, createTimeslot } from './support/timeslots';
 
-test('a manager sees a week’s fill, takings and bookings', async ({ page }) => {
+async function createNextWeekGame(overrides = {}) {
   const manager = await createPlayer();
   const venue = await createManagedVenue(manager);
   const date = getNextWeekDate(3);
@@ -11,9 +11,13 @@ test('a manager sees a week’s fill, takings and bookings', async ({ page }) =>
     venueId: venue.id,
     localStart: `${date}T19:00`,
     localEnd: `${date}T20:00`,
-    capacity: 4,
-    priceMinor: 650,
+    ...overrides,
   });
+  return { manager, id };
+}
+
+test('a manager sees a week’s fill, takings and bookings', async ({ page }) => {
+  const { manager, id } = await createNextWeekGame({ capacity: 4, priceMinor: 650 });
   await addPayer(id, { profile: { displayName: 'Tom Reyes' } });
   await signIn(page, manager, '/profile');
 
@@ -46,14 +50,7 @@ test('a manager adds a priced series and ends it', async ({ page }) => {
 });
 
 test('an expanded booking list is current after a return to the dashboard', async ({ page }) => {
-  const manager = await createPlayer();
-  const venue = await createManagedVenue(manager);
-  const date = getNextWeekDate(3);
-  const { id } = await createTimeslot(manager, {
-    venueId: venue.id,
-    localStart: `${date}T19:00`,
-    localEnd: `${date}T20:00`,
-  });
+  const { manager, id } = await createNextWeekGame();
   await signIn(page, manager, '/manage');
   await page.getByRole('button', { name: 'Next week' }).click();
   await page.getByRole('tab', { name: 'Bookings' }).click();

@@ -23,12 +23,15 @@ from floodlit.core.database import db
 from floodlit.core.errors import ConflictError, UnprocessableError
 from floodlit.core.sql import VIEWER_ID, AnyRow, fetch_rows
 from floodlit.timeslots.models import Timeslot
-from floodlit.timeslots.permissions import ManagerRequiredError, build_manager_condition
+from floodlit.timeslots.permissions import (
+    ManagerRequiredError,
+    build_manager_condition,
+    find_managed_timeslot,
+)
 from floodlit.timeslots.rules import JoinRefusal
 
 MAX_DEVICE_COUNT = 200
 
-_IS_MANAGED_TIMESLOT = (Timeslot.id == CHALLENGE_ID) & build_manager_condition(VIEWER_ID)
 _LOCK_QUERY = (
     select(
         Challenge.version,
@@ -38,10 +41,9 @@ _LOCK_QUERY = (
         EXCLUDED_SOCKET_IDS.label("excluded_socket_ids"),
     )
     .join(Timeslot, Timeslot.id == Challenge.id)
-    .where(_IS_MANAGED_TIMESLOT)
+    .where(Timeslot.id == CHALLENGE_ID, build_manager_condition(VIEWER_ID))
     .with_for_update(of=Challenge, key_share=True)
 )
-_MANAGED_TIMESLOT_QUERY = select(Timeslot.id).where(_IS_MANAGED_TIMESLOT)
 _UPDATE_STATEMENT = update(Challenge).where(Challenge.id == CHALLENGE_ID)
 
 
@@ -84,7 +86,7 @@ def _lock_challenge(challenge_id: UUID, user_id: UUID) -> AnyRow:
     parameters = {"challenge_id": challenge_id, "viewer_id": user_id}
     if rows := fetch_rows(_LOCK_QUERY, parameters):
         return rows[0]
-    if fetch_rows(_MANAGED_TIMESLOT_QUERY, parameters):
+    if find_managed_timeslot(challenge_id, user_id):
         db.session.execute(insert(Challenge).values(id=challenge_id).on_conflict_do_nothing())
         if rows := fetch_rows(_LOCK_QUERY, parameters):
             return rows[0]

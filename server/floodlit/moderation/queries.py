@@ -24,7 +24,8 @@ from floodlit.moderation.schemas import (
     PendingVenuePage,
     VenueModeration,
 )
-from floodlit.payouts.models import PayoutAccount, PayoutAccountStatus
+from floodlit.payouts.models import PayoutAccount
+from floodlit.payouts.queries import IS_OPEN_REQUEST
 from floodlit.safety.models import SafetyReport
 from floodlit.timeslots.models import Timeslot
 from floodlit.venues.duplicates import SUGGESTION_RADIUS_METERS, build_duplicate_condition
@@ -102,7 +103,7 @@ _COUNTS_STATEMENT = select(
     _count_rows(
         select(PayoutAccount.user_id)
         .join(User, User.id == PayoutAccount.user_id)
-        .where(PayoutAccount.status == PayoutAccountStatus.PENDING, User.deleted_at.is_(None))
+        .where(IS_OPEN_REQUEST)
         # The index gives this order. Without one, PostgreSQL scans the users.
         .order_by(PayoutAccount.requested_at)
     ).label("payout_request_count"),

@@ -18,15 +18,16 @@ from floodlit.organizing.validation import MAX_DURATION
 from floodlit.payments.models import Payment
 from floodlit.payments.refunds import IS_TAKING
 from floodlit.timeslots.models import Attendance, AttendanceState, Timeslot, TimeslotKind
-from floodlit.timeslots.permissions import ManagerRequiredError, build_manager_condition
+from floodlit.timeslots.permissions import (
+    ManagerRequiredError,
+    build_manager_condition,
+    find_managed_timeslot,
+)
 from floodlit.timeslots.rules import is_cancellable
 from floodlit.venues.models import Venue
 
 MAX_BOOKING_COUNT = 200
 
-_MANAGED_TIMESLOT_QUERY = select(Timeslot).where(
-    Timeslot.id == bindparam("timeslot_id"), build_manager_condition(VIEWER_ID)
-)
 _SCHEDULE_QUERY = ROW_QUERY.where(
     Timeslot.venue_id == bindparam("venue_id"),
     Timeslot.starts_at > bindparam("earliest_start"),
@@ -69,9 +70,7 @@ _BOOKINGS_QUERY = (
 
 
 def get_managed_timeslot(timeslot_id: UUID, user: User) -> Timeslot:
-    parameters = {"timeslot_id": timeslot_id, "viewer_id": user.id}
-    timeslot: Timeslot | None = db.session.scalar(_MANAGED_TIMESLOT_QUERY, parameters)
-    if timeslot:
+    if timeslot := find_managed_timeslot(timeslot_id, user.id):
         return timeslot
     if db.session.get(Timeslot, timeslot_id) is None:
         raise NotFoundError("timeslot_not_found", f"timeslot_id={timeslot_id} does not exist")

@@ -28,8 +28,11 @@ MIN_REPORTED_FAILURE_COUNT = 3
 # A refund that the processor keeps pending or in review never counts a failure.
 MIN_REPORTED_AGE = timedelta(days=3)
 
+# For a PayoutAccount that is joined to its User.
+IS_OPEN_REQUEST = (PayoutAccount.status == PayoutAccountStatus.PENDING) & User.deleted_at.is_(None)
 
-def _create_account_pager(status: PayoutAccountStatus, condition: ColumnElement[bool]) -> Pager:
+
+def _create_account_pager(*conditions: ColumnElement[bool]) -> Pager:
     statement = (
         select(
             PayoutAccount.user_id,
@@ -41,17 +44,16 @@ def _create_account_pager(status: PayoutAccountStatus, condition: ColumnElement[
             User.email,
         )
         .join(User, User.id == PayoutAccount.user_id)
-        .where(PayoutAccount.status == status, condition)
+        .where(*conditions)
     )
     return Pager(statement, PayoutAccount.requested_at, PayoutAccount.user_id)
 
 
 _QUEUES = {
-    PayoutQueue.REQUESTED: _create_account_pager(
-        PayoutAccountStatus.PENDING, User.deleted_at.is_(None)
-    ),
+    PayoutQueue.REQUESTED: _create_account_pager(IS_OPEN_REQUEST),
     PayoutQueue.OWED: _create_account_pager(
-        PayoutAccountStatus.ACTIVE, build_owed_condition(PayoutAccount.user_id)
+        PayoutAccount.status == PayoutAccountStatus.ACTIVE,
+        build_owed_condition(PayoutAccount.user_id),
     ),
 }
 _FAILING_REFUNDS = Pager(

@@ -29,13 +29,18 @@ def build_manager_condition(user_id: UUID | SQLColumnExpression[UUID]) -> Column
     return is_organizer | (Timeslot.is_venue_game & is_venue_manager)
 
 
-_MANAGER_QUERY = select(build_manager_condition(VIEWER_ID)).where(
-    Timeslot.id == bindparam("timeslot_id")
+_MANAGED_TIMESLOT_QUERY = select(Timeslot).where(
+    Timeslot.id == bindparam("timeslot_id"), build_manager_condition(VIEWER_ID)
 )
 
 
+def find_managed_timeslot(timeslot_id: UUID, user_id: UUID) -> Timeslot | None:
+    parameters = {"timeslot_id": timeslot_id, "viewer_id": user_id}
+    return db.session.scalar(_MANAGED_TIMESLOT_QUERY, parameters)
+
+
 def require_manager(timeslot: Timeslot, user_id: UUID) -> None:
-    if not db.session.scalar(_MANAGER_QUERY, {"timeslot_id": timeslot.id, "viewer_id": user_id}):
+    if find_managed_timeslot(timeslot.id, user_id) is None:
         raise ManagerRequiredError(timeslot.id, user_id)
 
 
