@@ -23,13 +23,23 @@ def upgrade() -> None:
 
 
 def replace_venue_copy_triggers() -> None:
+    # PostgreSQL reads a repeated midnight as its second pass. The previous day ends at the first.
+    op.execute("""
+        CREATE FUNCTION get_start_of_day(instant timestamptz, time_zone text) RETURNS timestamptz
+        LANGUAGE sql STABLE
+        RETURN least(
+            date_trunc('day', instant, time_zone),
+            timezone(time_zone, date_trunc('day', timezone(time_zone, instant)) - interval '1 s')
+                + interval '1 s'
+        )
+    """)
     op.execute("""
         CREATE OR REPLACE FUNCTION copy_venue_columns() RETURNS trigger LANGUAGE plpgsql AS $$
         BEGIN
             -- Transliteration can expand a name beyond the size limit of an index entry.
             SELECT location, lat, lng, get_grid_cell(lat, lng),
                 left(NEW.search_title, 1000) || ' ' || left(normalized_name, 1000),
-                date_trunc('day', NEW.starts_at, time_zone)
+                get_start_of_day(NEW.starts_at, time_zone)
             INTO NEW.location, NEW.lat, NEW.lng, NEW.grid_cell, NEW.search_text, NEW.day_starts_at
             FROM venues WHERE id = NEW.venue_id;
             RETURN NEW;

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 import pytest
@@ -6,6 +6,7 @@ import pytest
 from floodlit.accounts.models import Role
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
+from floodlit.core.time_zones import get_start_of_day
 from floodlit.discovery.schemas import VenuePins
 from floodlit.venues.models import Surface, VenueStatus
 
@@ -106,6 +107,25 @@ def test_today_filter_holds_until_last_minute_of_day(
     create_game(create_venue(name="Late", time_zone=time_zone), last_minute + timedelta(seconds=59))
 
     assert get_names(get_pins(hasSlotsToday="true")) == ["Late"]
+
+
+@pytest.mark.parametrize(
+    ("time_zone", "day"),
+    [
+        pytest.param("America/Havana", date(2024, 11, 3), id="repeated midnight"),
+        pytest.param("America/Havana", date(2024, 3, 10), id="skipped midnight"),
+        pytest.param("America/Santiago", date(2024, 4, 7), id="repeated last hour"),
+        pytest.param("America/Nuuk", date(2024, 3, 31), id="skipped last hour"),
+    ],
+)
+def test_game_day_starts_at_first_instant_around_clock_change(
+    create_venue, create_game, time_zone, day
+):
+    day_start = get_start_of_day(day, time_zone)
+
+    game = create_game(create_venue(time_zone=time_zone), day_start + timedelta(hours=12))
+
+    assert game.day_starts_at == day_start
 
 
 def test_today_filter_follows_moved_game(create_venue, create_game, get_pins, time_machine):
