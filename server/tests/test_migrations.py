@@ -55,3 +55,14 @@ def test_upgrade_adds_day_to_stored_game(empty_database_url, upgrade_database):
         upgraded_game, day_starts_at = connection.execute(query).fetchone()
     assert upgraded_game.items() >= stored_game.items()
     assert day_starts_at == datetime(2030, 4, 30, 15, tzinfo=UTC)
+
+
+def test_upgrade_leaves_stored_game_to_be_settled(empty_database_url, upgrade_database):
+    upgrade_database("0022")
+    with psycopg.connect(empty_database_url, autocommit=True) as connection:
+        [stored_game] = connection.execute(INSERT_GAME_IN_TOKYO).fetchone()
+
+        upgrade_database("head")
+
+        [upgraded_game] = connection.execute("SELECT to_jsonb(timeslots) FROM timeslots").fetchone()
+    assert upgraded_game.items() >= (stored_game | {"settled_at": None}).items()

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from floodlit.core.database import Base, CreationTime, UuidPrimaryKey
@@ -23,6 +23,9 @@ class PayoutAccount(Base):
             "(status = 'active') = (processor_reference IS NOT NULL)", name="active_reference"
         ),
         Index("ix_payout_accounts_queue", "status", "requested_at", "user_id"),
+        Index(
+            "ix_payout_accounts_owed", "requested_at", "user_id", postgresql_where=text("is_owed")
+        ),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
@@ -33,6 +36,8 @@ class PayoutAccount(Base):
     requested_at: Mapped[CreationTime]
     decided_at: Mapped[datetime | None]
     decided_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # Active, with a balance that can be paid out. `payouts.owed_accounts` keeps it current.
+    is_owed: Mapped[bool] = mapped_column(server_default=false())
 
 
 class Payout(Base):

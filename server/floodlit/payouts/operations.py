@@ -11,6 +11,7 @@ from floodlit.notifications.kinds import NotificationKind
 from floodlit.notifications.operations import create_notifications
 from floodlit.payouts.ledger import find_balances
 from floodlit.payouts.models import Payout, PayoutAccount, PayoutAccountStatus
+from floodlit.payouts.owed_accounts import update_owed_flags
 from floodlit.payouts.schemas import PayoutCreation
 
 
@@ -35,6 +36,7 @@ def request_account(user_id: UUID, holder_name: str) -> None:
 def activate_account(user_id: UUID, processor_reference: str, moderator: User) -> None:
     account = _decide_request(user_id, PayoutAccountStatus.ACTIVE, moderator)
     account.processor_reference = processor_reference
+    update_owed_flags([user_id])
     create_notifications([user_id], NotificationKind.PAYOUT_ACCOUNT_ACTIVATED)
 
 
@@ -65,6 +67,7 @@ def add_payout(user_id: UUID, creation: PayoutCreation, moderator: User) -> None
             recorded_by_id=moderator.id,
         )
     )
+    update_owed_flags([user_id])
     create_notifications(
         [user_id],
         NotificationKind.PAYOUT_RECORDED,

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import SQLColumnExpression, exists, select
 
 from floodlit.accounts.models import User
 from floodlit.core.clock import get_current_time
@@ -10,7 +10,7 @@ from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import PageQuery, Pager
 from floodlit.core.sql import NOW
 from floodlit.payments.models import Payment, Refund
-from floodlit.payouts.ledger import build_owed_condition, find_balances
+from floodlit.payouts.ledger import find_balances
 from floodlit.payouts.models import PayoutAccount, PayoutAccountStatus
 from floodlit.payouts.schemas import (
     FailingRefund,
@@ -32,7 +32,7 @@ MIN_REPORTED_AGE = timedelta(days=3)
 IS_OPEN_REQUEST = (PayoutAccount.status == PayoutAccountStatus.PENDING) & User.deleted_at.is_(None)
 
 
-def _create_account_pager(*conditions: ColumnElement[bool]) -> Pager:
+def _create_account_pager(condition: SQLColumnExpression[bool]) -> Pager:
     statement = (
         select(
             PayoutAccount.user_id,
@@ -44,17 +44,14 @@ def _create_account_pager(*conditions: ColumnElement[bool]) -> Pager:
             User.email,
         )
         .join(User, User.id == PayoutAccount.user_id)
-        .where(*conditions)
+        .where(condition)
     )
     return Pager(statement, PayoutAccount.requested_at, PayoutAccount.user_id)
 
 
 _QUEUES = {
     PayoutQueue.REQUESTED: _create_account_pager(IS_OPEN_REQUEST),
-    PayoutQueue.OWED: _create_account_pager(
-        PayoutAccount.status == PayoutAccountStatus.ACTIVE,
-        build_owed_condition(PayoutAccount.user_id),
-    ),
+    PayoutQueue.OWED: _create_account_pager(PayoutAccount.is_owed),
 }
 _FAILING_REFUNDS = Pager(
     select(
@@ -97,7 +94,7 @@ def build_payout_overview(user_id: UUID) -> PayoutOverview:
 
 
 def find_payout_queue(query: PayoutQueueQuery) -> PayoutQueuePage:
-    rows, next_cursor = _QUEUES[query.queue].fetch_page(query, now=get_current_time())
+    rows, next_cursor = _QUEUES[query.queue].fetch_page(query)
     balances_by_user_id = find_balances([row.user_id for row in rows])
     items = [
         PayoutQueueItem(**row._asdict(), balances=balances_by_user_id[row.user_id]) for row in rows

@@ -12,6 +12,7 @@ from floodlit.payments.models import Refund
 from floodlit.payments.refund_tasks import submit_refund
 from floodlit.payouts import operations, queries
 from floodlit.payouts.ledger import find_ledger_page
+from floodlit.payouts.owed_accounts import settle_due_timeslots
 from floodlit.payouts.schemas import (
     FailingRefundPage,
     LedgerPage,
@@ -49,6 +50,7 @@ def list_ledger_entries(query: PageQuery) -> LedgerPage:
 @blueprint.get("/moderation/payout-accounts", uses_generic_plans=True)
 def list_payout_queue(query: PayoutQueueQuery) -> PayoutQueuePage:
     get_current_moderator()
+    settle_due_timeslots()
     return queries.find_payout_queue(query)
 
 

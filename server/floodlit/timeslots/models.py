@@ -95,6 +95,11 @@ class Timeslot(Base):
             postgresql_where=text("price_minor > 0"),
         ),
         Index(
+            "ix_timeslots_settlement_due",
+            "ends_at",
+            postgresql_where=text("price_minor > 0 AND settled_at IS NULL"),
+        ),
+        Index(
             "ix_timeslots_reminder_due",
             "starts_at",
             postgresql_where=text("reminded_at IS NULL AND cancelled_at IS NULL"),
@@ -137,6 +142,8 @@ class Timeslot(Base):
     created_at: Mapped[CreationTime]
     confirmed_at: Mapped[datetime | None]
     reminded_at: Mapped[datetime | None]
+    # When its takings were first counted in the organizer's PayoutAccount.is_owed.
+    settled_at: Mapped[datetime | None]
     cancelled_at: Mapped[datetime | None]
     cancellation_reason: Mapped[CancellationReason | None]
 

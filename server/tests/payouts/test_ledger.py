@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from floodlit.core.clock import get_current_time
@@ -5,6 +7,7 @@ from floodlit.notifications.kinds import NotificationKind
 from floodlit.payments.models import PaymentStatus, RefundReason
 from floodlit.payments.refunds import refund_payment
 from floodlit.payouts.models import PayoutAccountStatus
+from floodlit.payouts.tasks import settle_timeslots
 
 QUEUE_URL = "/api/v1/moderation/payout-accounts"
 
@@ -134,6 +137,50 @@ def test_full_payout_leaves_the_owed_queue(
     record_payout(moderator_client, organizer, 650)
 
     assert get_owed_user_ids(moderator_client) == []
+
+
+def test_partial_payout_stays_in_the_owed_queue(
+    organizer, active_account, create_takings, moderator_client
+):
+    create_takings(650)
+    get_owed_user_ids(moderator_client)
+
+    record_payout(moderator_client, organizer, 400)
+
+    assert get_owed_user_ids(moderator_client) == [str(organizer.id)]
+
+
+def test_paid_account_returns_to_the_owed_queue_when_more_falls_due(
+    organizer, active_account, create_takings, moderator_client, time_machine
+):
+    create_takings(650)
+    create_takings(500, hours_ago=47)
+    record_payout(moderator_client, organizer, 650)
+    assert get_owed_user_ids(moderator_client) == []
+
+    time_machine.move_to(get_current_time() + timedelta(hours=2))
+
+    assert get_owed_user_ids(moderator_client) == [str(organizer.id)]
+
+
+def test_activation_adds_earlier_takings_to_the_owed_queue(
+    organizer, create_payout_account, create_takings, moderator_client
+):
+    create_payout_account(organizer, PayoutAccountStatus.PENDING)
+    create_takings(650)
+    assert get_owed_user_ids(moderator_client) == []
+
+    moderator_client.post(f"{QUEUE_URL}/{organizer.id}/activate", json={"processorReference": "a"})
+
+    assert get_owed_user_ids(moderator_client) == [str(organizer.id)]
+
+
+def test_task_marks_owed_account(active_account, create_takings, run_task):
+    create_takings(650)
+
+    run_task(settle_timeslots)
+
+    assert active_account.is_owed
 
 
 def test_deleted_organizer_is_still_owed(
