@@ -5,6 +5,7 @@ from sqlalchemy import delete, select
 from floodlit.accounts.models import User
 from floodlit.accounts.operations import erase_user
 from floodlit.accounts.queries import lock_user
+from floodlit.accounts.revocation import lock_sessions
 from floodlit.challenges.rosters import anonymize_rosters
 from floodlit.chat.operations import erase_messages
 from floodlit.core.database import db
@@ -37,6 +38,7 @@ def delete_account(user_id: UUID) -> None:
     """Erase the user. Payments, refunds, the payout account and its balance are kept."""
     lock_workflows()
     user = lock_user(user_id)
+    lock_sessions(user)
     _delete_unsent_chat_pushes(user)
     withdraw_from_timeslots(user)
     delete_claims(user.id)

@@ -24,7 +24,7 @@ def get_timeslot(timeslot_id: UUID) -> TimeslotDetail:
     return get_timeslot_detail(timeslot_id, get_current_user().id)
 
 
-@blueprint.put("/timeslots/<timeslot_id>/attendance")
+@blueprint.put("/timeslots/<timeslot_id>/attendance", locks_session=True)
 def join_timeslot(timeslot_id: UUID, body: BookingRequest) -> TimeslotDetail:
     """Take a spot in a free game or join any game's waitlist. A repeat may change the guests."""
     operations.join_timeslot(timeslot_id, get_current_user(), body.guests)
@@ -38,7 +38,7 @@ def leave_timeslot(timeslot_id: UUID) -> TimeslotDetail:
     return _commit_and_get_detail(timeslot_id)
 
 
-@blueprint.put("/timeslots/<timeslot_id>/interest")
+@blueprint.put("/timeslots/<timeslot_id>/interest", locks_session=True)
 def add_interest(timeslot_id: UUID) -> TimeslotDetail:
     operations.add_interest(timeslot_id, get_current_user())
     return _commit_and_get_detail(timeslot_id)

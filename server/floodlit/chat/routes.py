@@ -22,7 +22,7 @@ def list_messages(timeslot_id: UUID, query: PageQuery) -> ChatMessagePage:
     return find_messages(timeslot_id, get_current_user().id, query)
 
 
-@blueprint.post("/timeslots/<timeslot_id>/messages", status=201)
+@blueprint.post("/timeslots/<timeslot_id>/messages", status=201, locks_session=True)
 @limiter.limit("30/minute")
 def create_message(timeslot_id: UUID, body: MessageCreation) -> ChatMessage:
     return post_message(timeslot_id, get_current_user(), body.text)

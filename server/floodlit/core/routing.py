@@ -33,12 +33,14 @@ class ApiView:
         is_public: bool,
         max_body_bytes: int,
         uses_generic_plans: bool,
+        locks_session: bool,
     ) -> None:
         update_wrapper(self, function)
         hints = get_type_hints(function, include_extras=True)
         self.function = function
         self.is_public = is_public
         self.uses_generic_plans = uses_generic_plans
+        self.locks_session = locks_session
         self.max_body_bytes = max_body_bytes
         return_type = hints.pop("return")
         if get_origin(return_type) is Unvalidated:
@@ -108,6 +110,9 @@ class ApiBlueprint(Blueprint):
     With `uses_generic_plans`, PostgreSQL plans each of the route's statements once, for all
     parameter values. It is for a statement that takes longer to plan than to run. The one plan can
     be a bad one, so check it with the benchmark.
+
+    With `locks_session`, the account's deletion or suspension waits for the request, or else
+    refuses it. It is for a route that creates what those remove. It must not lock the user.
     """
 
     def __init__(self, import_name: str, url_prefix: str = API_PREFIX) -> None:
@@ -137,6 +142,7 @@ class ApiBlueprint(Blueprint):
         is_public: bool = False,
         max_body_bytes: int = MAX_JSON_BYTES,
         uses_generic_plans: bool = False,
+        locks_session: bool = False,
     ) -> Callable[[FunctionT], FunctionT]:
         def register_view(function: FunctionT) -> FunctionT:
             view = ApiView(
@@ -145,6 +151,7 @@ class ApiBlueprint(Blueprint):
                 is_public=is_public,
                 max_body_bytes=max_body_bytes,
                 uses_generic_plans=uses_generic_plans,
+                locks_session=locks_session,
             )
             self.add_url_rule(rule, view_func=view, methods=[method])
             return function

@@ -9,7 +9,7 @@ from floodlit.venues.schemas import VenuePage
 blueprint = ApiBlueprint(__name__)
 
 
-@blueprint.put("/venues/<venue_id>/follow")
+@blueprint.put("/venues/<venue_id>/follow", locks_session=True)
 def follow_venue(venue_id: UUID) -> None:
     operations.follow_venue(venue_id, get_current_user())
 

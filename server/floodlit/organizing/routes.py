@@ -32,7 +32,7 @@ def get_venue_schedule(venue_id: UUID, query: ScheduleQuery) -> TimeslotRowList:
     return queries.get_venue_schedule(get_visible_venue(venue_id, user), query.date, user)
 
 
-@blueprint.post("/timeslots", status=201)
+@blueprint.post("/timeslots", status=201, locks_session=True)
 @limiter.limit("120/hour")
 def create_timeslot(body: TimeslotCreation) -> TimeslotDetail:
     organizer = get_current_user()

@@ -34,7 +34,7 @@ POLL_INTERVAL = timedelta(seconds=3)
 blueprint = ApiBlueprint(__name__)
 
 
-@blueprint.post("/timeslots/<timeslot_id>/checkout", status=201)
+@blueprint.post("/timeslots/<timeslot_id>/checkout", status=201, locks_session=True)
 @limiter.limit("30 per 10 minutes")
 def start_checkout(timeslot_id: UUID, body: BookingRequest) -> Checkout:
     """Hold spots and open a card form. During a hold or an offer, it starts a new attempt."""

@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from floodlit.accounts.models import Role, User
 from floodlit.accounts.operations import suspend_user
 from floodlit.accounts.queries import get_user, lock_user
+from floodlit.accounts.revocation import lock_sessions
 from floodlit.blocks.models import Block
 from floodlit.challenges.rosters import anonymize_rosters
 from floodlit.chat.models import Message
@@ -90,6 +91,7 @@ def _remove_content(report: SafetyReport, player: User) -> None:
 def _suspend_player(report: SafetyReport, player: User) -> None:
     if player.role is Role.MODERATOR:
         raise ForbiddenError("moderator_not_suspendable", f"user_id={player.id} is a moderator")
+    lock_sessions(player)
     if report.message_id:
         remove_message(report.message_id)
     withdraw_from_timeslots(player)

@@ -37,7 +37,7 @@ def get_block_status(user_id: UUID) -> BlockStatus:
     return BlockStatus(is_blocked=has_blocked(get_current_user().id, user_id))
 
 
-@blueprint.put("/me/blocks/<user_id>")
+@blueprint.put("/me/blocks/<user_id>", locks_session=True)
 @limiter.limit("60/hour")
 def block_player(user_id: UUID) -> None:
     create_block(get_current_user().id, get_user(user_id).id)

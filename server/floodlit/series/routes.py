@@ -16,7 +16,7 @@ from floodlit.series.schemas import (
 blueprint = ApiBlueprint(__name__)
 
 
-@blueprint.post("/timeslot-series", status=201)
+@blueprint.post("/timeslot-series", status=201, locks_session=True)
 @limiter.limit("30/hour")
 def create_series(body: SeriesCreation) -> SeriesDetail:
     return queries.get_series_detail(operations.create_series(body, get_current_user()))

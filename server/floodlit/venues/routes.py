@@ -46,7 +46,7 @@ def report_venue(venue_id: UUID, body: VenueReportCreation) -> None:
     operations.report_venue(venue_id, body, get_current_user())
 
 
-@blueprint.put("/venues/<venue_id>/claim")
+@blueprint.put("/venues/<venue_id>/claim", locks_session=True)
 @limiter.limit("20/hour")
 def claim_venue(venue_id: UUID, body: VenueClaimCreation) -> None:
     """Ask to manage the venue."""

@@ -1,9 +1,6 @@
 """Each test stops two transactions at one row lock, so that they overlap in the worst order."""
 
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
-from sqlalchemy import select, text
 
 from dev.fakes.feeds import build_calendar
 from floodlit.bookings.operations import leave_timeslot
@@ -13,50 +10,6 @@ from floodlit.imports.tasks import import_feed
 from floodlit.timeslots.models import AttendanceState, Timeslot
 from floodlit.timeslots.spots import lock_timeslot
 from floodlit.venues.models import VenueManager
-from tests.fixtures.processes import wait_until
-
-BLOCKED_COUNT_QUERY = text("""
-    SELECT count(*) FROM pg_stat_activity
-    WHERE datname = current_database() AND cardinality(pg_blocking_pids(pid)) > 0
-""")
-
-
-def count_blocked_transactions():
-    with db.engine.connect() as connection:
-        return connection.scalar(BLOCKED_COUNT_QUERY)
-
-
-@pytest.fixture
-def start_blocked_call(app):
-    """Return a function that calls in a thread, and returns its future once it waits for a lock."""
-
-    def call_in_context(function):
-        with app.app_context():
-            return function()
-
-    def start(function):
-        expected_count = count_blocked_transactions() + 1
-        future = executor.submit(call_in_context, function)
-        wait_until(lambda: count_blocked_transactions() == expected_count)
-        return future
-
-    with ThreadPoolExecutor() as executor:
-        yield start
-        db.session.rollback()
-
-
-@pytest.fixture
-def run_overlapping(start_blocked_call):
-    """Queue the functions, in order, behind a lock on each row of `model`, then release it."""
-
-    def run(model, *functions):
-        db.session.commit()
-        db.session.execute(select(model).with_for_update())
-        futures = [start_blocked_call(function) for function in functions]
-        db.session.commit()
-        return [future.result() for future in futures]
-
-    return run
 
 
 @pytest.fixture
