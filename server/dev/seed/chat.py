@@ -44,5 +44,5 @@ def seed_chat() -> None:
     player = get_seed_user("player")
     for timeslot in list_seeded_timeslots():
         is_soon = timedelta() < timeslot.starts_at - get_current_time() < timedelta(days=7)
-        if is_soon and spots.find_attendance(timeslot, player.id):
+        if is_soon and spots.find_attendances([timeslot], player.id):
             add_conversation(timeslot)

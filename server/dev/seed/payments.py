@@ -42,7 +42,7 @@ def add_settled_payment(payment_id: UUID, timeslot: Timeslot, attendance: Attend
 
 def add_refund(payment_id: UUID, timeslots: list[Timeslot], user: User) -> Refund | None:
     """Add a booking that `user` paid for and left, unless `payment_id` exists."""
-    unbooked = (each for each in timeslots if spots.find_attendance(each, user.id) is None)
+    unbooked = (each for each in timeslots if not spots.find_attendances([each], user.id))
     timeslot = next(unbooked, None)
     if timeslot is None or db.session.get(Payment, payment_id) is not None:
         return None

@@ -1,6 +1,6 @@
-"""Locks many timeslots with one statement, for the workflows that cancel or move them.
+"""Locks many timeslots with one statement, for the workflows that change them together.
 
-Unlike `spots.lock_timeslot`, these leave expired holds in place and promote nobody.
+Unlike `spots.lock_timeslot`, these leave expired holds in place until `spots.expire_holds`.
 """
 
 from sqlalchemy import ColumnElement, select

@@ -44,16 +44,18 @@ def cancel_timeslot(timeslot: Timeslot, reason: CancellationReason) -> None:
     cancel_timeslots([timeslot], reason)
 
 
-def remove_attendee(timeslot: Timeslot, user_id: UUID) -> None:
-    """Remove a party from the locked timeslot for good, with a refund. A repeat does nothing."""
-    attendance = spots.find_attendance(timeslot, user_id)
-    if attendance is None or not attendance.is_active:
-        return
-    _require_cancellable(timeslot)
-    attendance.is_removed = True
-    spots.release_spot(timeslot, attendance)
-    close_payments(timeslot, attendance, RefundReason.REMOVED)
-    notify_about_timeslot(timeslot, [user_id], NotificationKind.REMOVED_FROM_GAME)
+def remove_attendee(timeslots: Sequence[Timeslot], user_id: UUID) -> None:
+    """Remove a party from the locked timeslots for good, with a refund. A repeat does nothing."""
+    attendances = [each for each in spots.find_attendances(timeslots, user_id) if each.is_active]
+    with batch_notifications():
+        for attendance in attendances:
+            _require_cancellable(attendance.timeslot)
+            attendance.is_removed = True
+            notify_about_timeslot(
+                attendance.timeslot, [user_id], NotificationKind.REMOVED_FROM_GAME
+            )
+        spots.release_spots(attendances)
+        close_payments(attendances, RefundReason.REMOVED)
 
 
 def record_timeslot_moves(timeslots: Sequence[Timeslot], *, is_by_organizer: bool) -> None:
@@ -63,10 +65,6 @@ def record_timeslot_moves(timeslots: Sequence[Timeslot], *, is_by_organizer: boo
         timeslot.reminded_at = None
         db.session.expire(timeslot, ["venue"])
     _notify_players(timeslots, NotificationKind.GAME_CHANGED, is_by_organizer=is_by_organizer)
-
-
-def record_timeslot_move(timeslot: Timeslot) -> None:
-    record_timeslot_moves([timeslot], is_by_organizer=True)
 
 
 def decide_minimum(timeslot: Timeslot) -> None:

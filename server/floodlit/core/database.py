@@ -1,5 +1,5 @@
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from datetime import datetime
 from enum import Enum as PythonEnum
 from pathlib import Path
@@ -14,6 +14,7 @@ from psycopg import RawCursor
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column
+from sqlalchemy.orm.attributes import flag_modified
 
 from floodlit.core.clock import get_current_time
 from floodlit.core.settings import Settings
@@ -76,6 +77,12 @@ def init_database(app: Flask, settings: Settings) -> None:
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def mark_for_batch_update(row: Base, attribute_names: Iterable[str]) -> None:
+    """Write these attributes even if unchanged: a flush batches only updates of equal columns."""
+    for name in attribute_names:
+        flag_modified(row, name)
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

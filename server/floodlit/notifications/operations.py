@@ -81,7 +81,10 @@ def create_notifications(
 
 @contextmanager
 def batch_notifications() -> Iterator[None]:
-    """Write the notifications that the block creates together, at its end. It does not nest."""
+    """Write the notifications that the block creates together, when the outermost one ends."""
+    if _BATCH_KEY in db.session.info:
+        yield
+        return
     db.session.info[_BATCH_KEY] = []
     try:
         yield

@@ -1,13 +1,15 @@
-"""Applies an edit to a locked, open timeslot, whether it stands alone or belongs to a series."""
+"""Applies edits to locked, open timeslots, whether they stand alone or belong to a series."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from functools import cache
 from typing import Any
 
-from floodlit.bookings.workflows import record_timeslot_move
+from floodlit.bookings.workflows import record_timeslot_moves
 from floodlit.core.clock import get_current_time
-from floodlit.core.database import db
-from floodlit.core.errors import InvalidFieldError
+from floodlit.core.database import db, mark_for_batch_update
+from floodlit.core.errors import ApiError, InvalidFieldError
 from floodlit.organizing import pricing, validation
 from floodlit.organizing.schemas import SETTING_NAMES
 from floodlit.payments.refunds import has_payers
@@ -16,36 +18,79 @@ from floodlit.timeslots import spots
 from floodlit.timeslots.models import Timeslot
 from floodlit.venues.models import Venue
 
+_EDITED_NAMES = (
+    *SETTING_NAMES,
+    *("search_title", "venue_id", "is_venue_game", "starts_at", "ends_at"),
+    *("min_players_deadline", "confirmed_at"),
+)
+
+
+@dataclass(frozen=True)
+class TimeslotEdit:
+    """`changes` comes from `BaseUpdate.get_changes`. The venue and the times may be unchanged."""
+
+    timeslot: Timeslot
+    changes: Mapping[str, Any]
+    venue: Venue
+    start: datetime
+    end: datetime
+    # Added to the params of an error that refuses this edit.
+    error_params: Mapping[str, str] = field(default_factory=dict)
+
+    @property
+    def is_move(self) -> bool:
+        current = (self.timeslot.venue_id, self.timeslot.starts_at, self.timeslot.ends_at)
+        return (self.venue.id, self.start, self.end) != current
+
+
+class _PricingChecks:
+    """Queries once for all of the edits, which usually share a venue and an organizer."""
+
+    def __init__(self, timeslots: Sequence[Timeslot]) -> None:
+        self.locked_ids = pricing.find_pricing_locked_ids(timeslots)
+        self.require_price_allowed = cache(pricing.require_price_allowed)
+        self.is_verified_manager = cache(pricing.is_verified_manager)
+
 
 def merge_settings(current: object, changes: Mapping[str, Any]) -> dict[str, Any]:
     """Return each of SETTING_NAMES from `changes`, or else from the timeslot or series."""
     return {name: changes.get(name, getattr(current, name)) for name in SETTING_NAMES}
 
 
-def apply_changes(
-    timeslot: Timeslot, changes: Mapping[str, Any], *, venue: Venue, start: datetime, end: datetime
-) -> None:
-    """`changes` comes from `BaseUpdate.get_changes`; the keyword arguments may be unchanged."""
-    settings = merge_settings(timeslot, changes)
-    lead_time = validation.to_lead_time(changes.get("min_players_lead_minutes"))
+def apply_edits(edits: Sequence[TimeslotEdit]) -> None:
+    timeslots = [edit.timeslot for edit in edits]
+    moved_timeslots = [edit.timeslot for edit in edits if edit.is_move]
+    checks = _PricingChecks(timeslots)
+    for edit in edits:
+        try:
+            _apply_edit(edit, checks)
+        except ApiError as error:
+            error.params = {**error.params, **edit.error_params}
+            raise
+    db.session.flush()
+    if moved_timeslots:
+        record_timeslot_moves(moved_timeslots, is_by_organizer=True)
+    # Last, so that a promoted player gets the new time and price.
+    spots.promote_waitlists(timeslots)
+
+
+def _apply_edit(edit: TimeslotEdit, checks: _PricingChecks) -> None:
+    timeslot = edit.timeslot
+    settings = merge_settings(timeslot, edit.changes)
+    lead_time = validation.to_lead_time(edit.changes.get("min_players_lead_minutes"))
     lead_time = lead_time or _get_lead_time(timeslot)
-    is_moved = (venue.id, start, end) != (timeslot.venue_id, timeslot.starts_at, timeslot.ends_at)
 
-    validation.validate_times(start, end)
-    _require_notice_for_payers(timeslot, start)
+    validation.validate_times(edit.start, edit.end)
+    _require_notice_for_payers(timeslot, edit.start)
     validation.validate_settings(settings, lead_time)
-    _change_venue_and_price(timeslot, venue, settings)
-    _change_minimum(timeslot, settings["min_players"], lead_time, start)
+    _change_venue_and_price(timeslot, edit.venue, settings, checks)
+    _change_minimum(timeslot, settings["min_players"], lead_time, edit.start)
+    spots.set_capacity(timeslot, settings.pop("capacity"))
 
-    capacity = settings.pop("capacity")
     for name, value in settings.items():
         setattr(timeslot, name, value)
-    timeslot.starts_at, timeslot.ends_at = start, end
-    db.session.flush()
-    if is_moved:
-        record_timeslot_move(timeslot)
-    # Last, so that a promoted player gets the new time and price.
-    spots.set_capacity(timeslot, capacity)
+    timeslot.starts_at, timeslot.ends_at = edit.start, edit.end
+    mark_for_batch_update(timeslot, _EDITED_NAMES)
 
 
 def _get_lead_time(timeslot: Timeslot) -> timedelta | None:
@@ -63,15 +108,18 @@ def _require_notice_for_payers(timeslot: Timeslot, start: datetime) -> None:
         )
 
 
-def _change_venue_and_price(timeslot: Timeslot, venue: Venue, settings: dict[str, Any]) -> None:
+def _change_venue_and_price(
+    timeslot: Timeslot, venue: Venue, settings: dict[str, Any], checks: _PricingChecks
+) -> None:
     organizer_id = timeslot.organizer_id
     assert organizer_id, "an open timeslot is native, so it has an organizer"
     price_minor, kind = settings["price_minor"], settings["kind"]
-    pricing.require_pricing_unlocked(timeslot, price_minor, settings["currency"])
+    if timeslot.id in checks.locked_ids:
+        pricing.require_same_pricing(timeslot, price_minor, settings["currency"])
     if (price_minor, kind, venue.id) != (timeslot.price_minor, timeslot.kind, timeslot.venue_id):
-        pricing.require_price_allowed(price_minor, kind, venue, organizer_id)
+        checks.require_price_allowed(price_minor, kind, venue, organizer_id)
     if venue.id != timeslot.venue_id:
-        timeslot.is_venue_game = pricing.is_verified_manager(venue, organizer_id)
+        timeslot.is_venue_game = checks.is_verified_manager(venue, organizer_id)
         timeslot.venue = venue
 
 

@@ -10,7 +10,7 @@ from floodlit.core.errors import ConflictError
 from floodlit.follows.operations import notify_followers
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.organizing import validation
-from floodlit.organizing.editing import apply_changes
+from floodlit.organizing.editing import TimeslotEdit, apply_edits
 from floodlit.organizing.pricing import is_verified_manager, require_price_allowed
 from floodlit.organizing.schemas import TimeslotCreation, TimeslotTimes, TimeslotUpdate
 from floodlit.timeslots import spots
@@ -57,7 +57,7 @@ def update_timeslot(timeslot_id: UUID, update: TimeslotUpdate, user: User) -> No
     start, end = _parse_times(update, venue.time_zone)
     start = start or timeslot.starts_at
     end = end or start + (timeslot.ends_at - timeslot.starts_at)
-    apply_changes(timeslot, update.get_changes(), venue=venue, start=start, end=end)
+    apply_edits([TimeslotEdit(timeslot, update.get_changes(), venue, start, end)])
 
 
 def cancel_timeslot(timeslot_id: UUID, user: User) -> None:
@@ -71,7 +71,7 @@ def remove_attendee(timeslot_id: UUID, attendee_id: UUID, user: User) -> None:
         raise ConflictError(
             "organizer_not_removable", f"user_id={attendee_id} manages timeslot_id={timeslot_id}"
         )
-    workflows.remove_attendee(timeslot, attendee_id)
+    workflows.remove_attendee([timeslot], attendee_id)
 
 
 def _lock_managed_timeslot(timeslot_id: UUID, user: User) -> Timeslot:

@@ -1,5 +1,6 @@
 """Who may charge for a timeslot, and when its pricing is locked."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select
@@ -16,15 +17,16 @@ from floodlit.venues.models import Venue, VenueStatus
 from floodlit.venues.queries import is_venue_manager
 
 _HAS_BOOKING = exists().where(
-    Attendance.timeslot_id == bindparam("timeslot_id"),
+    Attendance.timeslot_id == Timeslot.id,
     Attendance.state.in_(ACTIVE_STATES),
-    Attendance.user_id != bindparam("organizer_id"),
+    Attendance.user_id != Timeslot.organizer_id,
 )
 _HAS_PAYMENT = exists().where(
-    Payment.timeslot_id == bindparam("timeslot_id"),
-    IS_TAKING | (Payment.status == PaymentStatus.PENDING),
+    Payment.timeslot_id == Timeslot.id, IS_TAKING | (Payment.status == PaymentStatus.PENDING)
 )
-_PRICING_LOCK_QUERY = select(_HAS_BOOKING | _HAS_PAYMENT)
+_PRICING_LOCK_QUERY = select(Timeslot.id).where(
+    Timeslot.id.in_(bindparam("timeslot_ids", expanding=True)), _HAS_BOOKING | _HAS_PAYMENT
+)
 
 
 def is_verified_manager(venue: Venue, user_id: UUID) -> bool:
@@ -57,16 +59,16 @@ def require_price_allowed(
     raise ForbiddenError(refusal, message)
 
 
-def is_pricing_locked(timeslot: Timeslot) -> bool:
-    """Whether another player has a booking, or money that is kept or still in flight."""
-    parameters = {"timeslot_id": timeslot.id, "organizer_id": timeslot.organizer_id}
-    return bool(db.session.scalar(_PRICING_LOCK_QUERY, parameters))
+def find_pricing_locked_ids(timeslots: Sequence[Timeslot]) -> set[UUID]:
+    """Return those in which another player has a booking, or money that is kept or in flight."""
+    parameters = {"timeslot_ids": [timeslot.id for timeslot in timeslots]}
+    return set(db.session.scalars(_PRICING_LOCK_QUERY, parameters))
 
 
-def require_pricing_unlocked(timeslot: Timeslot, price_minor: int, currency: str) -> None:
-    """Refuse a change between free and paid, or of currency, once the pricing is locked."""
+def require_same_pricing(timeslot: Timeslot, price_minor: int, currency: str) -> None:
+    """Refuse a change between free and paid, or of currency."""
     is_free_changed = bool(price_minor) != bool(timeslot.price_minor)
-    if (is_free_changed or currency != timeslot.currency) and is_pricing_locked(timeslot):
+    if is_free_changed or currency != timeslot.currency:
         raise InvalidFieldError(
             "priceMinor" if is_free_changed else "currency",
             "pricing_locked",

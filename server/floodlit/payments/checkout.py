@@ -13,7 +13,7 @@ from floodlit.payments.models import Payment
 from floodlit.payments.rules import get_retry_time
 from floodlit.timeslots import spots
 from floodlit.timeslots.models import AttendanceState
-from floodlit.timeslots.parties import prepare_party
+from floodlit.timeslots.parties import prepare_parties
 from floodlit.timeslots.schemas import GuestInput
 
 logger = logging.getLogger(__name__)
@@ -51,7 +51,7 @@ def start_checkout(
 
 def _create_payment(timeslot_id: UUID, user: User, guests: list[GuestInput] | None) -> Payment:
     timeslot = spots.lock_timeslot(timeslot_id)
-    attendance = prepare_party(timeslot, user.id, guests)
+    [attendance] = prepare_parties([timeslot], user.id, guests)
     if attendance.state is AttendanceState.GOING:
         raise ConflictError("already_going", f"user_id={user.id} already has a spot")
     if not spots.is_payment_required(timeslot, user.id):

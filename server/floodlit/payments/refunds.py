@@ -1,8 +1,9 @@
 """Which payments are refunded. Each function needs the timeslot's lock; the caller commits."""
 
 from collections.abc import Sequence
+from datetime import datetime
 
-from sqlalchemy import ColumnElement, exists, select, update
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, exists, select, update
 from sqlalchemy.orm import joinedload
 
 from floodlit.core.clock import get_current_time
@@ -38,21 +39,23 @@ def refund_timeslots(timeslots: Sequence[Timeslot]) -> None:
     refund_payments(takings, RefundReason.CANCELLED)
 
 
-def close_payments(timeslot: Timeslot, attendance: Attendance, reason: RefundReason) -> None:
-    """End a booking's payments. A player who leaves after the deadline forfeits theirs."""
+def close_payments(attendances: Sequence[Attendance], reason: RefundReason) -> None:
+    """End the bookings' payments. A player who leaves after the deadline forfeits theirs."""
+    attendance_ids = [each.id for each in attendances if each.timeslot.price_minor]
+    if not attendance_ids:
+        return
     now = get_current_time()
-    for payment in _list_payments(Payment.attendance_id == attendance.id, ~Payment.is_abandoned):
-        payment.is_abandoned = True
-        if payment.status is PaymentStatus.PENDING:
-            payment.next_check_at = now
-        if not payment.is_covering_spot:
-            continue
-        payment.is_covering_spot = False
-        deadline = get_refund_deadline(
-            timeslot.starts_at, is_timeslot_moved=payment.is_timeslot_moved
-        )
-        if reason is not RefundReason.LEFT or now < deadline:
-            refund_payment(payment, reason)
+    is_open = Payment.attendance_id.in_(attendance_ids) & ~Payment.is_abandoned
+    covering_payments = _list_payments(is_open, Payment.is_covering_spot)
+    check_time = case((Payment.status == PaymentStatus.PENDING, now), else_=Payment.next_check_at)
+    db.session.execute(
+        update(Payment)
+        .where(is_open)
+        .values(is_abandoned=True, is_covering_spot=False, next_check_at=check_time)
+    )
+    if reason is RefundReason.LEFT:
+        covering_payments = [each for each in covering_payments if now < _get_deadline(each)]
+    refund_payments(covering_payments, reason)
 
 
 def has_payers(timeslot: Timeslot) -> bool:
@@ -68,7 +71,12 @@ def extend_refund_deadlines(timeslots: Sequence[Timeslot]) -> None:
     )
 
 
-def _list_payments(*conditions: ColumnElement[bool]) -> list[Payment]:
+def _get_deadline(payment: Payment) -> datetime:
+    starts_at = payment.timeslot.starts_at
+    return get_refund_deadline(starts_at, is_timeslot_moved=payment.is_timeslot_moved)
+
+
+def _list_payments(*conditions: SQLColumnExpression[bool]) -> list[Payment]:
     query = select(Payment).where(*conditions).options(joinedload(Payment.refund))
     return list(db.session.scalars(query.execution_options(populate_existing=True)))
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from floodlit.blocks.models import Block
@@ -8,8 +8,8 @@ from floodlit.bookings.locking import lock_upcoming_timeslots
 from floodlit.bookings.workflows import remove_attendee
 from floodlit.core.database import db
 from floodlit.core.errors import UnprocessableError
-from floodlit.timeslots.models import Attendance, Timeslot
-from floodlit.timeslots.spots import lock_timeslot
+from floodlit.timeslots.models import Timeslot
+from floodlit.timeslots.spots import expire_holds
 
 
 def create_block(blocker_id: UUID, blocked_id: UUID) -> None:
@@ -21,12 +21,8 @@ def create_block(blocker_id: UUID, blocked_id: UUID) -> None:
     )
     # Locking those that the player has not joined also catches a join that is in progress.
     timeslots = lock_upcoming_timeslots(Timeslot.organizer_id == blocker_id)
-    booked_query = select(Attendance.timeslot_id).where(
-        Attendance.user_id == blocked_id,
-        Attendance.timeslot_id.in_([timeslot.id for timeslot in timeslots]),
-    )
-    for timeslot_id in db.session.scalars(booked_query).all():
-        remove_attendee(lock_timeslot(timeslot_id), blocked_id)
+    expire_holds(timeslots)
+    remove_attendee(timeslots, blocked_id)
 
 
 def delete_block(blocker_id: UUID, blocked_id: UUID) -> None:

@@ -4,13 +4,14 @@ from sqlalchemy import delete, select
 
 from floodlit.accounts.models import Role, User
 from floodlit.bookings.locking import lock_upcoming_timeslots
-from floodlit.bookings.operations import leave_timeslot, remove_interest
+from floodlit.bookings.operations import leave_timeslots, remove_interests
 from floodlit.bookings.workflows import cancel_timeslots
 from floodlit.core.database import db
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.notifications.operations import batch_notifications, create_notifications
 from floodlit.series.lifecycle import release_organizer_series
 from floodlit.timeslots.models import Attendance, CancellationReason, Interest, Timeslot
+from floodlit.timeslots.spots import expire_holds
 from floodlit.venues.models import VenueManager
 from floodlit.venues.queries import find_successor_ids
 
@@ -18,7 +19,7 @@ from floodlit.venues.queries import find_successor_ids
 def withdraw_from_timeslots(user: User) -> None:
     """Pass the user's venue games to another manager, cancel their others, and leave the rest.
 
-    The caller holds `lock_workflows` and the user's lock.
+    The caller holds `lock_workflows` and the locks of the user and their sessions.
     """
     db.session.execute(delete(VenueManager).filter_by(user_id=user.id))
     user.role = Role.PLAYER
@@ -36,9 +37,10 @@ def withdraw_from_timeslots(user: User) -> None:
         [timeslot for timeslot in timeslots if timeslot.organizer_id == user.id],
         CancellationReason.ORGANIZER_UNAVAILABLE,
     )
-    for timeslot in lock_upcoming_timeslots(Timeslot.id.in_(attended_ids.union(interest_ids))):
-        leave_timeslot(timeslot.id, user)
-        remove_interest(timeslot.id, user)
+    remaining_timeslots = [timeslot for timeslot in timeslots if not timeslot.cancelled_at]
+    expire_holds(remaining_timeslots)
+    leave_timeslots(remaining_timeslots, user.id)
+    remove_interests(remaining_timeslots, user.id)
 
 
 def _transfer_venue_games(timeslots: list[Timeslot], user: User) -> None:

@@ -1,26 +1,25 @@
 """Changes to the timeslots that a series already has. The caller holds the series' lock."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from floodlit.accounts.models import User
 from floodlit.bookings.locking import lock_upcoming_timeslots
-from floodlit.bookings.operations import join_timeslot, leave_timeslot
-from floodlit.bookings.workflows import cancel_timeslot
+from floodlit.bookings.operations import join_timeslots, leave_timeslots
+from floodlit.bookings.workflows import cancel_timeslots
 from floodlit.core.clock import get_current_time
 from floodlit.core.database import db
-from floodlit.core.errors import ApiError, NotFoundError
+from floodlit.core.errors import NotFoundError
 from floodlit.core.time_zones import to_local_time
-from floodlit.organizing.editing import apply_changes
+from floodlit.organizing.editing import TimeslotEdit, apply_edits
 from floodlit.series import schedule
 from floodlit.series.generation import get_local_today
 from floodlit.series.models import Occurrence, Series
 from floodlit.timeslots.models import CancellationReason, Timeslot
-from floodlit.timeslots.spots import lock_timeslot
+from floodlit.timeslots.spots import expire_holds
 
 
 def get_from_date(series: Series, from_timeslot_id: UUID | None) -> date:
@@ -48,15 +47,25 @@ def lock_open_timeslots(series: Series, from_date: date | None) -> dict[date, Ti
     return dict(sorted((dates_by_id[timeslot.id], timeslot) for timeslot in timeslots))
 
 
-def drop_occurrence(timeslot: Timeslot) -> None:
-    """Cancel a timeslot whose date has left the schedule. A later schedule may reuse the date."""
-    cancel_timeslot(timeslot, CancellationReason.ORGANIZER)
-    db.session.execute(delete(Occurrence).filter_by(timeslot_id=timeslot.id))
+def drop_occurrences(timeslots: Sequence[Timeslot]) -> None:
+    """Cancel timeslots whose dates have left the schedule. A later schedule may reuse the dates."""
+    cancel_timeslots(timeslots, CancellationReason.ORGANIZER)
+    timeslot_ids = [timeslot.id for timeslot in timeslots]
+    db.session.execute(delete(Occurrence).where(Occurrence.timeslot_id.in_(timeslot_ids)))
 
 
-def update_occurrence(series: Series, timeslot: Timeslot, changes: Mapping[str, Any]) -> None:
-    """Apply only `changes`, so that the timeslot keeps its own edits of other fields."""
-    lock_timeslot(timeslot.id)  # Ends expired holds, which would count against a new capacity.
+def update_occurrences(
+    series: Series, timeslots: Sequence[Timeslot], changes: Mapping[str, Any]
+) -> None:
+    """Apply only `changes`, so that each timeslot keeps its own edits of other fields."""
+    expire_holds(timeslots)  # They would count against a new capacity.
+    apply_edits([_build_edit(series, timeslot, changes) for timeslot in timeslots])
+    if "is_organizer_playing" in changes:
+        set_attendances = join_timeslots if series.is_organizer_playing else leave_timeslots
+        set_attendances(timeslots, series.organizer_id)
+
+
+def _build_edit(series: Series, timeslot: Timeslot, changes: Mapping[str, Any]) -> TimeslotEdit:
     local_start = to_local_time(timeslot.starts_at, timeslot.venue.time_zone)
     venue = series.venue if "venue_id" in changes else timeslot.venue
     duration = timeslot.ends_at - timeslot.starts_at
@@ -67,14 +76,8 @@ def update_occurrence(series: Series, timeslot: Timeslot, changes: Mapping[str, 
     timeslot_changes = _get_timeslot_changes(series, changes, start)
     if changes.get("price_minor"):
         timeslot_changes["currency"] = series.currency
-    try:
-        apply_changes(timeslot, timeslot_changes, venue=venue, start=start, end=end)
-    except ApiError as error:
-        error.params = {**error.params, "date": local_start.date().isoformat()}
-        raise
-    if "is_organizer_playing" in changes:
-        set_attendance = join_timeslot if series.is_organizer_playing else leave_timeslot
-        set_attendance(timeslot.id, db.session.get_one(User, series.organizer_id))
+    error_params = {"date": local_start.date().isoformat()}
+    return TimeslotEdit(timeslot, timeslot_changes, venue, start, end, error_params)
 
 
 def _get_timeslot_changes(

@@ -20,7 +20,7 @@ from floodlit.series.models import Series
 from floodlit.series.queries import get_managed_series, lock_series
 from floodlit.series.schedule import ONE_DAY
 from floodlit.series.schemas import SeriesCreation, SeriesUpdate
-from floodlit.timeslots.models import CancellationReason
+from floodlit.timeslots.models import CancellationReason, Timeslot
 from floodlit.venues.queries import get_live_venue
 
 
@@ -71,12 +71,14 @@ def update_series(series_id: UUID, update: SeriesUpdate, user: User) -> Series:
     if "last_date" in changes:
         _validate_last_date(series, max(from_date, series.first_date))
 
+    kept_timeslots: list[Timeslot] = []
+    dropped_timeslots: list[Timeslot] = []
     for day, timeslot in timeslots.items():
         is_weekday_dropped = "weekdays" in changes and day.isoweekday() not in series.weekdays
-        if is_weekday_dropped or day > (series.last_date or date.max):
-            occurrences.drop_occurrence(timeslot)
-        else:
-            occurrences.update_occurrence(series, timeslot, changes)
+        is_dropped = is_weekday_dropped or day > (series.last_date or date.max)
+        (dropped_timeslots if is_dropped else kept_timeslots).append(timeslot)
+    occurrences.drop_occurrences(dropped_timeslots)
+    occurrences.update_occurrences(series, kept_timeslots, changes)
     generate_timeslots(series)
     return series
 

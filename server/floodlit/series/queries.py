@@ -12,7 +12,7 @@ from floodlit.core.errors import ForbiddenError, NotFoundError
 from floodlit.core.money import get_currency_decimals
 from floodlit.core.pagination import MAX_PAGE_SIZE
 from floodlit.core.sql import NOW, fetch_rows
-from floodlit.organizing.pricing import is_pricing_locked
+from floodlit.organizing.pricing import find_pricing_locked_ids
 from floodlit.organizing.rows import ROW_QUERY, build_row_fields
 from floodlit.payments.models import Payment
 from floodlit.payments.refunds import IS_TAKING
@@ -98,7 +98,7 @@ def get_timeslot_management(timeslot: Timeslot, user: User) -> TimeslotManagemen
     return TimeslotManagement.model_validate(
         {
             "series": series and _build_series_fields(series),
-            "is_pricing_locked": is_pricing_locked(timeslot),
+            "is_pricing_locked": bool(find_pricing_locked_ids([timeslot])),
             "takings_minor": takings_minor or 0,
         }
     )

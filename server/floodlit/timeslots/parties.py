@@ -1,5 +1,6 @@
 """A party is a player and their guests, who book, pay and leave together."""
 
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select
@@ -15,26 +16,43 @@ from floodlit.timeslots.schemas import GuestInput
 
 # One statement for both, because every other player waits while the timeslot is locked.
 _PLAYER_QUERY = (
-    select(build_block_condition(Timeslot.organizer_id, bindparam("user_id")), Attendance)
+    select(
+        Timeslot.id, build_block_condition(Timeslot.organizer_id, bindparam("user_id")), Attendance
+    )
     .outerjoin_from(
         Timeslot,
         Attendance,
         (Attendance.timeslot_id == Timeslot.id) & (Attendance.user_id == bindparam("user_id")),
     )
-    .where(Timeslot.id == bindparam("timeslot_id"))
+    .where(Timeslot.id.in_(bindparam("timeslot_ids", expanding=True)))
     .execution_options(populate_existing=True)
 )
 
 
-def prepare_party(timeslot: Timeslot, user_id: UUID, guests: list[GuestInput] | None) -> Attendance:
-    """Check that the player may book, and return their attendance with `guests` applied.
+def prepare_parties(
+    timeslots: Sequence[Timeslot], user_id: UUID, guests: list[GuestInput] | None
+) -> list[Attendance]:
+    """Check that the player may book each timeslot; return their attendances with `guests`.
 
     `guests=None` keeps the guests of a current booking.
     """
+    timeslots_by_id = {timeslot.id: timeslot for timeslot in timeslots}
+    parameters = {"timeslot_ids": list(timeslots_by_id), "user_id": user_id}
+    return [
+        _prepare_party(
+            attendance or spots.build_attendance(timeslots_by_id[timeslot_id], user_id),
+            guests,
+            is_blocked=is_blocked,
+        )
+        for timeslot_id, is_blocked, attendance in db.session.execute(_PLAYER_QUERY, parameters)
+    ]
+
+
+def _prepare_party(
+    attendance: Attendance, guests: list[GuestInput] | None, *, is_blocked: bool
+) -> Attendance:
+    timeslot, user_id = attendance.timeslot, attendance.user_id
     require_open(timeslot)
-    parameters = {"timeslot_id": timeslot.id, "user_id": user_id}
-    is_blocked, attendance = db.session.execute(_PLAYER_QUERY, parameters).one()
-    attendance = attendance or spots.build_attendance(timeslot, user_id)
     if not attendance.is_active and (attendance.is_removed or is_blocked):
         raise ForbiddenError(
             JoinRefusal.NOT_ALLOWED, f"user_id={user_id} may not join timeslot_id={timeslot.id}"

@@ -2,8 +2,10 @@ from io import BytesIO
 
 import pytest
 from PIL import Image
+from sqlalchemy import event
 
 from dev.fakes.google_identity import FakeGoogleIdentity
+from floodlit.core.database import db
 from floodlit.core.rate_limits import limiter
 from tests.access.routes_table import ROUTES
 from tests.access.scenario import ScenarioBuilder
@@ -28,6 +30,18 @@ def build_scenario(scenario_builder, settings, monkeypatch):
         return scenario_builder.build(row_count)
 
     return build
+
+
+@pytest.fixture
+def statements():
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(db.engine, "before_cursor_execute", record_statement)
+    yield statements
+    event.remove(db.engine, "before_cursor_execute", record_statement)
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ import pytest
 
 from floodlit.bookings.operations import leave_timeslot
 from floodlit.bookings.tasks import decide_due_minimums, send_reminders
-from floodlit.bookings.workflows import record_timeslot_move
+from floodlit.bookings.workflows import record_timeslot_moves
 from floodlit.core.clock import get_current_time
 from floodlit.notifications.kinds import NotificationKind
 from floodlit.timeslots.models import AttendanceState, CancellationReason
@@ -80,7 +80,7 @@ def test_moved_timeslot_is_reminded_again(
     run_task(send_reminders)
 
     timeslot.starts_at += timedelta(minutes=30)
-    record_timeslot_move(timeslot)
+    record_timeslot_moves([timeslot], is_by_organizer=True)
     run_task(send_reminders)
 
     assert get_notification_kinds(user).count(NotificationKind.GAME_REMINDER) == 2

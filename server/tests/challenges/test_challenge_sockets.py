@@ -110,7 +110,7 @@ def test_departed_and_removed_attendees_stop_receiving(
     viewer = connect_viewer(api=viewer_api)
 
     leave_timeslot(timeslot.id, leaving_user)
-    remove_attendee(timeslot, removed_user.id)
+    remove_attendee([timeslot], removed_user.id)
     db.session.commit()
     session.play_matches((1, 0))
 

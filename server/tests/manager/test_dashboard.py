@@ -58,7 +58,7 @@ def test_week_follows_venue_zone(create_venue_game, venue, get_dashboard):
 def test_takings_leave_out_refunds(create_venue_game, create_payment, get_dashboard):
     timeslot = create_venue_game(price_minor=650)
     create_payment(timeslot)
-    remove_attendee(timeslot, create_payment(timeslot).user_id)
+    remove_attendee([timeslot], create_payment(timeslot).user_id)
 
     assert get_dashboard()["takings"][0]["amountMinor"] == 650
 

@@ -125,7 +125,7 @@ class BookingMachine(RuleBasedStateMachine):
     @rule(index=player_indexes)
     def remove(self, index):
         with run_transaction():
-            workflows.remove_attendee(self.lock(), self.players[index].id)
+            workflows.remove_attendee([self.lock()], self.players[index].id)
 
     @rule(
         capacity=st.integers(2, 5), price_minor=st.sampled_from([650, 900]), is_moved=st.booleans()
@@ -138,7 +138,8 @@ class BookingMachine(RuleBasedStateMachine):
             if is_moved:
                 timeslot.starts_at += timedelta(minutes=5)
                 timeslot.ends_at += timedelta(minutes=5)
-                workflows.record_timeslot_move(timeslot)
+                workflows.record_timeslot_moves([timeslot], is_by_organizer=True)
+            spots.promote_waitlists([timeslot])
 
     @precondition(lambda self: len(self.payment_ids) >= 4)
     @rule()

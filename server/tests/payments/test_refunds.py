@@ -6,7 +6,7 @@ import responses
 from floodlit.bookings.operations import leave_timeslot
 from floodlit.bookings.workflows import (
     cancel_timeslot,
-    record_timeslot_move,
+    record_timeslot_moves,
     remove_attendee,
 )
 from floodlit.core.database import db
@@ -63,7 +63,7 @@ def test_leave_refunds_strictly_more_than_24_hours_ahead(
 def test_move_extends_refund_only_for_earlier_payers(
     timeslot, payment, create_payment, move_before_start, get_refunded_minor
 ):
-    record_timeslot_move(lock_timeslot(timeslot.id))
+    record_timeslot_moves([lock_timeslot(timeslot.id)], is_by_organizer=True)
     later_payment = create_payment(timeslot)
     move_before_start(minutes=1)
 
@@ -78,7 +78,7 @@ def test_removed_player_is_refunded_even_after_start(
 ):
     move_before_start(hours=-1)
 
-    remove_attendee(lock_timeslot(timeslot.id), payment.user_id)
+    remove_attendee([lock_timeslot(timeslot.id)], payment.user_id)
 
     assert get_refunded_minor(payment) == 650
 

@@ -155,7 +155,7 @@ def test_settlement_is_refunded_after(
             clock.shift(timedelta(minutes=11))
             leave_timeslot(timeslot.id, user)
         case "removed":
-            remove_attendee(timeslot, user.id)
+            remove_attendee([timeslot], user.id)
         case "blocked":
             create_block(timeslot.organizer, user)
         case "deleted":
