@@ -1,5 +1,5 @@
 import sys
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import psycopg
 import pytest
@@ -23,6 +23,11 @@ INSERT_GAME_IN_TOKYO = """
     SELECT gen_random_uuid(), id, false, 'pickup', 'cup', '2030-05-01 10:00Z', '2030-05-01 11:00Z',
         0, 'JPY', false, false, 'imported', now(), 0, 0, 0, 0
     FROM venue
+    RETURNING to_jsonb(timeslots)
+"""
+MOVE_GAME = """
+    UPDATE timeslots
+    SET price_minor = %(price_minor)s, starts_at = %(end)s - interval '1 hour', ends_at = %(end)s
     RETURNING to_jsonb(timeslots)
 """
 
@@ -57,12 +62,20 @@ def test_upgrade_adds_day_to_stored_game(empty_database_url, upgrade_database):
     assert day_starts_at == datetime(2030, 4, 30, 15, tzinfo=UTC)
 
 
-def test_upgrade_leaves_stored_game_to_be_settled(empty_database_url, upgrade_database):
+@pytest.mark.parametrize(
+    ("price_minor", "days_ago", "is_settled"), [(0, 3, True), (0, 1, False), (650, 3, False)]
+)
+def test_upgrade_settles_only_free_games_that_are_due(
+    empty_database_url, upgrade_database, price_minor, days_ago, is_settled
+):
     upgrade_database("0022")
     with psycopg.connect(empty_database_url, autocommit=True) as connection:
-        [stored_game] = connection.execute(INSERT_GAME_IN_TOKYO).fetchone()
+        connection.execute(INSERT_GAME_IN_TOKYO)
+        parameters = {"price_minor": price_minor, "end": datetime.now(UTC) - timedelta(days_ago)}
+        [stored_game] = connection.execute(MOVE_GAME, parameters).fetchone()
 
         upgrade_database("head")
 
         [upgraded_game] = connection.execute("SELECT to_jsonb(timeslots) FROM timeslots").fetchone()
-    assert upgraded_game.items() >= (stored_game | {"settled_at": None}).items()
+    assert upgraded_game.items() >= stored_game.items()
+    assert (upgraded_game["settled_at"] is not None) is is_settled

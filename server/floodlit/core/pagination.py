@@ -20,9 +20,8 @@ MAX_PAGE_SIZE = 100
 SortKey = tuple[datetime, UUID]
 
 ROW_LIMIT = bindparam("row_limit", type_=Integer)
-_CURSOR = tuple_(
-    bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid)
-)
+CURSOR_TIME = bindparam("cursor_time", type_=DateTime(timezone=True))
+_CURSOR = tuple_(CURSOR_TIME, bindparam("cursor_id", type_=Uuid))
 # A first page starts from one of these, so it shares its statement with the later pages.
 _MIN_SORT_KEY = (datetime.min.replace(tzinfo=UTC), UUID(int=0))
 _MAX_SORT_KEY = (datetime.max.replace(tzinfo=UTC), UUID(int=0))

@@ -122,6 +122,8 @@ def _build_columns(feed: Feed, event: CalendarEvent, venue: Venue) -> dict[str, 
         # An event that is listed again is no longer cancelled.
         "cancelled_at": None,
         "cancellation_reason": None,
+        # A past event can be postponed, and text search leaves out settled timeslots.
+        "settled_at": None,
     }
 
 

@@ -5,8 +5,8 @@ from floodlit.core.jobs import periodic_task
 from floodlit.payouts.owed_accounts import settle_due_timeslots
 
 
-@periodic_task(timedelta(minutes=5))
+@periodic_task(timedelta(minutes=1))
 def settle_timeslots() -> None:
-    """The moderators' list settles them too. This leaves it little to do."""
+    """The moderators' list of payouts does this too, so it is exact between two runs."""
     settle_due_timeslots()
     db.session.commit()

@@ -12,6 +12,7 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     UniqueConstraint,
+    func,
     literal_column,
     text,
 )
@@ -95,9 +96,7 @@ class Timeslot(Base):
             postgresql_where=text("price_minor > 0"),
         ),
         Index(
-            "ix_timeslots_settlement_due",
-            "ends_at",
-            postgresql_where=text("price_minor > 0 AND settled_at IS NULL"),
+            "ix_timeslots_settlement_due", "ends_at", postgresql_where=text("settled_at IS NULL")
         ),
         Index(
             "ix_timeslots_reminder_due",
@@ -142,7 +141,7 @@ class Timeslot(Base):
     created_at: Mapped[CreationTime]
     confirmed_at: Mapped[datetime | None]
     reminded_at: Mapped[datetime | None]
-    # When its takings were first counted in the organizer's PayoutAccount.is_owed.
+    # Set by `payouts.owed_accounts` once SETTLEMENT_DELAY has passed since the end.
     settled_at: Mapped[datetime | None]
     cancelled_at: Mapped[datetime | None]
     cancellation_reason: Mapped[CancellationReason | None]
@@ -193,6 +192,17 @@ class Timeslot(Base):
 
 # Inlined rather than bound, so that a prepared statement can use the partial index.
 IS_PRICED = Timeslot.price_minor > literal_column("0")
+
+# A key for each three-letter sequence of the text. It also holds the timeslot's 1° region, so
+# that a look-up costs the same however large the rest of the world is.
+TEXT_KEYS = func.get_text_keys(func.get_cell_region(Timeslot.grid_cell), Timeslot.search_text)
+Index(
+    "ix_timeslots_text",
+    TEXT_KEYS,
+    postgresql_using="gin",
+    postgresql_with={"fastupdate": "off"},
+    postgresql_where=Timeslot.is_listed & Timeslot.settled_at.is_(None),
+)
 
 
 class GuestRecord(TypedDict):

@@ -16,18 +16,22 @@ from sqlalchemy import (
     cast,
     func,
     select,
-    true,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from floodlit.core.clock import get_current_time
 from floodlit.core.errors import InvalidFieldError
 from floodlit.core.geography import make_point
-from floodlit.core.pagination import ROW_LIMIT, get_page_parameters, limit_to_page
+from floodlit.core.pagination import get_page_parameters, limit_to_page
 from floodlit.core.schemas import Unvalidated
 from floodlit.core.sql import NOW, AnySelect, build_word_patterns, fetch_rows
 from floodlit.core.time_zones import get_start_of_day, to_instant
-from floodlit.timeslots.grid import get_bounds, list_covering_cells
+from floodlit.timeslots.area_pages import (
+    build_area_parameters,
+    get_indexed_words,
+    select_scanned_page,
+    select_text_page,
+)
 from floodlit.timeslots.models import Timeslot
 from floodlit.timeslots.queries import build_card_page, select_cards, select_spots_left
 from floodlit.timeslots.schemas import TimeslotPage, TimeslotSearchQuery
@@ -64,30 +68,13 @@ def _select_matches(filter_names: frozenset[str]) -> AnySelect:
 
 
 @cache
-def _build_area_query(filter_names: frozenset[str]) -> AnySelect:
-    """Read at most one page from each cell's index range, then merge those pages."""
-    # One text parameter, because psycopg adapts a list item by item.
-    cell_numbers = cast(func.string_to_array(bindparam("cells", type_=Text), ","), ARRAY(Integer))
-    cells = func.unnest(cell_numbers).table_valued("cell").render_derived()
-    cell_matches = (
-        _select_matches(filter_names)
-        .where(
-            Timeslot.grid_cell == cells.c.cell,
-            Timeslot.lat.between(bindparam("south"), bindparam("north")),
-            Timeslot.lng.between(bindparam("west"), bindparam("east")),
-            func.ST_DWithin(Timeslot.location, _ORIGIN, bindparam("radius_meters"), _USE_SPHEROID),
-        )
-        .correlate(cells)
-        .lateral("cell_matches")
+def _build_area_query(filter_names: frozenset[str], *, uses_text_index: bool) -> AnySelect:
+    matches = _select_matches(filter_names).where(
+        func.ST_DWithin(Timeslot.location, _ORIGIN, bindparam("radius_meters"), _USE_SPHEROID)
     )
-    matches = (
-        select(cell_matches)
-        .select_from(cells.join(cell_matches, true()))
-        .order_by(cell_matches.c.starts_at, cell_matches.c.id)
-        .limit(ROW_LIMIT)
-    )
+    page = select_text_page(matches) if uses_text_index else select_scanned_page(matches)
     distance = cast(func.ST_Distance(Timeslot.location, _ORIGIN, _USE_SPHEROID), Integer)
-    return select_cards(matches, distance=distance)
+    return select_cards(page, distance=distance)
 
 
 @cache
@@ -100,14 +87,6 @@ def _build_venue_query(filter_names: frozenset[str]) -> AnySelect:
     )
     matches = _select_matches(filter_names).where(Timeslot.venue_id == surviving_venue_id)
     return select_cards(matches)
-
-
-def _build_area_parameters(lat: float, lng: float, radius_meters: float) -> dict[str, Any]:
-    bounds = get_bounds(lat, lng, radius_meters)
-    crosses_antimeridian = bounds.west <= -180 or bounds.east >= 180
-    box = bounds._replace(west=-180.0, east=180.0) if crosses_antimeridian else bounds
-    cells = ",".join(map(str, list_covering_cells(bounds)))
-    return {"lat": lat, "lng": lng, "radius_meters": radius_meters, "cells": cells, **box._asdict()}
 
 
 def _find_time_zone(query: TimeslotSearchQuery) -> str:
@@ -146,8 +125,9 @@ def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> Unvalidated[T
         statement = _build_venue_query(filter_names)
         parameters["venue_id"] = query.venue_id
     elif query.lat is not None and query.lng is not None:
-        statement = _build_area_query(filter_names)
-        parameters |= _build_area_parameters(query.lat, query.lng, query.radius_km * 1000)
+        indexed_words = parameters["indexed_words"] = get_indexed_words(query.query)
+        statement = _build_area_query(filter_names, uses_text_index=bool(indexed_words))
+        parameters |= build_area_parameters(query.lat, query.lng, query.radius_km * 1000)
         start_from = max(start_from, now)
     else:
         field = "lat" if query.lat is None else "lng"

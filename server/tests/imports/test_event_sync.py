@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import func, select
 
 from floodlit.core.database import db
+from floodlit.payouts.tasks import settle_timeslots
 from floodlit.venues.models import Venue, VenueStatus
 
 METERS_PER_DEGREE = 111_257
@@ -68,6 +69,19 @@ def test_event_postponed_after_its_start_is_listed_again(
     import_events(feed, build_event(4, DTSTART="20300609T100000Z"))
 
     assert [each.starts_at.day for each in list_timeslots()] == [9]
+
+
+def test_event_postponed_after_its_settlement_is_no_longer_settled(
+    feed, import_events, list_timeslots, time_machine, run_task
+):
+    import_events(feed, build_event(4))
+    time_machine.move_to("2030-06-08T00:00:00Z")
+    run_task(settle_timeslots)
+    assert list_timeslots()[0].settled_at is not None
+
+    import_events(feed, build_event(4, DTSTART="20300612T100000Z"))
+
+    assert [each.settled_at for each in list_timeslots()] == [None]
 
 
 def test_series_that_changes_time_keeps_its_rows(feed, import_events, list_timeslots):
