@@ -28,7 +28,6 @@ from floodlit.core.text import normalize_search_text
 from floodlit.timeslots.grid import get_bounds, list_covering_cells
 from floodlit.timeslots.models import TEXT_KEYS, Timeslot
 
-MIN_INDEXED_WORD_LENGTH = 3
 FIRST_SCAN_DURATION = timedelta(days=1)
 # Each candidate is a read of the table. With more than these, a scan soon fills a page.
 MAX_CANDIDATE_COUNT = 300
@@ -46,10 +45,18 @@ def build_area_parameters(lat: float, lng: float, radius_meters: float) -> dict[
     return {"lat": lat, "lng": lng, "radius_meters": radius_meters, "cells": cells, **box._asdict()}
 
 
-def get_indexed_words(query: str) -> str:
-    """Return the parameter `indexed_words`, without which `select_text_page` cannot be used."""
+def get_query_trigrams(query: str) -> str:
+    """Return the parameter `trigrams`. If it is empty, `select_text_page` cannot be used.
+
+    They cover each word with the least overlap, because each one is a list to read in the index.
+    """
     words = normalize_search_text(query).split()
-    return " ".join(word for word in words if len(word) >= MIN_INDEXED_WORD_LENGTH)
+    return " ".join(
+        word[: start + 3][-3:]
+        for word in words
+        if len(word) >= 3
+        for start in range(0, len(word), 3)
+    )
 
 
 def select_scanned_page(matches: AnySelect) -> AnySelect:
@@ -89,7 +96,7 @@ def select_text_page(matches: AnySelect) -> AnySelect:
 def _select_candidates(matches: AnySelect) -> AnySelect:
     """Select the area's timeslots that have the text's keys, up to one more than the maximum."""
     regions = select(func.get_cell_region(_CELLS.c.cell).label("region")).distinct().subquery()
-    query_keys = func.get_text_keys(regions.c.region, bindparam("indexed_words", type_=Text))
+    query_keys = func.get_text_keys(regions.c.region, bindparam("trigrams", type_=Text))
     # As conditions, these make the planner read other indexes from end to end.
     is_match = matches.whereclause
     assert is_match is not None, "matches is limited to a page, which is a condition"

@@ -193,8 +193,8 @@ class Timeslot(Base):
 # Inlined rather than bound, so that a prepared statement can use the partial index.
 IS_PRICED = Timeslot.price_minor > literal_column("0")
 
-# A key for each three-letter sequence of the text. It also holds the timeslot's 1° region, so
-# that a look-up costs the same however large the rest of the world is.
+# A key for each trigram of the text. It also holds the timeslot's 1° region, so that a
+# look-up costs the same however large the rest of the world is.
 TEXT_KEYS = func.get_text_keys(func.get_cell_region(Timeslot.grid_cell), Timeslot.search_text)
 Index(
     "ix_timeslots_text",

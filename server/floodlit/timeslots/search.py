@@ -28,7 +28,7 @@ from floodlit.core.sql import NOW, AnySelect, build_word_patterns, fetch_rows
 from floodlit.core.time_zones import get_start_of_day, to_instant
 from floodlit.timeslots.area_pages import (
     build_area_parameters,
-    get_indexed_words,
+    get_query_trigrams,
     select_scanned_page,
     select_text_page,
 )
@@ -125,8 +125,8 @@ def find_timeslots(query: TimeslotSearchQuery, viewer_id: UUID) -> Unvalidated[T
         statement = _build_venue_query(filter_names)
         parameters["venue_id"] = query.venue_id
     elif query.lat is not None and query.lng is not None:
-        indexed_words = parameters["indexed_words"] = get_indexed_words(query.query)
-        statement = _build_area_query(filter_names, uses_text_index=bool(indexed_words))
+        trigrams = parameters["trigrams"] = get_query_trigrams(query.query)
+        statement = _build_area_query(filter_names, uses_text_index=bool(trigrams))
         parameters |= build_area_parameters(query.lat, query.lng, query.radius_km * 1000)
         start_from = max(start_from, now)
     else:
