@@ -10,7 +10,7 @@ from floodlit.core.modules import import_modules
 from floodlit.core.rate_limits import init_rate_limits
 from floodlit.core.realtime import init_realtime
 from floodlit.core.request_logging import init_request_logging
-from floodlit.core.routing import MAX_JSON_BYTES
+from floodlit.core.routing import MAX_JSON_BYTES, receive_body
 from floodlit.core.settings import Settings
 
 
@@ -33,6 +33,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     init_request_logging(app, settings)
     init_error_handlers(app)
     init_database(app, settings)
+    app.before_request(receive_body)
     app.before_request(authenticate_request)
     init_rate_limits(app, settings)
     register_domains(app)

@@ -165,3 +165,10 @@ def find_protected_view() -> ApiView | None:
     if isinstance(view, ApiView) and not view.is_public and request.method != "OPTIONS":
         return view
     return None
+
+
+def receive_body() -> None:
+    """Call it before authentication, so that a slow sender holds no connection and no lock."""
+    view = find_protected_view()
+    if view and request.method != "GET" and "form" not in view.input_schemas:
+        _read_body()

@@ -96,10 +96,9 @@ def lock_timeslot(timeslot_id: UUID) -> Timeslot:
 def expire_holds(timeslots: Sequence[Timeslot]) -> None:
     """End the holds that have expired, and promote the waitlists."""
     now = get_current_time()
+    holds = _load_attendances(_HOLDS_QUERY, [each for each in timeslots if each.held_count])
     with batch_notifications():
-        for hold in _load_attendances(
-            _HOLDS_QUERY, [each for each in timeslots if each.held_count]
-        ):
+        for hold in holds:
             if hold.hold_expires_at and hold.hold_expires_at <= now:
                 _expire_hold(hold.timeslot, hold)
         promote_waitlists(timeslots)

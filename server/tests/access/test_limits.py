@@ -97,3 +97,25 @@ def test_search_past_its_limit_names_the_limit(create_client, create_user, field
     response = create_client(create_user()).get("/api/v1/timeslots", query_string=query)
 
     assert response.json["fieldErrors"][field]["params"] == {"le": 100}
+
+
+def test_body_arrives_before_the_first_query(
+    create_client, create_user, create_timeslot, statements
+):
+    client, path = (
+        create_client(create_user()),
+        f"/api/v1/timeslots/{create_timeslot().id}/attendance",
+    )
+    query_counts = []
+
+    class RecordingStream(BytesIO):
+        def readinto(self, buffer):
+            query_counts.append(len(statements))
+            return super().readinto(buffer)
+
+    statements.clear()
+    response = client.put(
+        path, input_stream=RecordingStream(b"{}"), content_type="application/json"
+    )
+
+    assert (response.status_code, set(query_counts)) == (200, {0})
