@@ -62,6 +62,18 @@ def test_upgrade_adds_day_to_stored_game(empty_database_url, upgrade_database):
     assert day_starts_at == datetime(2030, 4, 30, 15, tzinfo=UTC)
 
 
+def test_upgrade_copies_map_filters_to_stored_game(empty_database_url, upgrade_database):
+    upgrade_database("0023")
+    with psycopg.connect(empty_database_url, autocommit=True) as connection:
+        connection.execute(INSERT_GAME_IN_TOKYO)
+        connection.execute("UPDATE venues SET surface = 'sand', status = 'verified'")
+
+        upgrade_database("head")
+
+        copies = connection.execute("SELECT surface, is_venue_verified FROM timeslots").fetchone()
+    assert copies == ("sand", True)
+
+
 @pytest.mark.parametrize(
     ("price_minor", "days_ago", "is_settled"), [(0, 3, True), (0, 1, False), (650, 3, False)]
 )

@@ -15,6 +15,7 @@ from sqlalchemy import (
     cast,
     func,
     select,
+    true,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 
@@ -53,7 +54,7 @@ def _is_any_of(column: SQLColumnExpression[int], parameter_name: str) -> ColumnE
 def select_stored_groups(filters: ActiveFilters) -> AnySelect:
     venue_count = func.sum(VenueCell.venue_count)
     divisor = cast(venue_count, Float) * COORDINATE_SCALE
-    statement = (
+    return (
         select(
             (func.sum(cast(VenueCell.lat_sum, Float)) / divisor).label("lat"),
             (func.sum(cast(VenueCell.lng_sum, Float)) / divisor).label("lng"),
@@ -63,27 +64,28 @@ def select_stored_groups(filters: ActiveFilters) -> AnySelect:
             VenueCell.level == bindparam("level"),
             _is_any_of(VenueCell.x, "columns"),
             VenueCell.y.between(bindparam("first_row"), bindparam("last_row")),
+            *build_venue_conditions(filters, VenueCell.surface, VenueCell.is_verified),
         )
         .group_by(VenueCell.x, VenueCell.y)
     )
-    if filters.has_surface:
-        statement = statement.where(VenueCell.surface == bindparam("surface"))
-    return statement.where(VenueCell.is_verified) if filters.verified_only else statement
 
 
-def _group_points(points: AnySelect) -> AnySelect:
+def _group_points(points: AnySelect, *, can_be_sparse: bool = True) -> AnySelect:
     """Group by cell, or by exact position if the points are few enough to all be pins."""
-    point = points.add_columns(func.count().over().label("total")).subquery().c
-    is_sparse = point.total <= MAX_UNCLUSTERED_COUNT
+    if can_be_sparse:
+        points = points.add_columns(func.count().over().label("total"))
+    point = points.subquery().c
     cell_degrees = bindparam("cell_degrees", type_=Float)
+    x: ColumnElement[Any] = func.floor((point.lng + 180) / cell_degrees)
+    y: ColumnElement[Any] = func.floor((point.lat + 90) / cell_degrees)
+    if can_be_sparse:
+        is_sparse = point.total <= MAX_UNCLUSTERED_COUNT
+        x, y = case((is_sparse, point.lng), else_=x), case((is_sparse, point.lat), else_=y)
     return select(
         func.avg(point.lat).label("lat"),
         func.avg(point.lng).label("lng"),
         func.count().label("count"),
-    ).group_by(
-        case((is_sparse, point.lng), else_=func.floor((point.lng + 180) / cell_degrees)),
-        case((is_sparse, point.lat), else_=func.floor((point.lat + 90) / cell_degrees)),
-    )
+    ).group_by(x, y)
 
 
 def _select_computed_groups(filters: ActiveFilters) -> AnySelect:
@@ -94,31 +96,44 @@ def _select_computed_groups(filters: ActiveFilters) -> AnySelect:
     )
 
 
-def _select_groups_playing_today(filters: ActiveFilters) -> AnySelect:
+def _select_points_playing_today(filters: ActiveFilters) -> AnySelect:
     """Start from today's games, which are far fewer than the venues."""
+    # The index is in this order, so one venue's games are adjacent.
+    venue_day = (Timeslot.day_starts_at, Timeslot.lng, Timeslot.lat, Timeslot.venue_id)
     venues = (
-        select(Timeslot.lat, Timeslot.lng, Timeslot.venue_id)
-        .join_from(VIEWPORT, Timeslot, build_range_condition(Timeslot.lat, Timeslot.lng))
+        select(*venue_day)
         .where(
             Timeslot.is_listed,
             Timeslot.day_starts_at == any_(_POSSIBLE_MIDNIGHTS),
             Timeslot.starts_at > NOW,
+            build_range_condition(Timeslot.lat, Timeslot.lng),
+            *build_venue_conditions(filters, Timeslot.surface, Timeslot.is_venue_verified),
         )
         .distinct()
-        .subquery()
+        .order_by(*venue_day)
+        .correlate(VIEWPORT)
+        .lateral()
     )
-    points = select(venues.c.lat, venues.c.lng)
-    if conditions := build_venue_conditions(filters):
-        points = points.join(Venue, Venue.id == venues.c.venue_id).where(*conditions)
-    return _group_points(points)
+    return select(venues.c.lat, venues.c.lng).join_from(VIEWPORT, venues, true())
 
 
-def plan_grouping(box: BoundingBox, filters: ActiveFilters) -> tuple[GroupSelector, dict[str, Any]]:
+def _select_groups_playing_today(filters: ActiveFilters) -> AnySelect:
+    return _group_points(_select_points_playing_today(filters))
+
+
+def _select_cells_playing_today(filters: ActiveFilters) -> AnySelect:
+    return _group_points(_select_points_playing_today(filters), can_be_sparse=False)
+
+
+def plan_grouping(
+    box: BoundingBox, filters: ActiveFilters, *, can_be_sparse: bool
+) -> tuple[GroupSelector, dict[str, Any]]:
     """Return the cheapest way to group the venues of `box`, and the parameters that it needs."""
     level = choose_level(box)
     parameters: dict[str, Any] = {"cell_degrees": 360 / 2**level}
     if filters.has_slots_today:
-        return _select_groups_playing_today, parameters
+        selector = _select_groups_playing_today if can_be_sparse else _select_cells_playing_today
+        return selector, parameters
     if level > MAX_STORED_LEVEL:
         return _select_computed_groups, parameters
     first_row, last_row = get_row_range(box, level)

@@ -71,11 +71,15 @@ def build_range_condition(
     return lng.between(edges.west, edges.east) & lat.between(edges.south, edges.north)
 
 
-def build_venue_conditions(filters: ActiveFilters) -> list[ColumnElement[bool]]:
-    """Return the surface and verified filters."""
-    conditions = []
+def build_venue_conditions(
+    filters: ActiveFilters,
+    surface: SQLColumnExpression[Any] = Venue.surface,
+    is_verified: SQLColumnExpression[bool] = IS_VERIFIED,
+) -> list[SQLColumnExpression[bool]]:
+    """Return the surface and verified filters, on a Venue or on copies of its columns."""
+    conditions: list[SQLColumnExpression[bool]] = []
     if filters.has_surface:
-        conditions.append(Venue.surface == bindparam("surface"))
+        conditions.append(surface == bindparam("surface"))
     if filters.verified_only:
-        conditions.append(IS_VERIFIED)
+        conditions.append(is_verified)
     return conditions

@@ -135,7 +135,8 @@ def get_venue_pins(query: VenuePinsQuery, viewer: User) -> Unvalidated[VenuePins
     now = get_current_time()
     box = BoundingBox(query.west, query.south, query.east, query.north)
     filters = ActiveFilters(query.surface is not None, query.verified_only, query.has_slots_today)
-    select_groups, parameters = plan_grouping(box, filters)
+    max_unclustered_count = _get_max_unclustered_count(box)
+    select_groups, parameters = plan_grouping(box, filters, can_be_sparse=max_unclustered_count > 0)
     shows_all_pending = viewer.role is Role.MODERATOR and box.width <= MAX_UNCLUSTERED_WIDTH_DEGREES
     [(pins, clusters)] = fetch_rows(
         _select_map_contents(select_groups, filters, shows_all_pending=shows_all_pending),
@@ -145,7 +146,7 @@ def get_venue_pins(query: VenuePinsQuery, viewer: User) -> Unvalidated[VenuePins
             "surface": query.surface,
             "now": now,
             "viewer_id": viewer.id,
-            "max_unclustered_count": _get_max_unclustered_count(box),
+            "max_unclustered_count": max_unclustered_count,
         },
     )
     for pin in pins:

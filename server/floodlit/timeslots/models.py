@@ -25,7 +25,7 @@ from floodlit.core.clock import get_current_time
 from floodlit.core.database import Base, CreationTime, UuidPrimaryKey
 from floodlit.core.geography import POINT_TYPE
 from floodlit.core.text import normalize_search_text
-from floodlit.venues.models import Venue
+from floodlit.venues.models import Surface, Venue
 
 _IS_LISTED = text("cancelled_at IS NULL AND NOT is_link_only")
 
@@ -84,8 +84,8 @@ class Timeslot(Base):
         # For the map's "games today" filter.
         Index(
             "ix_timeslots_day",
-            *("day_starts_at", "lng", "lat", "starts_at"),
-            postgresql_include=["venue_id"],
+            *("day_starts_at", "lng", "lat", "venue_id", "starts_at", "surface"),
+            "is_venue_verified",
             postgresql_where=_IS_LISTED,
         ),
         Index("ix_timeslots_venue", "venue_id", "starts_at", "id"),
@@ -158,6 +158,8 @@ class Timeslot(Base):
     grid_cell: Mapped[int] = mapped_column(server_default=FetchedValue(), deferred=True)
     lat: Mapped[float] = mapped_column(server_default=FetchedValue(), deferred=True)
     lng: Mapped[float] = mapped_column(server_default=FetchedValue(), deferred=True)
+    surface: Mapped[Surface | None] = mapped_column(server_default=FetchedValue(), deferred=True)
+    is_venue_verified: Mapped[bool] = mapped_column(server_default=FetchedValue(), deferred=True)
     # search_title and the venue's name.
     search_text: Mapped[str] = mapped_column(server_default=FetchedValue(), deferred=True)
     # The midnight before starts_at, in the venue's time zone.

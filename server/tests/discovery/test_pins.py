@@ -149,6 +149,26 @@ def test_today_filter_follows_corrected_zone(create_venue, create_game, get_pins
     assert get_names(get_pins(hasSlotsToday="true", **TOKYO_BOX)) == ["Corrected"]
 
 
+@pytest.mark.parametrize(
+    ("name", "value", "query"),
+    [
+        ("surface", Surface.SAND, {"surface": "sand"}),
+        ("status", VenueStatus.VERIFIED, {"verifiedOnly": "true"}),
+    ],
+)
+def test_today_filter_follows_edited_venue(
+    create_venue, create_game, get_pins, time_machine, name, value, query
+):
+    time_machine.move_to(datetime(2030, 5, 1, 10, tzinfo=UTC))
+    venue = create_venue(name="Edited", status=VenueStatus.APPROVED, **TOKYO)
+    create_game(venue, datetime(2030, 5, 1, 11, tzinfo=UTC))
+    assert get_names(get_pins(hasSlotsToday="true", **query, **TOKYO_BOX)) == []
+
+    setattr(venue, name, value)
+
+    assert get_names(get_pins(hasSlotsToday="true", **query, **TOKYO_BOX)) == ["Edited"]
+
+
 def test_today_cluster_counts_each_matching_venue_once(
     create_venue, create_game, get_pins, time_machine
 ):
