@@ -4,7 +4,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, case, select
+import orjson
+from sqlalchemy import ColumnElement, Text, bindparam, case, cast, select
 from sqlalchemy.orm import aliased
 
 from floodlit.accounts.models import User
@@ -13,6 +14,7 @@ from floodlit.bookings.schemas import TimeslotDetail
 from floodlit.bookings.viewer import build_viewer_fields, get_viewer_refund_deadline
 from floodlit.core.clock import get_current_time
 from floodlit.core.errors import NotFoundError
+from floodlit.core.schemas import Unvalidated
 from floodlit.core.settings import get_settings
 from floodlit.core.sql import VIEWER_ID, AnyRow, AnySelect, aggregate_as_json_array, fetch_rows
 from floodlit.core.time_zones import to_local_time
@@ -56,6 +58,10 @@ def _select_pending_payment_id() -> ColumnElement[Any]:
     return case((ViewerAttendance.state == AttendanceState.HELD, payment_id))
 
 
+_ATTENDEES = aggregate_as_json_array(_select_attendees(AttendanceState.GOING))
+_WAITLIST = aggregate_as_json_array(
+    _select_attendees(AttendanceState.WAITLISTED).limit(VISIBLE_WAITLIST_LENGTH)
+)
 _DETAIL_QUERY = (
     SUMMARY_QUERY.add_columns(
         Timeslot.notes,
@@ -72,10 +78,8 @@ _DETAIL_QUERY = (
         Venue.cover_thumbnail_url,
         _Organizer.display_name.label("organizer_name"),
         _Organizer.photo_url.label("organizer_photo_url"),
-        aggregate_as_json_array(_select_attendees(AttendanceState.GOING)).label("attendees"),
-        aggregate_as_json_array(
-            _select_attendees(AttendanceState.WAITLISTED).limit(VISIBLE_WAITLIST_LENGTH)
-        ).label("waitlist"),
+        cast(_ATTENDEES, Text).label("attendees"),
+        cast(_WAITLIST, Text).label("waitlist"),
         ViewerAttendance.guests,
         ViewerAttendance.is_removed,
         ViewerAttendance.spot_count,
@@ -95,7 +99,7 @@ _DETAIL_QUERY = (
 )
 
 
-def get_timeslot_detail(timeslot_id: UUID, viewer_id: UUID) -> TimeslotDetail:
+def get_timeslot_detail(timeslot_id: UUID, viewer_id: UUID) -> Unvalidated[TimeslotDetail]:
     now = get_current_time()
     row = _read_row(timeslot_id, viewer_id, now)
     if row.waitlist_count and row.held_count < row.stored_held_count:
@@ -103,19 +107,29 @@ def get_timeslot_detail(timeslot_id: UUID, viewer_id: UUID) -> TimeslotDetail:
         lock_timeslot(timeslot_id)
         row = _read_row(timeslot_id, viewer_id, now)
 
-    fields = row._asdict() | build_summary_fields(row, now)
-    fields["venue"].update(paid=row.is_venue_paid, photo_url=row.cover_thumbnail_url)
+    fields = build_summary_fields(row, now)
+    fields["venue"].update(paid=row.is_venue_paid, photoUrl=row.cover_thumbnail_url)
     fields["viewer"].update(build_viewer_fields(row, fields["viewer"]["state"], now))
     refund_deadline = get_viewer_refund_deadline(row)
     minimum_deadline = row.min_players_deadline
     fields.update(
+        notes=row.notes,
+        externalUrl=row.external_url,
+        organizerId=row.organizer_id,
         organizer=_build_organizer_fields(row),
-        min_players_deadline=minimum_deadline and to_local_time(minimum_deadline, row.time_zone),
-        refund_deadline=refund_deadline and to_local_time(refund_deadline, row.time_zone),
-        share_url=f"{get_settings().public_url}/games/{timeslot_id}",
-        server_time=now,
+        isVenueGame=row.is_venue_game,
+        allowsGuests=row.allows_guests,
+        minPlayers=row.min_players,
+        minPlayersDeadline=minimum_deadline and to_local_time(minimum_deadline, row.time_zone),
+        isConfirmed=row.is_confirmed,
+        cancellationReason=row.cancellation_reason,
+        refundDeadline=refund_deadline and to_local_time(refund_deadline, row.time_zone),
+        attendees=orjson.Fragment(row.attendees),
+        waitlist=orjson.Fragment(row.waitlist),
+        shareUrl=f"{get_settings().public_url}/games/{timeslot_id}",
+        serverTime=now,
     )
-    return TimeslotDetail.model_validate(fields)
+    return Unvalidated(fields)
 
 
 def _read_row(timeslot_id: UUID, viewer_id: UUID, now: datetime) -> AnyRow:
@@ -130,7 +144,7 @@ def _build_organizer_fields(row: AnyRow) -> dict[str, Any] | None:
     if row.organizer_id is None:
         return None
     return {
-        "user_id": row.organizer_id,
-        "display_name": row.organizer_name,
-        "photo_url": row.organizer_photo_url,
+        "userId": row.organizer_id,
+        "displayName": row.organizer_name,
+        "photoUrl": row.organizer_photo_url,
     }

@@ -26,17 +26,17 @@ def build_viewer_fields(
     paid_minor = row.paid_minor or 0
     return {
         "guests": row.guests if is_active else [],
-        "join_action": None if refusal else _get_join_action(row, state),
-        "join_refusal": refusal,
-        "max_guest_count": 0 if refusal else _get_max_guest_count(row, state),
-        "can_leave": can_leave,
-        "can_manage": row.is_manager,
-        "can_edit": row.is_manager and is_open,
-        "can_cancel": row.is_manager and rules.is_cancellable(row, now),
-        "amount_due_minor": row.hold_price_minor * row.spot_count if is_holding else None,
-        "pending_payment_id": row.pending_payment_id if is_holding else None,
-        "paid_minor": paid_minor,
-        "refund_minor": paid_minor if is_refundable else 0,
+        "joinAction": None if refusal else _get_join_action(row, state),
+        "joinRefusal": refusal,
+        "maxGuestCount": 0 if refusal else _get_max_guest_count(row, state),
+        "canLeave": can_leave,
+        "canManage": row.is_manager,
+        "canEdit": row.is_manager and is_open,
+        "canCancel": row.is_manager and rules.is_cancellable(row, now),
+        "amountDueMinor": row.hold_price_minor * row.spot_count if is_holding else None,
+        "pendingPaymentId": row.pending_payment_id if is_holding else None,
+        "paidMinor": paid_minor,
+        "refundMinor": paid_minor if is_refundable else 0,
     }
 
 

@@ -5,6 +5,7 @@ from floodlit.bookings.detail import get_timeslot_detail
 from floodlit.bookings.schemas import TimeslotDetail
 from floodlit.core.rate_limits import limiter
 from floodlit.core.routing import ApiBlueprint
+from floodlit.core.schemas import Unvalidated
 from floodlit.organizing import operations, queries
 from floodlit.organizing.schemas import (
     BookingList,
@@ -34,7 +35,7 @@ def get_venue_schedule(venue_id: UUID, query: ScheduleQuery) -> TimeslotRowList:
 
 @blueprint.post("/timeslots", status=201, locks_session=True)
 @limiter.limit("120/hour")
-def create_timeslot(body: TimeslotCreation) -> TimeslotDetail:
+def create_timeslot(body: TimeslotCreation) -> Unvalidated[TimeslotDetail]:
     organizer = get_current_user()
     timeslot = operations.create_timeslot(body, organizer)
     return get_timeslot_detail(timeslot.id, organizer.id)
@@ -42,14 +43,14 @@ def create_timeslot(body: TimeslotCreation) -> TimeslotDetail:
 
 @blueprint.patch("/timeslots/<timeslot_id>")
 @limiter.limit("120/hour")
-def update_timeslot(timeslot_id: UUID, body: TimeslotUpdate) -> TimeslotDetail:
+def update_timeslot(timeslot_id: UUID, body: TimeslotUpdate) -> Unvalidated[TimeslotDetail]:
     user = get_current_user()
     operations.update_timeslot(timeslot_id, body, user)
     return get_timeslot_detail(timeslot_id, user.id)
 
 
 @blueprint.post("/timeslots/<timeslot_id>/cancel")
-def cancel_timeslot(timeslot_id: UUID) -> TimeslotDetail:
+def cancel_timeslot(timeslot_id: UUID) -> Unvalidated[TimeslotDetail]:
     user = get_current_user()
     operations.cancel_timeslot(timeslot_id, user)
     return get_timeslot_detail(timeslot_id, user.id)
@@ -62,7 +63,7 @@ def list_bookings(timeslot_id: UUID) -> BookingList:
 
 
 @blueprint.delete("/timeslots/<timeslot_id>/attendees/<user_id>")
-def remove_attendee(timeslot_id: UUID, user_id: UUID) -> TimeslotDetail:
+def remove_attendee(timeslot_id: UUID, user_id: UUID) -> Unvalidated[TimeslotDetail]:
     user = get_current_user()
     operations.remove_attendee(timeslot_id, user_id, user)
     return get_timeslot_detail(timeslot_id, user.id)

@@ -5,6 +5,7 @@ import pytest
 import time_machine
 
 from floodlit.accounts.models import Position
+from floodlit.bookings.schemas import TimeslotDetail
 from floodlit.core.clock import get_current_time
 from floodlit.timeslots.models import AttendanceState, TimeslotSource
 
@@ -16,6 +17,27 @@ def get_detail(create_client, create_user):
         return client.get(f"/api/v1/timeslots/{timeslot.id}").json
 
     return get
+
+
+def test_response_equals_its_schema(create_timeslot, create_attendance, create_user, get_detail):
+    viewer, deadline = create_user(), get_current_time() + timedelta(days=1)
+    timeslot = create_timeslot(
+        capacity=4, price_minor=650, min_players=2, min_players_deadline=deadline
+    )
+    create_attendance(timeslot, create_user(display_name='Zoë "Z" \\'), guest_count=1)
+    create_attendance(timeslot, viewer, state=AttendanceState.HELD, guest_count=1)
+    create_attendance(timeslot, state=AttendanceState.WAITLISTED)
+
+    detail = get_detail(timeslot, viewer)
+
+    assert (len(detail["attendees"]), len(detail["waitlist"])) == (1, 1)
+    assert TimeslotDetail.model_validate(detail).model_dump(mode="json") == detail
+
+
+def test_imported_response_equals_its_schema(create_timeslot, get_detail):
+    detail = get_detail(create_timeslot(source=TimeslotSource.IMPORTED))
+
+    assert TimeslotDetail.model_validate(detail).model_dump(mode="json") == detail
 
 
 def test_attendees_have_position_and_skill(
