@@ -83,6 +83,8 @@ def remove_interests(timeslots: Sequence[Timeslot], user_id: UUID) -> None:
 
 
 def _add_to_interested_counts(timeslot_ids: Sequence[UUID], delta: int) -> None:
+    if not timeslot_ids:
+        return
     db.session.execute(
         update(Timeslot)
         .where(Timeslot.id.in_(timeslot_ids))

@@ -26,6 +26,8 @@ from floodlit.timeslots.notifications import notify_about_timeslot
 def cancel_timeslots(timeslots: Sequence[Timeslot], reason: CancellationReason) -> None:
     """Cancel the locked timeslots, refund every payer and notify. A repeat does nothing."""
     timeslots = [timeslot for timeslot in timeslots if not timeslot.cancelled_at]
+    if not timeslots:
+        return
     for timeslot in timeslots:
         _require_cancellable(timeslot)
         timeslot.cancelled_at = get_current_time()
