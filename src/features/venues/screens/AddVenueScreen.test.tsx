@@ -60,6 +60,18 @@ it('sends the fields with the point under the pin', async () => {
   });
 });
 
+it('sends the initial point before the map has reported its region', async () => {
+  const adapters = createFakeAdapters();
+  const map = { ...adapters.map, MapView: () => null };
+  const { request } = renderAddVenue({ adapters: { ...adapters, map } });
+  await fillForm();
+
+  submitForm();
+
+  await waitFor(() => expect(request).toHaveBeenCalledTimes(1));
+  expect(request.mock.lastCall?.[0].body).toMatchObject(POINT);
+});
+
 it('shows an error under each missing field', async () => {
   renderAddVenue();
   await screen.findByLabelText('Name');

@@ -39,7 +39,9 @@ function useInitialPoint(params: Partial<MapPoint> | undefined) {
 export function AddVenueScreen({ navigation, route }: ScreenProps<'AddVenue'>) {
   const { t } = useTranslation('venues');
   const initialLocation = useInitialPoint(route.params);
-  const [point, setPoint] = useState<MapPoint | null>(null);
+  // Undefined until the map first reports its region. The pin shows the initial point meanwhile.
+  const [reportedPoint, setReportedPoint] = useState<MapPoint | null>();
+  const point = reportedPoint === undefined ? initialLocation.point : reportedPoint;
   const form = useForm({
     resolver: zodResolver(newVenueSchema),
     defaultValues: { name: '', lit: false, paid: false },
@@ -83,7 +85,7 @@ export function AddVenueScreen({ navigation, route }: ScreenProps<'AddVenue'>) {
         ) : (
           <LocationField
             initialPoint={initialLocation.point}
-            onChange={setPoint}
+            onChange={setReportedPoint}
             neighbors={nearbyVenues}
             error={isSubmitted && !point ? t('form.locationRequired') : undefined}
           />
