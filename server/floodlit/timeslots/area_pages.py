@@ -80,15 +80,15 @@ def select_text_page(matches: AnySelect) -> AnySelect:
     """
     is_early = Timeslot.starts_at < CURSOR_TIME + FIRST_SCAN_DURATION
     early_matches = select_scanned_page(matches.where(is_early)).cte("early_matches")
-    has_room = _count_rows(early_matches) < ROW_LIMIT
+    is_page_incomplete = _count_rows(early_matches) < ROW_LIMIT
 
     late_matches = matches.where(~is_early)
     candidates = _select_candidates(late_matches).cte("candidates")
     is_rare = _count_rows(candidates) <= MAX_CANDIDATE_COUNT
     pages = union_all(
         select(early_matches),
-        _select_first_rows(candidates).where(has_room, is_rare, candidates.c.is_match),
-        select(select_scanned_page(late_matches).subquery()).where(has_room, ~is_rare),
+        _select_first_rows(candidates).where(is_page_incomplete, is_rare, candidates.c.is_match),
+        select(select_scanned_page(late_matches).subquery()).where(is_page_incomplete, ~is_rare),
     )
     return _select_first_rows(pages.subquery())
 

@@ -84,7 +84,9 @@ def create_series(create_user, create_payout_account, post_series):
     return create
 
 
-def test_account_deletion(count_queries, create_booked_player, create_client):
+def test_account_deletion_query_count_does_not_grow(
+    count_queries, create_booked_player, create_client
+):
     def prepare(game_count):
         client = create_client(create_booked_player(game_count))
         return lambda: client.delete("/api/v1/me")
@@ -94,7 +96,9 @@ def test_account_deletion(count_queries, create_booked_player, create_client):
     assert large_count <= small_count
 
 
-def test_block(count_queries, create_booked_player, create_client, create_user):
+def test_block_query_count_does_not_grow(
+    count_queries, create_booked_player, create_client, create_user
+):
     def prepare(game_count):
         organizer = create_user()
         path = f"/api/v1/me/blocks/{create_booked_player(game_count, organizer=organizer).id}"
@@ -106,7 +110,7 @@ def test_block(count_queries, create_booked_player, create_client, create_user):
     assert large_count <= small_count
 
 
-def test_new_series_whose_organizer_plays(count_queries, create_series):
+def test_query_count_of_series_whose_organizer_plays_does_not_grow(count_queries, create_series):
     small_count, large_count = count_queries(
         lambda game_count: create_series(game_count, isOrganizerPlaying=True)[1]
     )
@@ -126,12 +130,16 @@ def test_new_series_whose_organizer_plays(count_queries, create_series):
     ],
     ids=lambda changes: next(iter(changes)),
 )
-def test_series_edit(changes, request, count_queries, create_series, fill_game):
-    create_user, create_venue, create_client, list_series_timeslots = map(
-        request.getfixturevalue,
-        ("create_user", "create_venue", "create_client", "list_series_timeslots"),
-    )
-
+def test_series_edit_query_count_does_not_grow(
+    changes,
+    count_queries,
+    create_series,
+    fill_game,
+    create_user,
+    create_venue,
+    create_client,
+    list_series_timeslots,
+):
     def prepare(game_count):
         organizer, post = create_series(game_count, priceMinor=650)
         series = post().json

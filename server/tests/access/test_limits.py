@@ -102,10 +102,8 @@ def test_search_past_its_limit_names_the_limit(create_client, create_user, field
 def test_body_arrives_before_the_first_query(
     create_client, create_user, create_timeslot, statements
 ):
-    client, path = (
-        create_client(create_user()),
-        f"/api/v1/timeslots/{create_timeslot().id}/attendance",
-    )
+    client = create_client(create_user())
+    path = f"/api/v1/timeslots/{create_timeslot().id}/attendance"
     query_counts = []
 
     class RecordingStream(BytesIO):

@@ -4,7 +4,8 @@ from hypothesis import strategies as st
 from floodlit.timeslots import spots
 from floodlit.timeslots.models import AttendanceState
 
-games = st.tuples(st.integers(2, 9), st.lists(st.integers(1, 4), max_size=7))
+# A capacity, and the sizes of the waiting parties.
+GAMES = st.tuples(st.integers(2, 9), st.lists(st.integers(1, 4), max_size=7))
 
 
 def list_expected_promotions(free_spot_count, party_sizes):
@@ -16,7 +17,7 @@ def list_expected_promotions(free_spot_count, party_sizes):
 
 
 @settings(max_examples=25)
-@given(st.lists(games, min_size=1, max_size=3))
+@given(st.lists(GAMES, min_size=1, max_size=3))
 def test_each_game_promotes_its_earliest_parties_that_fit(
     create_timeslot, create_attendance, games
 ):
